@@ -1,1 +1,11 @@
+export * from './awarded-games';
+export type { PlayBreak } from './breaks';
+export * from './event-problems';
+export * from './events';
+export * from './format';
+export * from './reachable-scores';
+export * from './replay';
+export * from './score';
+export { getServiceCourt, type PlayerIndex, type Service } from './service';
+export * from './sides';
 export * from './types';
