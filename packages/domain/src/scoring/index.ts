@@ -3,6 +3,7 @@ export type { PlayBreak } from './breaks';
 export * from './event-problems';
 export * from './events';
 export * from './format';
+export * from './queue';
 export * from './reachable-scores';
 export * from './replay';
 export * from './score';

@@ -1,0 +1,11 @@
+export type { QueueStorage } from './queue-storage';
+export type { Confirmation, EventBatch, QueueTransport } from './queue-transport';
+export {
+  isAwaitingSync,
+  replayQueuedMatch,
+  selectCurrentMatch,
+  type DeviceEvent,
+  type MatchLog,
+  type QueuedMatch,
+} from './queued-match';
+export { ScoringQueue, type QueueSnapshot } from './scoring-queue';
