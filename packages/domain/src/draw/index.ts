@@ -1,1 +1,16 @@
-export {};
+export { findClosedPoolIndexes, findFixedSlotIndexes } from './bracket';
+export * from './derive';
+export * from './difference';
+export * from './edits';
+export { findDrawnEntryIds, findPlayedEntryIds } from './entries';
+export { MAX_SEEDS, MIN_DRAW_ENTRIES } from './generate';
+export * from './labels';
+export * from './matches';
+export * from './podium';
+export { getNextPoolIndex } from './pool-edits';
+export * from './pool-tables';
+export { countPools, MAX_POOL_ENTRIES, MAX_POOLS } from './pools';
+export { buildKnockoutSlots, QUALIFIERS_PER_POOL } from './qualifier-slots';
+export * from './refusal';
+export * from './standings';
+export * from './types';
