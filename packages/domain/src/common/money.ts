@@ -1,3 +1,5 @@
+export const MAX_AMOUNT_PAISE = 1_000_000_000;
+
 const PAISE_PER_RUPEE = 100;
 const AMOUNT_PATTERN =
   /^(?:₹|rs\.?|inr)?\s*(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d{0,2}))?\s*(?:\/-)?$/i;

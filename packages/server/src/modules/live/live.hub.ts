@@ -1,0 +1,96 @@
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { Context } from '../../context';
+import { idSchema } from '../../http/schemas';
+import { describeError } from '../../services/logger';
+import { startChangeListener } from './live.listener';
+import { findPublicTournament } from './live.queries';
+import { LiveRoom } from './live.room';
+import type { LiveChange, LiveEventSource } from './live.schemas';
+
+const MAX_CLIENT_MESSAGE_BYTES = 64;
+
+interface LiveHubOptions {
+  context: Context;
+  databaseUrl: string;
+  httpServer: Server;
+  sources: LiveEventSource[];
+}
+
+function parseTournamentId(request: IncomingMessage): string | null {
+  const [path, query] = (request.url ?? '').split('?');
+  const id = idSchema.safeParse(new URLSearchParams(query).get('tournamentId'));
+  return path === '/live' && id.success ? id.data : null;
+}
+
+/** Serves `/live?tournamentId=`, reading and serialising each changed record once per process. */
+export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): Promise<void> }> {
+  const { context, databaseUrl, httpServer, sources } = options;
+  const rooms = new Map<string, LiveRoom>();
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: MAX_CLIENT_MESSAGE_BYTES,
+  });
+
+  function logError(error: unknown): void {
+    context.logger.error('live delivery failed', { error: describeError(error) });
+  }
+
+  async function loadMessage({ type, recordId }: LiveChange): Promise<Buffer | null> {
+    const source = sources.find((candidate) => candidate.type === type);
+    const record = await source?.loadRecord(context, recordId);
+    if (!source || !record) return null;
+    return Buffer.from(JSON.stringify({ type, record: source.record.parse(record) }));
+  }
+
+  function addViewer(viewer: WebSocket, tournamentId: string): void {
+    const room = rooms.get(tournamentId) ?? new LiveRoom(loadMessage, logError);
+    rooms.set(tournamentId, room);
+    room.viewers.add(viewer);
+    viewer.on('error', () => viewer.terminate());
+    viewer.on('close', () => {
+      room.viewers.delete(viewer);
+      if (room.viewers.size === 0) rooms.delete(tournamentId);
+    });
+  }
+
+  async function upgradeConnection(
+    request: IncomingMessage,
+    socket: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const tournamentId = parseTournamentId(request);
+    const tournament = tournamentId && (await findPublicTournament(context.db, tournamentId));
+    if (!tournament) {
+      socket.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n');
+      return;
+    }
+    socketServer.handleUpgrade(request, socket, head, (viewer) => addViewer(viewer, tournament.id));
+  }
+
+  httpServer.on('upgrade', (request, socket, head) => {
+    socket.on('error', () => socket.destroy());
+    upgradeConnection(request, socket, head).catch((error: unknown) => {
+      logError(error);
+      socket.destroy();
+    });
+  });
+
+  const disconnectViewers = (): void => rooms.forEach((room) => room.disconnectViewers());
+  const listener = await startChangeListener({
+    databaseUrl,
+    logger: context.logger,
+    onChange: (change) => rooms.get(change.tournamentId)?.enqueue(change),
+    onReconnect: disconnectViewers,
+  });
+
+  return {
+    async stop() {
+      socketServer.close();
+      disconnectViewers();
+      await listener.stop();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { WebSocket } from 'ws';
+import type { LiveChange } from './live.schemas';
+
+const CLOSE_CODE_RESTART = 1012;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+/** Resolves with the serialised event, or null if there is nothing to send. */
+type LoadMessage = (change: LiveChange) => Promise<Buffer | null>;
+
+/** The viewers of one tournament on this process. */
+export class LiveRoom {
+  readonly viewers = new Set<WebSocket>();
+  private readonly pendingChanges = new Map<string, LiveChange>();
+  private isFlushing = false;
+
+  constructor(
+    private readonly loadMessage: LoadMessage,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  /** Changes to one record that arrive during a flush are merged into one event. */
+  enqueue(change: LiveChange): void {
+    this.pendingChanges.set(`${change.type} ${change.recordId}`, change);
+    if (!this.isFlushing) void this.flush();
+  }
+
+  /** Viewers refetch when they reconnect, which recovers any event that they missed. */
+  disconnectViewers(): void {
+    for (const viewer of this.viewers) viewer.close(CLOSE_CODE_RESTART);
+  }
+
+  private async flush(): Promise<void> {
+    this.isFlushing = true;
+    while (this.pendingChanges.size > 0) {
+      const changes = [...this.pendingChanges.values()];
+      this.pendingChanges.clear();
+      try {
+        const messages = await Promise.all(changes.map(this.loadMessage));
+        this.broadcast(messages.filter((message) => message !== null));
+      } catch (error) {
+        this.onError(error);
+        this.disconnectViewers();
+      }
+    }
+    this.isFlushing = false;
+  }
+
+  private broadcast(messages: Buffer[]): void {
+    for (const viewer of this.viewers) {
+      if (viewer.bufferedAmount > MAX_BUFFERED_BYTES) viewer.terminate();
+      else for (const message of messages) viewer.send(message, { binary: false });
+    }
+  }
+}

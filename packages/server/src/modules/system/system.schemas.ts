@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const healthSchema = z.object({ status: z.literal('ok') });
+
+const clientIdSchema = z.string().nullable();
+
+export const clientConfigSchema = z
+  .object({
+    publicUrl: z.string(),
+    mapTileUrl: z.string().nullable(),
+    google: z
+      .object({
+        authorizationEndpoint: z.string(),
+        tokenEndpoint: z.string(),
+        clientIds: z.object({ web: clientIdSchema, ios: clientIdSchema, android: clientIdSchema }),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'ClientConfig' });

@@ -1,0 +1,102 @@
+import type { TournamentStatus } from '@shuttle-adda/domain';
+import type { Context } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { ConflictError, InvalidFieldsError } from '../../http/errors';
+import { publishChange } from '../live/live.service';
+import { notifyUsers } from '../notifications/notifications.service';
+import { listCategories } from './categories.service';
+import {
+  lockOwnTournament,
+  lockTournament,
+  requireNotEnded,
+  requireOrganiser,
+  type TournamentRow,
+} from './tournament-access.service';
+import * as queries from './tournaments.queries';
+
+/** Tells viewers to refetch the tournament, its courts and the names of its entries. */
+export async function publishTournamentChange(
+  context: Context,
+  tournamentId: string,
+): Promise<void> {
+  await queries.incrementVersion(context.db, tournamentId);
+  await publishChange(context, {
+    type: 'tournament.updated',
+    tournamentId,
+    recordId: tournamentId,
+  });
+}
+
+export function findTournamentState(
+  context: Context,
+  tournamentId: string,
+): Promise<TournamentRow | null> {
+  return queries.findTournament(context.db, tournamentId, false);
+}
+
+/** The caller must hold the tournament's lock. */
+export async function setTournamentStatus(
+  context: Context,
+  tournamentId: string,
+  status: TournamentStatus,
+): Promise<void> {
+  await queries.updateStatus(context.db, tournamentId, status);
+  await publishTournamentChange(context, tournamentId);
+}
+
+export function requirePublishable(upiId: string | null, categories: { feePaise: number }[]): void {
+  if (categories.length === 0)
+    throw new InvalidFieldsError({ categories: 'Add at least one category.' });
+  if (!upiId && categories.some((category) => category.feePaise > 0)) {
+    throw new InvalidFieldsError({ upiId: 'Add the UPI ID that receives the entry fees.' });
+  }
+}
+
+/** `open` publishes a draft or reopens entries; `closed` stops entries from the app. */
+export function changeEntryStatus(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+  status: 'open' | 'closed',
+): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const tournament = await lockOwnTournament(context, userId, tournamentId);
+    if (tournament.status === 'live') {
+      throw new ConflictError(
+        'tournament_live',
+        'Play has started, so only desk entries are possible.',
+      );
+    }
+    requirePublishable(tournament.upiId, await listCategories(context, [tournamentId]));
+    await setTournamentStatus(context, tournamentId, status);
+  });
+}
+
+export function cancelTournament(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const tournament = requireOrganiser(
+      await lockTournament(context, userId, tournamentId),
+      userId,
+    );
+    if (tournament.status === 'cancelled') return;
+    if (requireNotEnded(tournament).status === 'draft') {
+      throw new ConflictError('tournament_draft', 'This is still a draft. Delete it instead.');
+    }
+    await setTournamentStatus(context, tournamentId, 'cancelled');
+    const involvedUserIds = await queries.findInvolvedUserIds(context.db, tournamentId);
+    await notifyUsers(
+      context,
+      involvedUserIds.filter((id) => id !== userId),
+      {
+        kind: 'tournamentCancelled',
+        targetId: tournamentId,
+        title: 'Tournament cancelled',
+        body: `${tournament.name} has been cancelled.`,
+      },
+    );
+  });
+}
