@@ -1,1 +1,3 @@
-export {};
+export * from './game-rules';
+export * from './game-text';
+export * from './reminders';
