@@ -11,3 +11,4 @@ CREATE TABLE notifications (
   read_at timestamptz
 );
 CREATE INDEX ON notifications (user_id, id DESC);
+CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;

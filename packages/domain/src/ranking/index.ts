@@ -1,1 +1,2 @@
-export {};
+export * from './boards';
+export * from './points';

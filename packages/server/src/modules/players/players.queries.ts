@@ -36,6 +36,9 @@ export function findPlayers(
       SELECT own_entry.tournament_id
       FROM entry_players own JOIN entries own_entry ON own_entry.id = own.entry_id
       WHERE own.user_id = ${viewerId} AND own.is_accepted AND own_entry.status = 'approved'))`;
+  const sharesGame = sql`EXISTS (
+    SELECT FROM game_players player JOIN game_players own USING (game_id)
+    WHERE player.user_id = users.id AND own.user_id = ${viewerId})`;
 
   return queryRows(
     db,
@@ -44,7 +47,7 @@ export function findPlayers(
                CASE WHEN id = ${viewerId} THEN 'self'
                     WHEN visibility = 'public' OR ${viewerId}::uuid IS NULL THEN 'stranger'
                     WHEN ${isOrganiser} THEN 'organiser'
-                    WHEN ${sharesTournament} THEN 'participant'
+                    WHEN ${sharesTournament} OR ${sharesGame} THEN 'participant'
                     ELSE 'stranger' END AS relation
         FROM users WHERE id = ANY(${userIds})`,
   );
