@@ -35,6 +35,16 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+-- One row per address. `code_hash` is null until the first mail has been sent.
+CREATE TABLE email_codes (
+  email_hash bytea PRIMARY KEY,
+  code_hash text,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL,
+  resend_at timestamptz NOT NULL
+);
+CREATE INDEX ON email_codes (expires_at);
+
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL REFERENCES users,
   resource_type text NOT NULL,

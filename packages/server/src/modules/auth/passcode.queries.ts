@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryOptionalRow } from '../../database/query';
+import { execute, queryOptionalRow, queryRow } from '../../database/query';
 
 /** Returns null if the username is taken. */
 export function insertPasscodeUser(
@@ -23,5 +23,23 @@ export function findPasscodeUser(
   return queryOptionalRow(
     db,
     sql`SELECT id, passcode_hash FROM users WHERE username = ${username} AND passcode_hash IS NOT NULL`,
+  );
+}
+
+export function getCredentials(
+  db: Database,
+  userId: string,
+): Promise<{ username: string | null; passcodeHash: string | null }> {
+  return queryRow(db, sql`SELECT username, passcode_hash FROM users WHERE id = ${userId}`);
+}
+
+export async function updatePasscodeHash(
+  db: Database,
+  userId: string,
+  passcodeHash: string,
+): Promise<void> {
+  await execute(
+    db,
+    sql`UPDATE users SET passcode_hash = ${passcodeHash} WHERE id = ${userId} AND deleted_at IS NULL`,
   );
 }

@@ -1,18 +1,11 @@
 import type { Context } from '../../context';
 import { HttpError } from '../../http/errors';
-import { consumeRateLimit, resetRateLimit, type RateLimit } from '../../http/rate-limit';
+import { consumeRateLimit, resetRateLimit } from '../../http/rate-limit';
 import { createUsernameTakenError } from '../profile/profile.service';
+import { ADDRESS_LIMIT, PASSCODE_LIMIT } from './auth-limits';
 import type { PasscodeSignIn, Session } from './auth.schemas';
 import * as queries from './passcode.queries';
 import { createSession } from './sessions.service';
-
-const ACCOUNT_LIMIT: RateLimit = { name: 'passcode-account', maxAttempts: 10, windowSeconds: 900 };
-// Every player in a hall shares the address of its Wi-Fi.
-const ADDRESS_LIMIT: RateLimit = {
-  name: 'passcode-address',
-  maxAttempts: 1500,
-  windowSeconds: 900,
-};
 
 async function registerUser(
   context: Context,
@@ -29,12 +22,12 @@ async function verifyCredentials(
   context: Context,
   { username, passcode }: PasscodeSignIn,
 ): Promise<string> {
-  await consumeRateLimit(context, ACCOUNT_LIMIT, username);
+  await consumeRateLimit(context, PASSCODE_LIMIT, username);
   const user = await queries.findPasscodeUser(context.db, username);
   if (!user || !(await context.passcodeHasher.verifyPasscode(passcode, user.passcodeHash))) {
     throw new HttpError(401, 'wrong_credentials', 'That username and passcode do not match.');
   }
-  await resetRateLimit(context, ACCOUNT_LIMIT, username);
+  await resetRateLimit(context, PASSCODE_LIMIT, username);
   return user.id;
 }
 

@@ -2,15 +2,18 @@ import sql from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryOptionalRow } from '../../database/query';
 
+/** Returns false if the account is deleted. The row lock waits for a deletion in progress. */
 export async function insertSession(
   db: Database,
   session: { tokenHash: Buffer; userId: string; expiresAt: Date },
-): Promise<void> {
-  await execute(
+): Promise<boolean> {
+  const rowCount = await execute(
     db,
     sql`INSERT INTO sessions (token_hash, user_id, expires_at)
-        VALUES (${session.tokenHash}, ${session.userId}, ${session.expiresAt})`,
+        SELECT ${session.tokenHash}, id, ${session.expiresAt}
+        FROM users WHERE id = ${session.userId} AND deleted_at IS NULL FOR SHARE`,
   );
+  return rowCount === 1;
 }
 
 export function findSession(
@@ -26,4 +29,15 @@ export function findSession(
 
 export async function deleteSession(db: Database, tokenHash: Buffer): Promise<void> {
   await execute(db, sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export async function deleteUserSessions(
+  db: Database,
+  userId: string,
+  keptTokenHash: Buffer | null,
+): Promise<void> {
+  await execute(
+    db,
+    sql`DELETE FROM sessions WHERE user_id = ${userId} AND token_hash IS DISTINCT FROM ${keptTokenHash}`,
+  );
 }

@@ -15,7 +15,8 @@ function hashToken(token: string): Buffer {
 export async function createSession(context: Context, userId: string): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = new Date(context.clock.now().getTime() + SESSION_LIFETIME_MS);
-  await queries.insertSession(context.db, { tokenHash: hashToken(token), userId, expiresAt });
+  const session = { tokenHash: hashToken(token), userId, expiresAt };
+  if (!(await queries.insertSession(context.db, session))) throw new UnauthorizedError();
   return { token, account: await getAccount(context, userId) };
 }
 
@@ -28,4 +29,13 @@ export async function authenticateToken(context: Context, token: string): Promis
 
 export function revokeSession(context: Context, token: string): Promise<void> {
   return queries.deleteSession(context.db, hashToken(token));
+}
+
+/** Revokes every session token of the user except `keptToken`. */
+export function revokeUserSessions(
+  context: Context,
+  userId: string,
+  keptToken?: string,
+): Promise<void> {
+  return queries.deleteUserSessions(context.db, userId, keptToken ? hashToken(keptToken) : null);
 }

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { execute, queryRow } from '../../database/query';
+import { execute, queryOptionalRow, queryRow } from '../../database/query';
 import type { Account, ProfileInput } from './profile.schemas';
 
 type AccountRow = Omit<Account, 'photoUrl'> & { photoId: string | null };
@@ -26,4 +26,19 @@ export async function updateProfile(
             state = ${profile.state}, level = ${profile.level}, visibility = ${profile.visibility}
         WHERE id = ${userId} AND deleted_at IS NULL`,
   );
+}
+
+/** Returns null if the account is deleted. */
+export function lockPhoto(
+  db: Database,
+  userId: string,
+): Promise<{ photoId: string | null } | null> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT photo_id FROM users WHERE id = ${userId} AND deleted_at IS NULL FOR NO KEY UPDATE`,
+  );
+}
+
+export async function updatePhotoId(db: Database, userId: string, photoId: string): Promise<void> {
+  await execute(db, sql`UPDATE users SET photo_id = ${photoId} WHERE id = ${userId}`);
 }

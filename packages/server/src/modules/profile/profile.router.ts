@@ -1,4 +1,5 @@
 import { defineRoute, type Route } from '../../http/route';
+import { removePhoto, savePhoto } from './photo.service';
 import { accountSchema, profileInputSchema } from './profile.schemas';
 import { getAccount, saveProfile } from './profile.service';
 
@@ -19,5 +20,22 @@ export const profileRoutes: Route[] = [
     body: profileInputSchema,
     response: accountSchema,
     handle: ({ context, userId, body }) => saveProfile(context, userId, body),
+  }),
+  defineRoute({
+    operationId: 'saveProfilePhoto',
+    method: 'put',
+    path: '/me/photo',
+    summary: 'Add or replace the profile photo',
+    uploadField: 'photo',
+    response: accountSchema,
+    handle: ({ context, userId, file }) => savePhoto(context, userId, file),
+  }),
+  defineRoute({
+    operationId: 'removeProfilePhoto',
+    method: 'delete',
+    path: '/me/photo',
+    summary: 'Remove the profile photo',
+    response: accountSchema,
+    handle: ({ context, userId }) => removePhoto(context, userId),
   }),
 ];

@@ -1,0 +1,5 @@
+export const DELETION_CONFIRMATION = 'DELETE';
+
+export function isDeletionConfirmed(typedText: string): boolean {
+  return typedText.trim().toUpperCase() === DELETION_CONFIRMATION;
+}
