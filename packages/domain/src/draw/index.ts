@@ -13,4 +13,5 @@ export { countPools, MAX_POOL_ENTRIES, MAX_POOLS } from './pools';
 export { buildKnockoutSlots, QUALIFIERS_PER_POOL } from './qualifier-slots';
 export * from './refusal';
 export * from './standings';
+export * from './stored-match';
 export * from './types';

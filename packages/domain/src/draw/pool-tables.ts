@@ -1,7 +1,7 @@
 import { groupBy } from '../common';
 import { isMatchResolved } from './matches';
 import { computeStandings, type StandingsRow, type TieCriterion } from './standings';
-import type { Draw } from './types';
+import type { Draw, DrawEntry } from './types';
 
 export interface PoolTable {
   poolIndex: number;
@@ -15,7 +15,11 @@ export interface DecidedTie {
   criterion: TieCriterion;
 }
 
-export function computePoolTables(draw: Draw): PoolTable[] {
+type PoolStage = Pick<Draw, 'pools' | 'matches' | 'tieBreak'> & {
+  entries: Pick<DrawEntry, 'id' | 'lot'>[];
+};
+
+export function computePoolTables(draw: PoolStage): PoolTable[] {
   const lots = new Map(draw.entries.map((entry) => [entry.id, entry.lot]));
   const getLot = (entryId: string): number => lots.get(entryId) ?? 0;
   const matchesByPool = groupBy(draw.matches, (match) => match.poolIndex);

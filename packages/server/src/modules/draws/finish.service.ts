@@ -1,0 +1,47 @@
+import { formatCount, isMatchResolved } from '@shuttle-adda/domain';
+import type { Context } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { ConflictError } from '../../http/errors';
+import type { Match } from '../matches/matches.schemas';
+import { lockMatches } from '../matches/matches.service';
+import {
+  lockTournament,
+  requireNotEnded,
+  requireOrganiser,
+} from '../tournaments/tournament-access.service';
+import { setTournamentStatus } from '../tournaments/tournament-status.service';
+
+function requireAllResolved(matches: Match[]): void {
+  if (matches.length === 0) {
+    throw new ConflictError(
+      'tournament_not_drawn',
+      'No draw has been made, so there is nothing to finish.',
+    );
+  }
+  const unresolvedCount = matches.filter((match) => !isMatchResolved(match)).length;
+  if (unresolvedCount > 0) {
+    throw new ConflictError(
+      'matches_unresolved',
+      `Every match needs a result first: ${formatCount(unresolvedCount, 'match', 'matches')} to go.`,
+    );
+  }
+}
+
+/** Makes the results final and awards ranking points. A repeated call has no effect. */
+export function finishTournament(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<void> {
+  return runInTransaction(context, async (context) => {
+    const tournament = requireOrganiser(
+      await lockTournament(context, userId, tournamentId),
+      userId,
+    );
+    if (tournament.status === 'finished') return;
+    requireNotEnded(tournament);
+    const matches = await lockMatches(context, { tournamentId });
+    requireAllResolved(matches);
+    await setTournamentStatus(context, tournamentId, 'finished');
+  });
+}
