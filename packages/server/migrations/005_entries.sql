@@ -11,17 +11,25 @@ CREATE TABLE entries (
   screenshot_id uuid REFERENCES images ON DELETE SET NULL,
   txn_ref text,
   reject_reason text,
+  -- Null until the organiser confirms the payment.
+  payment_method text CHECK (payment_method IN ('upi', 'cash')),
+  refund_outcome text CHECK (refund_outcome IN ('refunded', 'declined')),
+  -- Entry ids are public, so the QR pass holds a separate value.
+  pass_code uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   checked_in boolean NOT NULL DEFAULT false,
   no_show boolean NOT NULL DEFAULT false,
   is_drawn boolean NOT NULL DEFAULT false,
   seed integer,
   created_at timestamptz NOT NULL,
+  -- Null while no payment is claimed: before the first screenshot, and after a rejection.
   submitted_at timestamptz,
   UNIQUE (tournament_id, number),
   CHECK (NOT (checked_in AND no_show))
 );
 CREATE INDEX ON entries (category_id, status) INCLUDE (is_drawn);
 CREATE INDEX ON entries (screenshot_id) WHERE screenshot_id IS NOT NULL;
+CREATE INDEX ON entries (txn_ref) WHERE txn_ref IS NOT NULL;
+CREATE INDEX ON images (content_hash);
 
 -- A player without an account, reusable across the categories of one tournament.
 CREATE TABLE placeholders (

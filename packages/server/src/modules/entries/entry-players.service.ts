@@ -1,54 +1,92 @@
+import { normaliseSearchText } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { InvalidFieldsError } from '../../http/errors';
-import { notifyUsers } from '../notifications/notifications.service';
 import { getUserIdByUsername } from '../players/players.service';
-import type { Category } from '../tournaments/categories.schemas';
-import type { TournamentRow } from '../tournaments/tournament-access.service';
 import type { PlayerChoice } from './entries.schemas';
+import { getEntryRole, type EntryAccess } from './entry-access.service';
+import { notifyAboutEntry } from './entry-notifications.service';
 import * as queries from './entry-players.queries';
+import { listEntryRecords, type EntryPlayerRecord } from './entry-records.service';
 
-interface PlayerAddition {
-  tournament: TournamentRow;
-  category: Category;
-  entryId: string;
+type PlayerIdentity = Pick<EntryPlayerRecord, 'userId' | 'placeholderId'>;
+
+export async function createPlaceholder(
+  context: Context,
+  tournamentId: string,
+  name: string,
+): Promise<PlayerIdentity> {
+  const { id } = await queries.insertPlaceholder(context.db, tournamentId, name);
+  return { userId: null, placeholderId: id };
+}
+
+/** The players on the entries that the user made in this tournament. */
+async function listOwnPlayers(
+  context: Context,
+  { userId, tournament }: EntryAccess,
+): Promise<EntryPlayerRecord[]> {
+  return (await listEntryRecords(context, { userId }))
+    .filter((entry) => entry.tournamentId === tournament.id && getEntryRole(entry, userId) === 'entrant')
+    .flatMap((entry) => entry.players);
+}
+
+async function resolvePlayerChoice(
+  context: Context,
+  access: EntryAccess,
+  choice: PlayerChoice,
+  fieldPath: string,
+): Promise<PlayerIdentity> {
+  const { tournament, userId } = access;
+  if (choice.kind === 'account') {
+    return { userId: await getUserIdByUsername(context, choice.username, fieldPath), placeholderId: null };
+  }
+  if (choice.kind === 'typed') {
+    // The partner of another category is the same person, who cannot be on two courts at once.
+    const name = normaliseSearchText(choice.name);
+    const knownPartner = (await listOwnPlayers(context, access)).find(
+      (player) => normaliseSearchText(player.placeholderName ?? '') === name,
+    );
+    return knownPartner ?? createPlaceholder(context, tournament.id, choice.name);
+  }
+  const candidates =
+    tournament.organiserId === userId
+      ? (await listEntryRecords(context, { tournamentId: tournament.id })).flatMap((entry) => entry.players)
+      : await listOwnPlayers(context, access);
+  const player = candidates.find(({ placeholderId }) => placeholderId === choice.placeholderId);
+  if (!player) throw new InvalidFieldsError({ [fieldPath]: 'Type this player’s name again.' });
+  return player;
+}
+
+interface PlayerSlot {
   position: number;
-  choice: PlayerChoice;
-  /** The user who adds the player. Anyone else with an account is invited. */
-  actorId: string;
   /** The form field under which a refusal is shown. */
   fieldPath: string;
 }
 
-/** The caller must hold the tournament's lock. */
-export async function addEntryPlayer(context: Context, addition: PlayerAddition): Promise<void> {
-  const { tournament, category, entryId, position, choice, actorId, fieldPath } = addition;
-  const userId =
-    choice.kind === 'account'
-      ? await getUserIdByUsername(context, choice.username, fieldPath)
-      : null;
-  const placeholder =
-    choice.kind === 'typed'
-      ? await queries.insertPlaceholder(context.db, tournament.id, choice.name)
-      : null;
-  const isAccepted = userId === actorId;
-
-  const isInserted = await queries.insertEntryPlayer(context.db, {
-    entryId,
-    position,
-    userId,
-    isAccepted,
-    categoryId: category.id,
-    placeholderId: placeholder?.id ?? null,
-  });
-  if (!isInserted)
-    throw new InvalidFieldsError({ [fieldPath]: `This player is already in ${category.name}.` });
-
-  if (userId && !isAccepted) {
-    await notifyUsers(context, [userId], {
-      kind: 'entryInvitation',
-      targetId: entryId,
-      title: 'You were added to an entry',
-      body: `${category.name} at ${tournament.name}. Accept or decline.`,
-    });
+/** Anyone with an account, other than the user who adds them, is invited. */
+export async function insertEntryPlayer(
+  context: Context,
+  access: EntryAccess,
+  { userId, placeholderId }: PlayerIdentity,
+  { position, fieldPath }: PlayerSlot,
+): Promise<void> {
+  const player = { userId, placeholderId, isAccepted: userId === access.userId };
+  if (!(await queries.insertEntryPlayer(context.db, access.entry.id, position, player))) {
+    const subject = player.isAccepted ? 'You are' : 'This player is';
+    throw new InvalidFieldsError({ [fieldPath]: `${subject} already in ${access.category.name}.` });
   }
+  if (userId) await notifyAboutEntry(context, access, 'entryInvitation', [userId]);
+}
+
+/** The caller must hold the tournament's lock. */
+export async function addEntryPlayer(
+  context: Context,
+  access: EntryAccess,
+  choice: PlayerChoice,
+  slot: PlayerSlot,
+): Promise<void> {
+  if (slot.position > 0 && access.category.type === 'singles') {
+    throw new InvalidFieldsError({ [slot.fieldPath]: 'A singles entry has one player.' });
+  }
+  const identity = await resolvePlayerChoice(context, access, choice, slot.fieldPath);
+  await insertEntryPlayer(context, access, identity, slot);
 }

@@ -1,4 +1,4 @@
-import type { EntryStatus } from '@shuttle-adda/domain';
+import type { EntryStatus, PaymentMethod, RefundOutcome } from '@shuttle-adda/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryRow, queryRows } from '../../database/query';
@@ -23,6 +23,9 @@ export interface EntryRecord {
   screenshotId: string | null;
   txnRef: string | null;
   rejectReason: string | null;
+  paymentMethod: PaymentMethod | null;
+  refundOutcome: RefundOutcome | null;
+  passCode: string;
   checkedIn: boolean;
   noShow: boolean;
   isDrawn: boolean;
@@ -33,7 +36,7 @@ export interface EntryRecord {
   players: EntryPlayerRecord[];
 }
 
-export type EntryScope = { entryIds: string[] } | { categoryId: string } | { tournamentId: string };
+export type EntryScope = { entryIds: string[] } | { categoryId: string } | { tournamentId: string } | { userId: string } | { passCode: string };
 
 export type NewEntry = Pick<
   EntryRecord,
@@ -42,6 +45,10 @@ export type NewEntry = Pick<
 
 function getScopeCondition(scope: EntryScope): Sql {
   if ('entryIds' in scope) return sql`id = ANY(${scope.entryIds})`;
+  if ('passCode' in scope) return sql`pass_code = ${scope.passCode}`;
+  if ('userId' in scope) {
+    return sql`id IN (SELECT entry_id FROM entry_players WHERE user_id = ${scope.userId})`;
+  }
   return 'categoryId' in scope
     ? sql`category_id = ${scope.categoryId}`
     : sql`tournament_id = ${scope.tournamentId}`;
@@ -51,7 +58,8 @@ export function findEntries(db: Database, scope: EntryScope): Promise<EntryRecor
   return queryRows(
     db,
     sql`SELECT id, tournament_id, category_id, number, status, source, fee_paise, screenshot_id,
-               txn_ref, reject_reason, checked_in, no_show, is_drawn, seed, created_at, submitted_at,
+               txn_ref, reject_reason, payment_method, refund_outcome, pass_code,
+               checked_in, no_show, is_drawn, seed, created_at, submitted_at,
                (SELECT coalesce(json_agg(json_build_object(
                          'userId', user_id, 'placeholderId', placeholder_id,
                          'placeholderName', placeholders.name, 'isAccepted', is_accepted
@@ -82,10 +90,12 @@ export async function updateEntries(db: Database, entries: EntryRecord[]): Promi
           UPDATE entries
           SET status = entry.status, screenshot_id = "screenshotId", txn_ref = "txnRef",
               reject_reason = "rejectReason", checked_in = "checkedIn", no_show = "noShow",
-              is_drawn = "isDrawn", seed = entry.seed, submitted_at = "submittedAt"
+              is_drawn = "isDrawn", seed = entry.seed, submitted_at = "submittedAt",
+              payment_method = "paymentMethod", refund_outcome = "refundOutcome"
           FROM jsonb_to_recordset(${JSON.stringify(entries)}) AS entry (
             id uuid, status text, "screenshotId" uuid, "txnRef" text, "rejectReason" text,
-            "checkedIn" boolean, "noShow" boolean, "isDrawn" boolean, seed integer, "submittedAt" timestamptz)
+            "checkedIn" boolean, "noShow" boolean, "isDrawn" boolean, seed integer, "submittedAt" timestamptz,
+            "paymentMethod" text, "refundOutcome" text)
           WHERE entries.id = entry.id
           RETURNING entries.id, entries.status)
         UPDATE entry_players SET is_active = false
