@@ -7,12 +7,20 @@ import type { TestUser } from './users';
 
 /** A string is a player without an account. */
 export function toPlayerChoice(player: string | TestUser): PlayerChoice {
-  return typeof player === 'string' ? { kind: 'typed', name: player } : { kind: 'account', username: player.username };
+  return typeof player === 'string'
+    ? { kind: 'typed', name: player }
+    : { kind: 'account', username: player.username };
 }
 
 /** Creates a pending entry, or a submitted one in a free category. */
-export function createEntry(player: TestUser, categoryId: string, partner?: string | TestUser): Promise<Entry> {
-  return requireSuccess(player.post<Entry>('/entries', { categoryId, partner: partner && toPlayerChoice(partner) }));
+export function createEntry(
+  player: TestUser,
+  categoryId: string,
+  partner?: string | TestUser,
+): Promise<Entry> {
+  return requireSuccess(
+    player.post<Entry>('/entries', { categoryId, partner: partner && toPlayerChoice(partner) }),
+  );
 }
 
 export interface PaymentProof {
@@ -27,7 +35,10 @@ export async function uploadScreenshot(
   { image, txnRef }: PaymentProof = {},
 ): Promise<ApiResponse<Entry>> {
   const file = image ?? (await createImage(40, 80, `#${randomBytes(3).toString('hex')}`));
-  return player.post(`/entries/${entryId}/screenshot`, createUploadForm('screenshot', file, txnRef ? { txnRef } : {}));
+  return player.post(
+    `/entries/${entryId}/screenshot`,
+    createUploadForm('screenshot', file, txnRef ? { txnRef } : {}),
+  );
 }
 
 export async function createSubmittedEntry(
@@ -36,14 +47,20 @@ export async function createSubmittedEntry(
   { partner, ...proof }: PaymentProof & { partner?: string | TestUser } = {},
 ): Promise<Entry> {
   const entry = await createEntry(player, categoryId, partner);
-  return entry.status === 'submitted' ? entry : requireSuccess(uploadScreenshot(player, entry.id, proof));
+  return entry.status === 'submitted'
+    ? entry
+    : requireSuccess(uploadScreenshot(player, entry.id, proof));
 }
 
 export function approveEntry(organiser: TestUser, entryId: string): Promise<ApiResponse<Entry>> {
   return organiser.patch(`/entries/${entryId}/review`, { decision: 'approve' });
 }
 
-export function rejectEntry(organiser: TestUser, entryId: string, reason: string): Promise<ApiResponse<Entry>> {
+export function rejectEntry(
+  organiser: TestUser,
+  entryId: string,
+  reason: string,
+): Promise<ApiResponse<Entry>> {
   return organiser.patch(`/entries/${entryId}/review`, { decision: 'reject', reason });
 }
 
@@ -68,7 +85,11 @@ export async function acceptInvitation(player: TestUser, entryId: string): Promi
   await requireSuccess(player.post(`/entries/${entryId}/accept`));
 }
 
-export async function checkInEntries(organiser: TestUser, tournamentId: string, entryIds: string[]): Promise<void> {
+export async function checkInEntries(
+  organiser: TestUser,
+  tournamentId: string,
+  entryIds: string[],
+): Promise<void> {
   await requireSuccess(organiser.post(`/tournaments/${tournamentId}/check-ins`, { entryIds }));
 }
 

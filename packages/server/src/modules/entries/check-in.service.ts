@@ -2,6 +2,7 @@ import { indexById, parsePassText } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError, HttpError, NotFoundError } from '../../http/errors';
+import { callNextMatches } from '../schedule/court-queue.service';
 import { getOwnTournament, lockOwnTournament } from '../tournaments/tournament-access.service';
 import { publishTournamentChange } from '../tournaments/tournament-status.service';
 import type { CheckInInput, PassScanResult } from './desk.schemas';
@@ -15,7 +16,10 @@ function requireCheckable({ number, status, noShow }: EntryRecord): void {
     throw new ConflictError('entry_not_approved', `Entry #${number} ${problem}.`);
   }
   if (noShow) {
-    throw new ConflictError('entry_no_show', `Entry #${number} is marked as a no-show. Clear that first.`);
+    throw new ConflictError(
+      'entry_no_show',
+      `Entry #${number} is marked as a no-show. Clear that first.`,
+    );
   }
 }
 
@@ -33,13 +37,22 @@ export function setCheckedIn(
     );
     if (entries.length < new Set(entryIds).size) throw new NotFoundError('entry');
     entries.forEach(requireCheckable);
-    await saveEntryRecords(context, entries.map((entry) => ({ ...entry, checkedIn })));
+    await saveEntryRecords(
+      context,
+      entries.map((entry) => ({ ...entry, checkedIn })),
+    );
     await publishTournamentChange(context, tournamentId);
+    await callNextMatches(context, tournamentId);
   });
 }
 
 /** Checks in the entry whose QR pass holds `text`. */
-export async function scanPass(context: Context, userId: string, tournamentId: string, text: string): Promise<PassScanResult> {
+export async function scanPass(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+  text: string,
+): Promise<PassScanResult> {
   await getOwnTournament(context, userId, tournamentId);
   const passCode = parsePassText(text);
   const [record] = passCode ? await listEntryRecords(context, { passCode }) : [];
@@ -51,6 +64,8 @@ export async function scanPass(context: Context, userId: string, tournamentId: s
 
   const entriesById = indexById(await listDeskEntries(context, userId, tournamentId));
   const entry = getLoadedRecord(entriesById, record.id);
-  const relatedEntries = entry.relatedEntryIds.map((entryId) => getLoadedRecord(entriesById, entryId));
+  const relatedEntries = entry.relatedEntryIds.map((entryId) =>
+    getLoadedRecord(entriesById, entryId),
+  );
   return { entry, relatedEntries, wasCheckedIn: record.checkedIn };
 }

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route';
 import { idParamsSchema, idSchema } from '../../http/schemas';
 import { scanPass, setCheckedIn } from './check-in.service';
-import { accountLinkSchema, checkInSchema, deskEntryInputSchema, deskEntrySchema, passScanResultSchema, passScanSchema, placeholderNameSchema } from './desk.schemas';
+import {
+  accountLinkSchema,
+  checkInSchema,
+  deskEntryInputSchema,
+  deskEntrySchema,
+  passScanResultSchema,
+  passScanSchema,
+  placeholderNameSchema,
+} from './desk.schemas';
 import { listDeskEntries } from './desk.service';
 import { createDeskEntry } from './entries.service';
 import { linkPlaceholder, renamePlaceholder } from './placeholders.service';
@@ -56,7 +64,8 @@ export const deskRoutes: Route[] = [
     summary: 'Link a player who was entered by name to an account',
     params: idParamsSchema,
     body: accountLinkSchema,
-    handle: ({ context, userId, params, body }) => linkPlaceholder(context, userId, params.id, body.username),
+    handle: ({ context, userId, params, body }) =>
+      linkPlaceholder(context, userId, params.id, body.username),
   }),
   defineRoute({
     operationId: 'renamePlaceholder',
@@ -65,6 +74,7 @@ export const deskRoutes: Route[] = [
     summary: 'Correct the name of a player without an account',
     params: idParamsSchema,
     body: placeholderNameSchema,
-    handle: ({ context, userId, params, body }) => renamePlaceholder(context, userId, params.id, body.name),
+    handle: ({ context, userId, params, body }) =>
+      renamePlaceholder(context, userId, params.id, body.name),
   }),
 ];

@@ -15,7 +15,10 @@ export type DeskEntryInput = z.infer<typeof deskEntryInputSchema>;
 
 export const checkInSchema = z.object({
   // Each player of a pair can have one entry in every category.
-  entryIds: z.array(idSchema).min(1).max(2 * MAX_CATEGORY_COUNT),
+  entryIds: z
+    .array(idSchema)
+    .min(1)
+    .max(2 * MAX_CATEGORY_COUNT),
   checkedIn: z.boolean().default(true),
 });
 export type CheckInInput = z.infer<typeof checkInSchema>;

@@ -9,7 +9,9 @@ import { hasAllPlayers, listEntryRecords, type EntryRecord } from './entry-recor
 import { getLoadedRecord, toEntryBasics, toEntryPayment } from './entry-views.service';
 
 function getPlayerKeys(entry: EntryRecord): string[] {
-  return entry.players.flatMap(({ userId, placeholderId }) => [userId, placeholderId].filter((key) => key !== null));
+  return entry.players.flatMap(({ userId, placeholderId }) =>
+    [userId, placeholderId].filter((key) => key !== null),
+  );
 }
 
 /** Returns a function that lists the ids of the other approved entries of an entry's players. */
@@ -20,7 +22,9 @@ function indexRelatedEntries(entries: EntryRecord[]): (entry: EntryRecord) => st
   const membershipsByKey = groupBy(memberships, ({ key }) => key);
   return (entry) => {
     const related = getPlayerKeys(entry).flatMap((key) => membershipsByKey.get(key) ?? []);
-    return [...new Set(related.map(({ entryId }) => entryId))].filter((entryId) => entryId !== entry.id);
+    return [...new Set(related.map(({ entryId }) => entryId))].filter(
+      (entryId) => entryId !== entry.id,
+    );
   };
 }
 
@@ -28,7 +32,11 @@ function indexRelatedEntries(entries: EntryRecord[]): (entry: EntryRecord) => st
  * Every entry of a tournament, by number. The list is not paged, so that the desk can search it
  * and derive its queue, totals and refunds without a connection.
  */
-export async function listDeskEntries(context: Context, userId: string, tournamentId: string): Promise<DeskEntry[]> {
+export async function listDeskEntries(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<DeskEntry[]> {
   const tournament = await getOwnTournament(context, userId, tournamentId);
   const entries = await listEntryRecords(context, { tournamentId });
   const categoriesById = indexById(await listCategories(context, [tournamentId]));

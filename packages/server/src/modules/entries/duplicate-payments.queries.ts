@@ -13,7 +13,11 @@ export interface DuplicateRow {
 }
 
 /** For each of `entryIds`, the organiser's earliest other entries with its reference or screenshot. */
-export function findDuplicates(db: Database, organiserId: string, entryIds: string[]): Promise<DuplicateRow[]> {
+export function findDuplicates(
+  db: Database,
+  organiserId: string,
+  entryIds: string[],
+): Promise<DuplicateRow[]> {
   return queryRows(
     db,
     sql`SELECT entry.id AS entry_id, duplicate.*

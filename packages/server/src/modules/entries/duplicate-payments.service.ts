@@ -12,7 +12,9 @@ export async function loadDuplicates(
   organiserId: string,
   entries: EntryRecord[],
 ): Promise<(entry: EntryRecord) => DuplicatePayment[]> {
-  const unconfirmedIds = entries.filter((entry) => entry.submittedAt && !entry.paymentMethod).map(({ id }) => id);
+  const unconfirmedIds = entries
+    .filter((entry) => entry.submittedAt && !entry.paymentMethod)
+    .map(({ id }) => id);
   const rows = await findDuplicates(context.db, organiserId, unconfirmedIds);
   const others = await listEntryRecords(context, { entryIds: rows.map((row) => row.otherEntryId) });
   const othersById = indexById(others);

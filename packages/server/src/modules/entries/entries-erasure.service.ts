@@ -10,7 +10,10 @@ import { removeUserFromEntry } from './partners.service';
 import { withdrawUndrawnEntry } from './withdrawals.service';
 
 /** Counts the entries in unfinished tournaments that deleting the account takes the user out of. */
-export async function previewEntriesErasure(context: Context, userId: string): Promise<{ activeEntryCount: number }> {
+export async function previewEntriesErasure(
+  context: Context,
+  userId: string,
+): Promise<{ activeEntryCount: number }> {
   const entries = (await listEntryRecords(context, { userId })).filter(
     (entry) => entry.status !== 'withdrawn' && getEntryRole(entry, userId) !== 'invitee',
   );
@@ -22,7 +25,10 @@ export async function previewEntriesErasure(context: Context, userId: string): P
   return { activeEntryCount: activeEntries.length };
 }
 
-async function erasePersonalData(context: Context, { entry, userId }: EntryAccess): Promise<EntryRecord> {
+async function erasePersonalData(
+  context: Context,
+  { entry, userId }: EntryAccess,
+): Promise<EntryRecord> {
   const placeholderId = entry.players.find((player) => player.userId === userId)?.placeholderId;
   if (placeholderId) await renamePlaceholders(context.db, [placeholderId], 'Deleted player');
   if (getEntryRole(entry, userId) !== 'entrant') return entry;

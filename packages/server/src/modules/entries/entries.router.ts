@@ -3,7 +3,12 @@ import { createPageSchema } from '../../http/pagination';
 import { defineGuestRoute, defineRoute, type Route } from '../../http/route';
 import { idParamsSchema } from '../../http/schemas';
 import { deskRoutes } from './desk.router';
-import { entryInputSchema, entrySchema, ownEntriesQuerySchema, partnerInputSchema } from './entries.schemas';
+import {
+  entryInputSchema,
+  entrySchema,
+  ownEntriesQuerySchema,
+  partnerInputSchema,
+} from './entries.schemas';
 import { createEntry } from './entries.service';
 import { namedEntrySchema } from './entry-names.schemas';
 import { listNamedEntries } from './entry-names.service';
@@ -59,7 +64,8 @@ export const entryRoutes: Route[] = [
     summary: 'Add or replace the partner of a doubles entry',
     params: idParamsSchema,
     body: partnerInputSchema,
-    handle: ({ context, userId, params, body }) => setPartner(context, userId, params.id, body.partner),
+    handle: ({ context, userId, params, body }) =>
+      setPartner(context, userId, params.id, body.partner),
   }),
   defineRoute({
     operationId: 'acceptInvitation',

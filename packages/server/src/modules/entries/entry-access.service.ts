@@ -39,7 +39,12 @@ export function canSeePayment({ entry, tournament, userId }: EntryViewpoint): bo
   return tournament.organiserId === userId || getEntryRole(entry, userId) === 'entrant';
 }
 
-export function listActions({ entry, category, tournament, userId }: EntryViewpoint): EntryAction[] {
+export function listActions({
+  entry,
+  category,
+  tournament,
+  userId,
+}: EntryViewpoint): EntryAction[] {
   return listEntryActions({
     status: entry.status,
     isDrawn: entry.isDrawn,

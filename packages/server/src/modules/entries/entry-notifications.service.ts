@@ -7,7 +7,10 @@ import { getEntryUserIds } from './entry-records.service';
 // The rejection reason is not in the text: a partner gets the item too, and must not read it.
 const MESSAGES = {
   entryApproved: { title: 'Entry approved', detail: 'Show your pass at the desk to check in.' },
-  entryRejected: { title: 'Entry needs attention', detail: 'It was rejected, and can be sent again.' },
+  entryRejected: {
+    title: 'Entry needs attention',
+    detail: 'It was rejected, and can be sent again.',
+  },
   entryInvitation: { title: 'You were added to an entry', detail: 'Accept or decline.' },
   entryWithdrawn: { title: 'Entry withdrawn', detail: 'The entry is out of the tournament.' },
   invitationDeclined: { title: 'A player left an entry', detail: 'See who is on it now.' },

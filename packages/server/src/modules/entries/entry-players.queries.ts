@@ -34,7 +34,11 @@ export async function deleteEntryPlayers(
   );
 }
 
-export async function acceptInvitation(db: Database, entryId: string, userId: string): Promise<void> {
+export async function acceptInvitation(
+  db: Database,
+  entryId: string,
+  userId: string,
+): Promise<void> {
   await execute(
     db,
     sql`UPDATE entry_players SET is_accepted = true WHERE entry_id = ${entryId} AND user_id = ${userId}`,
@@ -56,7 +60,10 @@ export function findPlaceholder(
   db: Database,
   placeholderId: string,
 ): Promise<{ tournamentId: string } | null> {
-  return queryOptionalRow(db, sql`SELECT tournament_id FROM placeholders WHERE id = ${placeholderId}`);
+  return queryOptionalRow(
+    db,
+    sql`SELECT tournament_id FROM placeholders WHERE id = ${placeholderId}`,
+  );
 }
 
 export async function renamePlaceholders(

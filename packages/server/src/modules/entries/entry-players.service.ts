@@ -25,7 +25,9 @@ async function listOwnPlayers(
   { userId, tournament }: EntryAccess,
 ): Promise<EntryPlayerRecord[]> {
   return (await listEntryRecords(context, { userId }))
-    .filter((entry) => entry.tournamentId === tournament.id && getEntryRole(entry, userId) === 'entrant')
+    .filter(
+      (entry) => entry.tournamentId === tournament.id && getEntryRole(entry, userId) === 'entrant',
+    )
     .flatMap((entry) => entry.players);
 }
 
@@ -37,7 +39,10 @@ async function resolvePlayerChoice(
 ): Promise<PlayerIdentity> {
   const { tournament, userId } = access;
   if (choice.kind === 'account') {
-    return { userId: await getUserIdByUsername(context, choice.username, fieldPath), placeholderId: null };
+    return {
+      userId: await getUserIdByUsername(context, choice.username, fieldPath),
+      placeholderId: null,
+    };
   }
   if (choice.kind === 'typed') {
     // The partner of another category is the same person, who cannot be on two courts at once.
@@ -49,7 +54,9 @@ async function resolvePlayerChoice(
   }
   const candidates =
     tournament.organiserId === userId
-      ? (await listEntryRecords(context, { tournamentId: tournament.id })).flatMap((entry) => entry.players)
+      ? (await listEntryRecords(context, { tournamentId: tournament.id })).flatMap(
+          (entry) => entry.players,
+        )
       : await listOwnPlayers(context, access);
   const player = candidates.find(({ placeholderId }) => placeholderId === choice.placeholderId);
   if (!player) throw new InvalidFieldsError({ [fieldPath]: 'Type this player’s name again.' });

@@ -36,7 +36,12 @@ export interface EntryRecord {
   players: EntryPlayerRecord[];
 }
 
-export type EntryScope = { entryIds: string[] } | { categoryId: string } | { tournamentId: string } | { userId: string } | { passCode: string };
+export type EntryScope =
+  | { entryIds: string[] }
+  | { categoryId: string }
+  | { tournamentId: string }
+  | { userId: string }
+  | { passCode: string };
 
 export type NewEntry = Pick<
   EntryRecord,

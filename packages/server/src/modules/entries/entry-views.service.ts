@@ -44,7 +44,18 @@ export function toEntryBasics(viewpoint: EntryViewpoint, named: NamedEntry): Ent
     return { player, state: userId ? 'invited' : 'withoutAccount', placeholderId } as const;
   });
   const actions = listActions(viewpoint);
-  return { id, number, name: named.name, members, status, feePaise, checkedIn, noShow, isDrawn, actions };
+  return {
+    id,
+    number,
+    name: named.name,
+    members,
+    status,
+    feePaise,
+    checkedIn,
+    noShow,
+    isDrawn,
+    actions,
+  };
 }
 
 export function toEntryPayment({ entry, category, tournament }: EntryViewpoint): EntryPayment {
@@ -65,8 +76,11 @@ function toEntry(access: EntryAccess<queries.EntryTournamentRow>, named: NamedEn
   const basics = toEntryBasics(access, named);
   const viewerRole = getEntryRole(entry, userId);
   const isPayable =
-    basics.actions.includes('submit') && isAwaitingPayment(entry.status) && !isCategoryFull(category);
-  const hasPass = entry.status === 'approved' && (viewerRole === 'entrant' || viewerRole === 'partner');
+    basics.actions.includes('submit') &&
+    isAwaitingPayment(entry.status) &&
+    !isCategoryFull(category);
+  const hasPass =
+    entry.status === 'approved' && (viewerRole === 'entrant' || viewerRole === 'partner');
   return {
     ...basics,
     category,
@@ -78,7 +92,11 @@ function toEntry(access: EntryAccess<queries.EntryTournamentRow>, named: NamedEn
   };
 }
 
-async function toEntries(context: Context, userId: string, records: EntryRecord[]): Promise<Entry[]> {
+async function toEntries(
+  context: Context,
+  userId: string,
+  records: EntryRecord[],
+): Promise<Entry[]> {
   const tournamentIds = records.map((entry) => entry.tournamentId);
   const tournamentsById = indexById(await queries.findEntryTournaments(context.db, tournamentIds));
   const categoriesById = indexById(await listCategories(context, tournamentIds));

@@ -8,7 +8,11 @@ import { addEntryPlayer, createPlaceholder } from './entry-players.service';
 import { getEntryUserIds, saveEntryRecords } from './entry-records.service';
 
 /** Bounds the invitations that one user can put in other people's inboxes. */
-export const INVITATION_LIMIT: RateLimit = { name: 'invitation', maxAttempts: 100, windowSeconds: 3600 };
+export const INVITATION_LIMIT: RateLimit = {
+  name: 'invitation',
+  maxAttempts: 100,
+  windowSeconds: 3600,
+};
 
 /** Adds a partner, or replaces the present one. */
 export async function setPartner(
@@ -48,9 +52,14 @@ export async function removeUserFromEntry(context: Context, access: EntryAccess)
     } else if (player.placeholderId && !player.isAccepted) {
       players.push({ ...player, userId: null });
     } else if (entry.isDrawn || isOnlyPlayer) {
-      const placeholder = await createPlaceholder(context, tournament.id, `Unnamed player #${entry.number}`);
+      const placeholder = await createPlaceholder(
+        context,
+        tournament.id,
+        `Unnamed player #${entry.number}`,
+      );
       players.push({ ...placeholder, isAccepted: false });
-      if (!entry.isDrawn) await saveEntryRecords(context, [{ ...entry, status: 'withdrawn', checkedIn: false }]);
+      if (!entry.isDrawn)
+        await saveEntryRecords(context, [{ ...entry, status: 'withdrawn', checkedIn: false }]);
     }
   }
   await queries.deleteEntryPlayers(context.db, entry.id, [0, 1]);
@@ -60,7 +69,10 @@ export async function removeUserFromEntry(context: Context, access: EntryAccess)
 
   if (entry.status === 'withdrawn') return;
   const organiserIds = entry.status === 'approved' ? [tournament.organiserId] : [];
-  await notifyAboutEntry(context, access, 'invitationDeclined', [...getEntryUserIds(entry), ...organiserIds]);
+  await notifyAboutEntry(context, access, 'invitationDeclined', [
+    ...getEntryUserIds(entry),
+    ...organiserIds,
+  ]);
 }
 
 /** Declines an invitation, or takes an accepted partner out of the pair. */

@@ -4,7 +4,13 @@ import { IMAGE_CONTENT_TYPE, imageQuerySchema } from '../images/images.schemas';
 import { refundInputSchema } from './desk.schemas';
 import { entrySchema, reviewSchema, screenshotFieldsSchema } from './entries.schemas';
 import { getEntry } from './entry-views.service';
-import { readScreenshot, recordCashPayment, resubmitFreeEntry, reviewEntry, submitScreenshot } from './payments.service';
+import {
+  readScreenshot,
+  recordCashPayment,
+  resubmitFreeEntry,
+  reviewEntry,
+  submitScreenshot,
+} from './payments.service';
 import { setRefundOutcome } from './withdrawals.service';
 
 export const paymentRoutes: Route[] = [
@@ -30,7 +36,8 @@ export const paymentRoutes: Route[] = [
     params: idParamsSchema,
     query: imageQuerySchema,
     response: IMAGE_CONTENT_TYPE,
-    handle: ({ context, userId, params, query }) => readScreenshot(context, userId, params.id, query.size),
+    handle: ({ context, userId, params, query }) =>
+      readScreenshot(context, userId, params.id, query.size),
   }),
   defineRoute({
     operationId: 'resubmitFreeEntry',
@@ -68,6 +75,7 @@ export const paymentRoutes: Route[] = [
     summary: 'Mark an entry on the refunds list as refunded, as owed nothing, or as due again',
     params: idParamsSchema,
     body: refundInputSchema,
-    handle: ({ context, userId, params, body }) => setRefundOutcome(context, userId, params.id, body.outcome),
+    handle: ({ context, userId, params, body }) =>
+      setRefundOutcome(context, userId, params.id, body.outcome),
   }),
 ];

@@ -8,7 +8,13 @@ import { deleteImages, encodeImage, readImage, saveImage } from '../images/image
 import { requireNotEnded, requireOrganiser } from '../tournaments/tournament-access.service';
 import type { EntryReview } from './entries.schemas';
 import { requireFreeSlot } from './entries.service';
-import { canSeePayment, changeEntry, getEntryAccess, requireAction, type EntryAccess } from './entry-access.service';
+import {
+  canSeePayment,
+  changeEntry,
+  getEntryAccess,
+  requireAction,
+  type EntryAccess,
+} from './entry-access.service';
 import { notifyAboutEntry } from './entry-notifications.service';
 import { saveEntryRecords, type EntryRecord } from './entry-records.service';
 
@@ -33,12 +39,18 @@ export async function submitScreenshot(
   await changeEntry(context, userId, entryId, async (context, access) => {
     requireAction(access, 'submit');
     const screenshotId = await saveImage(context, image);
-    await saveEntryRecords(context, [{ ...toSubmitted(context, access.entry), screenshotId, txnRef: txnRef || null }]);
+    await saveEntryRecords(context, [
+      { ...toSubmitted(context, access.entry), screenshotId, txnRef: txnRef || null },
+    ]);
     await deleteImages(context, [access.entry.screenshotId]);
   });
 }
 
-export function resubmitFreeEntry(context: Context, userId: string, entryId: string): Promise<void> {
+export function resubmitFreeEntry(
+  context: Context,
+  userId: string,
+  entryId: string,
+): Promise<void> {
   return changeEntry(context, userId, entryId, async (context, access) => {
     requireAction(access, 'submit');
     if (access.entry.feePaise > 0) {
@@ -59,19 +71,33 @@ export async function readScreenshot(
   return readImage(context, access.entry.screenshotId, size);
 }
 
-async function approveEntry(context: Context, access: EntryAccess, paymentMethod: PaymentMethod): Promise<void> {
+async function approveEntry(
+  context: Context,
+  access: EntryAccess,
+  paymentMethod: PaymentMethod,
+): Promise<void> {
   requireFreeSlot(access.category);
-  await saveEntryRecords(context, [{ ...toSubmitted(context, access.entry), status: 'approved', paymentMethod }]);
+  await saveEntryRecords(context, [
+    { ...toSubmitted(context, access.entry), status: 'approved', paymentMethod },
+  ]);
   await notifyAboutEntry(context, access, 'entryApproved');
 }
 
 function createStatusConflict({ status }: EntryRecord): ConflictError {
-  const message = status === 'pending' ? 'This entry has no payment to review yet.' : `This entry was already ${status}.`;
+  const message =
+    status === 'pending'
+      ? 'This entry has no payment to review yet.'
+      : `This entry was already ${status}.`;
   return new ConflictError('entry_not_submitted', message);
 }
 
 /** Repeating a decision has no effect, so a request whose response was lost can be sent again. */
-export function reviewEntry(context: Context, userId: string, entryId: string, review: EntryReview): Promise<void> {
+export function reviewEntry(
+  context: Context,
+  userId: string,
+  entryId: string,
+  review: EntryReview,
+): Promise<void> {
   return changeEntry(context, userId, entryId, async (context, access) => {
     const { entry, tournament } = access;
     requireNotEnded(requireOrganiser(tournament, userId));
@@ -79,13 +105,19 @@ export function reviewEntry(context: Context, userId: string, entryId: string, r
     if (entry.status !== 'submitted') throw createStatusConflict(entry);
     if (review.decision === 'approve') return approveEntry(context, access, 'upi');
 
-    await saveEntryRecords(context, [{ ...entry, status: 'rejected', rejectReason: review.reason, submittedAt: null }]);
+    await saveEntryRecords(context, [
+      { ...entry, status: 'rejected', rejectReason: review.reason, submittedAt: null },
+    ]);
     await notifyAboutEntry(context, access, 'entryRejected');
   });
 }
 
 /** Approves an entry that was started in the app and then paid at the desk. */
-export function recordCashPayment(context: Context, userId: string, entryId: string): Promise<void> {
+export function recordCashPayment(
+  context: Context,
+  userId: string,
+  entryId: string,
+): Promise<void> {
   return changeEntry(context, userId, entryId, async (context, access) => {
     const { entry, tournament } = access;
     requireNotEnded(requireOrganiser(tournament, userId));

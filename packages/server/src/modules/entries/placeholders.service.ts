@@ -23,14 +23,24 @@ function changePlaceholder(
   });
 }
 
-export function renamePlaceholder(context: Context, userId: string, placeholderId: string, name: string): Promise<void> {
+export function renamePlaceholder(
+  context: Context,
+  userId: string,
+  placeholderId: string,
+  name: string,
+): Promise<void> {
   return changePlaceholder(context, userId, placeholderId, (context) =>
     queries.renamePlaceholders(context.db, [placeholderId], name),
   );
 }
 
 /** Invites the account to every entry of the placeholder, which keeps its name until they accept. */
-export function linkPlaceholder(context: Context, userId: string, placeholderId: string, username: string): Promise<void> {
+export function linkPlaceholder(
+  context: Context,
+  userId: string,
+  placeholderId: string,
+  username: string,
+): Promise<void> {
   return changePlaceholder(context, userId, placeholderId, async (context, tournament) => {
     const linkedUserId = await getUserIdByUsername(context, username, 'username');
     for (const entry of await listEntryRecords(context, { tournamentId: tournament.id })) {
@@ -40,9 +50,19 @@ export function linkPlaceholder(context: Context, userId: string, placeholderId:
       if (player.isAccepted) {
         throw new ConflictError('already_linked', 'This player is already linked to an account.');
       }
-      const access = { userId, entry, tournament, category: await getCategory(context, entry.categoryId) };
+      const access = {
+        userId,
+        entry,
+        tournament,
+        category: await getCategory(context, entry.categoryId),
+      };
       await queries.deleteEntryPlayers(context.db, entry.id, [position]);
-      await insertEntryPlayer(context, access, { userId: linkedUserId, placeholderId }, { position, fieldPath: 'username' });
+      await insertEntryPlayer(
+        context,
+        access,
+        { userId: linkedUserId, placeholderId },
+        { position, fieldPath: 'username' },
+      );
     }
   });
 }

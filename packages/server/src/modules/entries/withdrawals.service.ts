@@ -12,14 +12,18 @@ export async function withdrawUndrawnEntry(context: Context, access: EntryAccess
   const { entry, tournament } = access;
   await saveEntryRecords(context, [{ ...entry, status: 'withdrawn', checkedIn: false }]);
   const organiserIds = entry.submittedAt ? [tournament.organiserId] : [];
-  await notifyAboutEntry(context, access, 'entryWithdrawn', [...getEntryUserIds(entry), ...organiserIds]);
+  await notifyAboutEntry(context, access, 'entryWithdrawn', [
+    ...getEntryUserIds(entry),
+    ...organiserIds,
+  ]);
 }
 
 export function withdrawEntry(context: Context, userId: string, entryId: string): Promise<void> {
   return changeEntry(context, userId, entryId, async (context, access) => {
     if (access.entry.status === 'withdrawn') return;
     requireAction(access, 'withdraw');
-    if (access.entry.isDrawn) throw new ConflictError('entry_drawn', 'Withdraw this entry in the draw editor.');
+    if (access.entry.isDrawn)
+      throw new ConflictError('entry_drawn', 'Withdraw this entry in the draw editor.');
     await withdrawUndrawnEntry(context, access);
   });
 }
