@@ -3,6 +3,7 @@ export * from './india-time';
 export * from './levels';
 export * from './money';
 export * from './names';
+export * from './phone';
 export * from './states';
 export * from './time-format';
 export * from './uploads';

@@ -1,1 +1,11 @@
-export {};
+export * from './availability';
+export * from './booking-rules';
+export * from './checklist';
+export * from './coordinates';
+export * from './day-sheet';
+export * from './edit-impact';
+export * from './hours';
+export * from './pricing';
+export * from './schedule-format';
+export * from './slots';
+export * from './types';
