@@ -16,7 +16,7 @@ interface GameTime {
 
 /** The terms on which a player joined a game. */
 interface GameTerms extends GameTime {
-  venueId: string;
+  venue: { id: string; name: string };
   level: PlayerLevel;
   costPerPlayerPaise: number;
   notes: string;
@@ -42,13 +42,13 @@ export function formatPlacesLeft(game: { slots: number; playerCount: number }): 
 /** One sentence for each changed term, for the players' inbox. */
 export function describeGameChanges(
   previous: GameTerms,
-  next: GameTerms & { venueName: string },
+  next: GameTerms,
 ): string[] {
   const changes: string[] = [];
   if (formatGameTime(previous) !== formatGameTime(next)) {
     changes.push(`New time: ${formatGameTime(next)}.`);
   }
-  if (previous.venueId !== next.venueId) changes.push(`New venue: ${next.venueName}.`);
+  if (previous.venue.id !== next.venue.id) changes.push(`New venue: ${next.venue.name}.`);
   if (previous.costPerPlayerPaise !== next.costPerPlayerPaise) {
     changes.push(`New cost per player: ${formatGameCost(next.costPerPlayerPaise)}.`);
   }

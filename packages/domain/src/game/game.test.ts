@@ -59,8 +59,7 @@ describe('describeGameChanges', () => {
   const terms = {
     startsAt,
     durationMin: 60,
-    venueId: 'lakeview',
-    venueName: 'Lakeview',
+    venue: { id: 'lakeview', name: 'Lakeview' },
     level: 'Open',
     costPerPlayerPaise: 12_000,
     notes: '',

@@ -1,0 +1,75 @@
+import sql, { type Sql } from 'sql-template-tag';
+import type { Database } from '../../database/pool';
+import { queryColumn, queryRow, queryRows } from '../../database/query';
+import type { VenueSummary } from '../venues/venue-choice.schemas';
+import type { Place } from './search.schemas';
+
+const MAX_PLACE_COUNT = 5;
+const MAX_VENUE_COUNT = 10;
+const MAX_CORRECTION_COUNT = 3;
+
+export interface MatchCriteria {
+  tsquery: string;
+  preferredCity: string;
+  now: Date;
+}
+
+/** A typed venue can be found only while it has an upcoming game. */
+function getFindableCondition(now: Date): Sql {
+  return sql`venues.status <> 'draft' AND (venues.status = 'published' OR (
+    SELECT true FROM games
+    WHERE venue_id = venues.id AND games.status = 'scheduled' AND starts_at > ${now} LIMIT 1))`;
+}
+
+/** Splits `text` exactly as the indexed names were split. */
+export function splitWords(db: Database, text: string): Promise<string[]> {
+  return queryColumn(db, sql`SELECT unnest(split_search_words(${text}))`);
+}
+
+export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place[]> {
+  const { tsquery, preferredCity, now } = criteria;
+  // OFFSET 0 keeps the sort below the venue check, which then stops at the limit.
+  return queryRows(
+    db,
+    sql`SELECT city, state, area FROM (
+          SELECT city, state, area FROM search_places WHERE search_words @@ ${tsquery}::tsquery
+          ORDER BY area <> '', city <> ${preferredCity}, city, area OFFSET 0) places
+        WHERE (SELECT true FROM venues
+               WHERE (city, state) = (places.city, places.state) AND area >= places.area
+                 AND places.area IN ('', area) AND ${getFindableCondition(now)} LIMIT 1)
+        LIMIT ${MAX_PLACE_COUNT}`,
+  );
+}
+
+export function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
+  const { tsquery, preferredCity, now } = criteria;
+  const selectVenues = (cityCondition: Sql): Sql => sql`
+    SELECT id, name, address, area, city, state, status = 'published' AS is_listed FROM venues
+    WHERE search_words @@ ${tsquery}::tsquery AND ${cityCondition} AND ${getFindableCondition(now)}
+    LIMIT ${MAX_VENUE_COUNT}`;
+  return queryRows(
+    db,
+    sql`SELECT * FROM (
+          (${selectVenues(sql`city = ${preferredCity}`)})
+          UNION ALL (${selectVenues(sql`city <> ${preferredCity}`)})
+          LIMIT ${MAX_VENUE_COUNT}) matches
+        ORDER BY city <> ${preferredCity}, NOT is_listed, name, id`,
+  );
+}
+
+/** Known words that resemble or contain `word`, most similar first. */
+export async function findSimilarWords(
+  db: Database,
+  word: string,
+  extraWords: string[],
+): Promise<string[]> {
+  const { words } = await queryRow<{ words: string[] }>(
+    db,
+    sql`SELECT ARRAY(
+          SELECT word FROM (SELECT word FROM search_vocabulary
+                            UNION ALL SELECT unnest(${extraWords}::text[])) known
+          WHERE word % ${word} OR word LIKE ${`%${word}%`}
+          ORDER BY word <-> ${word}, word LIMIT ${MAX_CORRECTION_COUNT}) AS words`,
+  );
+  return words;
+}
