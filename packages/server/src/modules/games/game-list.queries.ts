@@ -1,4 +1,4 @@
-import { addDays, createIndiaInstant } from '@shuttle-adda/domain';
+import { addDays, createIndiaInstant, type Coordinates } from '@shuttle-adda/domain';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { queryRows } from '../../database/query';
@@ -8,7 +8,6 @@ import type { GameFilter, GamePageQuery, JoinedGamesQuery } from './games.schema
 export interface GameListRow extends GameRow {
   /** The first sort key: the chord on the unit sphere in a list by distance, otherwise 0. */
   sortDistance: number;
-  distanceMetres: number | null;
 }
 
 function getFilterConditions(filter: GameFilter, now: Date): Sql[] {
@@ -26,18 +25,10 @@ function getFilterConditions(filter: GameFilter, now: Date): Sql[] {
   return conditions;
 }
 
-function getChord(near: NonNullable<GameFilter['near']>): Sql {
-  return sql`games.position <-> to_unit_vector(${near.latitude}, ${near.longitude})`;
-}
-
-function getDistanceMetres(chord: Sql): Sql {
-  return sql`CASE WHEN venues.status = 'published' THEN chord_to_metres(${chord}) END`;
-}
-
 function queryPageByDate(
   db: Database,
   conditions: Sql[],
-  { cursor, limit, near }: GamePageQuery & Pick<GameFilter, 'near'>,
+  { cursor, limit }: GamePageQuery,
   isLatestFirst: boolean,
 ): Promise<GameListRow[]> {
   const [comparison, direction] = isLatestFirst ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
@@ -46,8 +37,7 @@ function queryPageByDate(
     : [];
   return queryRows(
     db,
-    sql`SELECT ${GAME_COLUMNS}, 0 AS sort_distance,
-               ${near ? getDistanceMetres(getChord(near)) : sql`NULL`} AS distance_metres
+    sql`SELECT ${GAME_COLUMNS}, 0 AS sort_distance
         FROM (SELECT * FROM games WHERE ${join([...conditions, ...afterCursor], ' AND ')}
               ORDER BY starts_at ${direction}, id ${direction} LIMIT ${limit + 1}) games
         JOIN venues ON venues.id = venue_id
@@ -65,12 +55,12 @@ export function findGamesByDate(
 
 export function findNearestGames(
   db: Database,
-  near: NonNullable<GameFilter['near']>,
+  near: Coordinates,
   filter: GameFilter,
   now: Date,
 ): Promise<GameListRow[]> {
   const { cursor, limit } = filter;
-  const chord = getChord(near);
+  const chord = sql`position <-> to_unit_sphere(${near.latitude}, ${near.longitude})`;
   const conditions = [...getFilterConditions(filter, now), sql`position IS NOT NULL`];
   if (cursor) {
     conditions.push(sql`(${chord}, starts_at, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})`);
@@ -78,10 +68,10 @@ export function findNearestGames(
   // A second sort key would disable the KNN index scan, so the innermost query keeps all ties.
   return queryRows(
     db,
-    sql`SELECT ${GAME_COLUMNS}, sort_distance, ${getDistanceMetres(sql`sort_distance`)} AS distance_metres
+    sql`SELECT ${GAME_COLUMNS}, sort_distance
         FROM (SELECT * FROM (
                 SELECT *, ${chord} AS sort_distance FROM games WHERE ${join(conditions, ' AND ')}
-                ORDER BY sort_distance FETCH FIRST (${limit + 1}::integer) ROWS WITH TIES) nearest
+                ORDER BY sort_distance FETCH FIRST ${limit + 1} ROWS WITH TIES) nearest
               ORDER BY sort_distance, starts_at, id LIMIT ${limit + 1}) games
         JOIN venues ON venues.id = venue_id
         ORDER BY sort_distance, starts_at, games.id`,

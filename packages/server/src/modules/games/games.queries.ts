@@ -1,9 +1,9 @@
-import type { PlayerLevel } from '@shuttle-adda/domain';
+import type { Coordinates, PlayerLevel } from '@shuttle-adda/domain';
 import sql from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryOptionalRow, queryRow } from '../../database/query';
 import type { VenueSummary } from '../venues/venue-choice.schemas';
-import type { Game, GameInput } from './games.schemas';
+import type { GameInput } from './games.schemas';
 
 export interface GameRow {
   id: string;
@@ -18,9 +18,11 @@ export interface GameRow {
   /** In joining order. */
   playerIds: string[];
   venue: VenueSummary;
+  /** Null for a typed venue, which is stored at the centre of its city. */
+  position: Coordinates | null;
 }
 
-export type GameDetailRow = GameRow & Pick<Game, 'notes' | 'position'>;
+export type GameDetailRow = GameRow & { notes: string };
 type GameValues = Omit<GameInput, 'venue'> & { venueId: string };
 
 /** The columns of `GameRow`, from `games JOIN venues`. */
@@ -29,14 +31,14 @@ export const GAME_COLUMNS = sql`
   cost_per_player_paise, slots, player_count,
   (SELECT json_agg(user_id ORDER BY join_order) FROM game_players WHERE game_id = games.id) AS player_ids,
   json_build_object('id', venues.id, 'name', name, 'address', address, 'area', venues.area,
-    'city', venues.city, 'state', venues.state, 'isListed', venues.status = 'published') AS venue`;
+    'city', venues.city, 'state', venues.state, 'isListed', venues.status = 'published') AS venue,
+  CASE WHEN venues.status = 'published'
+       THEN json_build_object('latitude', latitude, 'longitude', longitude) END AS position`;
 
 export function findGame(db: Database, gameId: string): Promise<GameDetailRow | null> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${GAME_COLUMNS}, notes,
-               CASE WHEN venues.status = 'published'
-                    THEN json_build_object('latitude', latitude, 'longitude', longitude) END AS position
+    sql`SELECT ${GAME_COLUMNS}, notes
         FROM games JOIN venues ON venues.id = venue_id WHERE games.id = ${gameId}`,
   );
 }

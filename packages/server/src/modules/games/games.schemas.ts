@@ -22,7 +22,7 @@ import {
 import { cityNameSchema } from '../cities/cities.schemas';
 import { playerSchema } from '../players/players.schemas';
 import { venueChoiceSchema, venueSummarySchema } from '../venues/venue-choice.schemas';
-import { nearSchema } from '../venues/position.schemas';
+import { nearSchema } from '../venues/venue-list.schemas';
 
 const DURATION_HINT = `Choose ${formatDuration(MIN_GAME_MINUTES)} to ${formatDuration(MAX_GAME_MINUTES)}.`;
 const SLOTS_HINT = `Choose ${MIN_GAME_SLOTS} to ${MAX_GAME_SLOTS} players.`;
@@ -62,7 +62,7 @@ export const gameSummarySchema = z
     players: z.array(playerSchema),
     venue: venueSummarySchema,
     /** Null without `near`, and for a typed venue, whose exact position is unknown. */
-    distanceMetres: z.int().nullable(),
+    distanceKm: z.number().nullable(),
     viewerRole: z.enum(['host', 'player', 'viewer']),
   })
   .meta({ id: 'GameSummary' });
@@ -70,7 +70,7 @@ export type GameSummary = z.infer<typeof gameSummarySchema>;
 
 export const gameSchema = z
   .object({
-    ...gameSummarySchema.omit({ distanceMetres: true }).shape,
+    ...gameSummarySchema.omit({ distanceKm: true }).shape,
     notes: z.string(),
     /** Null for a typed venue. */
     position: z.object({ latitude: z.number(), longitude: z.number() }).nullable(),

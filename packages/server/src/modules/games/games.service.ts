@@ -1,7 +1,8 @@
-import { getGameStatus } from '@shuttle-adda/domain';
+import { getDistanceKm, getGameStatus } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { NotFoundError } from '../../http/errors';
 import { createPage, type Page } from '../../http/pagination';
+import { resolveCity } from '../cities/cities.service';
 import { loadPlayers } from '../players/players.service';
 import * as listQueries from './game-list.queries';
 import * as queries from './games.queries';
@@ -18,7 +19,7 @@ async function createSummaryPage(
   context: Context,
   viewerId: string | null,
   rows: listQueries.GameListRow[],
-  limit: number,
+  { limit, near }: Pick<GameFilter, 'limit' | 'near'>,
 ): Promise<Page<GameSummary>> {
   const page = createPage(rows, limit, (row) => [row.sortDistance, row.startsAt, row.id]);
   const getFirstPlayerIds = (row: queries.GameRow): string[] =>
@@ -30,6 +31,7 @@ async function createSummaryPage(
     status: getGameStatus(row, now),
     players: getFirstPlayerIds(row).map(getPlayer),
     viewerRole: getViewerRole(row, viewerId),
+    distanceKm: near && row.position ? getDistanceKm(near, row.position) : null,
   }));
   return { items, nextCursor: page.nextCursor };
 }
@@ -41,11 +43,13 @@ export async function listGames(
   filter: GameFilter,
 ): Promise<Page<GameSummary>> {
   const now = context.clock.now();
+  const { near, state, venueId } = filter;
+  const city = filter.city && state ? resolveCity(filter.city, state).city : filter.city;
   const rows =
-    filter.near && !filter.city && !filter.venueId
-      ? await listQueries.findNearestGames(context.db, filter.near, filter, now)
-      : await listQueries.findGamesByDate(context.db, filter, now);
-  return createSummaryPage(context, viewerId, rows, filter.limit);
+    near && !city && !venueId
+      ? await listQueries.findNearestGames(context.db, near, filter, now)
+      : await listQueries.findGamesByDate(context.db, { ...filter, city }, now);
+  return createSummaryPage(context, viewerId, rows, filter);
 }
 
 export async function listJoinedGames(
@@ -54,7 +58,7 @@ export async function listJoinedGames(
   query: JoinedGamesQuery,
 ): Promise<Page<GameSummary>> {
   const rows = await listQueries.findJoinedGames(context.db, userId, query, context.clock.now());
-  return createSummaryPage(context, userId, rows, query.limit);
+  return createSummaryPage(context, userId, rows, query);
 }
 
 export async function getGameRow(context: Context, gameId: string): Promise<queries.GameDetailRow> {

@@ -29,6 +29,7 @@ export function splitWords(db: Database, text: string): Promise<string[]> {
 export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place[]> {
   const { tsquery, preferredCity, now } = criteria;
   // OFFSET 0 keeps the sort below the venue check, which then stops at the limit.
+  // `area >=` is implied by the next condition, but starts the index scan at that area.
   return queryRows(
     db,
     sql`SELECT city, state, area FROM (
@@ -36,7 +37,7 @@ export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place
           ORDER BY area <> '', city <> ${preferredCity}, city, area OFFSET 0) places
         WHERE (SELECT true FROM venues
                WHERE (city, state) = (places.city, places.state) AND area >= places.area
-                 AND places.area IN ('', area) AND ${getFindableCondition(now)} LIMIT 1)
+                 AND (places.area = '' OR area = places.area) AND ${getFindableCondition(now)} LIMIT 1)
         LIMIT ${MAX_PLACE_COUNT}`,
   );
 }
