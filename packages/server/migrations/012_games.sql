@@ -23,7 +23,7 @@ CREATE INDEX ON games (host_id);
 CREATE INDEX ON games (venue_id, starts_at);
 CREATE INDEX ON games (starts_at, id) WHERE status = 'scheduled';
 CREATE INDEX ON games (city, starts_at, id) WHERE status = 'scheduled';
-CREATE INDEX ON games (city, area, starts_at, id) WHERE status = 'scheduled';
+CREATE INDEX ON games (city, lower(area), starts_at, id) WHERE status = 'scheduled';
 CREATE INDEX ON games USING gist (position, starts_at) WHERE status = 'scheduled';
 
 CREATE FUNCTION copy_venue_location() RETURNS trigger LANGUAGE plpgsql AS $$

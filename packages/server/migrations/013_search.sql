@@ -10,7 +10,7 @@ RETURN array_remove(regexp_split_to_array(
 ALTER TABLE venues ADD COLUMN search_words tsvector GENERATED ALWAYS AS (
   array_to_tsvector(split_search_words(name || ' ' || area || ' ' || city))) STORED;
 CREATE INDEX ON venues USING gin (search_words) WITH (fastupdate = off) WHERE status <> 'draft';
-CREATE INDEX ON venues (city, state, area) WHERE status <> 'draft';
+CREATE INDEX ON venues (city, state, lower(area)) WHERE status <> 'draft';
 
 -- Every city (with an empty area) and every area that a venue has named.
 CREATE TABLE search_places (
@@ -18,9 +18,9 @@ CREATE TABLE search_places (
   state text NOT NULL,
   area text NOT NULL,
   search_words tsvector GENERATED ALWAYS AS (
-    array_to_tsvector(split_search_words(area || ' ' || city))) STORED,
-  PRIMARY KEY (city, state, area)
+    array_to_tsvector(split_search_words(area || ' ' || city))) STORED
 );
+CREATE UNIQUE INDEX ON search_places (city, state, lower(area));
 CREATE INDEX ON search_places USING gin (search_words) WITH (fastupdate = off);
 
 -- Every word that a venue has used. Misspellings are looked up here, since it grows far more

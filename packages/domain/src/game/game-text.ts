@@ -40,10 +40,7 @@ export function formatPlacesLeft(game: { slots: number; playerCount: number }): 
 }
 
 /** One sentence for each changed term, for the players' inbox. */
-export function describeGameChanges(
-  previous: GameTerms,
-  next: GameTerms,
-): string[] {
+export function describeGameChanges(previous: GameTerms, next: GameTerms): string[] {
   const changes: string[] = [];
   if (formatGameTime(previous) !== formatGameTime(next)) {
     changes.push(`New time: ${formatGameTime(next)}.`);

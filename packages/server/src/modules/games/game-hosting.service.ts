@@ -1,8 +1,4 @@
-import {
-  describeGameChanges,
-  findGameStartProblem,
-  formatGameTime,
-} from '@shuttle-adda/domain';
+import { describeGameChanges, findGameStartProblem, formatGameTime } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { createOnce, type Creator } from '../../database/idempotency';
 import { runInTransaction } from '../../database/transaction';

@@ -20,7 +20,7 @@ function getFilterConditions(filter: GameFilter, now: Date): Sql[] {
   if (filter.level) conditions.push(sql`level = ${filter.level}`);
   if (filter.city) conditions.push(sql`games.city = ${filter.city}`);
   if (filter.state) conditions.push(sql`games.state = ${filter.state}`);
-  if (filter.area) conditions.push(sql`games.area = ${filter.area}`);
+  if (filter.area) conditions.push(sql`lower(games.area) = lower(${filter.area})`);
   if (filter.venueId) conditions.push(sql`venue_id = ${filter.venueId}`);
   return conditions;
 }

@@ -1,12 +1,13 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryColumn, queryRow, queryRows } from '../../database/query';
+import { queryColumn, queryRows } from '../../database/query';
 import type { VenueSummary } from '../venues/venue-choice.schemas';
 import type { Place } from './search.schemas';
 
 const MAX_PLACE_COUNT = 5;
 const MAX_VENUE_COUNT = 10;
 const MAX_CORRECTION_COUNT = 3;
+const CORRECTION_DISTANCE_MARGIN = 0.1;
 
 export interface MatchCriteria {
   tsquery: string;
@@ -29,15 +30,15 @@ export function splitWords(db: Database, text: string): Promise<string[]> {
 export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place[]> {
   const { tsquery, preferredCity, now } = criteria;
   // OFFSET 0 keeps the sort below the venue check, which then stops at the limit.
-  // `area >=` is implied by the next condition, but starts the index scan at that area.
+  // The `>=` is implied by the next condition, but starts the index scan at that area.
   return queryRows(
     db,
     sql`SELECT city, state, area FROM (
           SELECT city, state, area FROM search_places WHERE search_words @@ ${tsquery}::tsquery
           ORDER BY area <> '', city <> ${preferredCity}, city, area OFFSET 0) places
         WHERE (SELECT true FROM venues
-               WHERE (city, state) = (places.city, places.state) AND area >= places.area
-                 AND (places.area = '' OR area = places.area) AND ${getFindableCondition(now)} LIMIT 1)
+               WHERE (city, state) = (places.city, places.state) AND lower(area) >= lower(places.area)
+                 AND (places.area = '' OR lower(area) = lower(places.area)) AND ${getFindableCondition(now)} LIMIT 1)
         LIMIT ${MAX_PLACE_COUNT}`,
   );
 }
@@ -58,19 +59,20 @@ export function findVenues(db: Database, criteria: MatchCriteria): Promise<Venue
   );
 }
 
-/** Known words that resemble or contain `word`, most similar first. */
-export async function findSimilarWords(
+/** The known words that resemble or contain `word`, without those far behind the best. */
+export function findSimilarWords(
   db: Database,
   word: string,
   extraWords: string[],
 ): Promise<string[]> {
-  const { words } = await queryRow<{ words: string[] }>(
+  return queryColumn(
     db,
-    sql`SELECT ARRAY(
-          SELECT word FROM (SELECT word FROM search_vocabulary
-                            UNION ALL SELECT unnest(${extraWords}::text[])) known
+    sql`WITH similar_words AS (
+          SELECT word, word <-> ${word} AS distance
+          FROM (SELECT word FROM search_vocabulary UNION ALL SELECT unnest(${extraWords}::text[])) known
           WHERE word % ${word} OR word LIKE ${`%${word}%`}
-          ORDER BY word <-> ${word}, word LIMIT ${MAX_CORRECTION_COUNT}) AS words`,
+          ORDER BY distance, word LIMIT ${MAX_CORRECTION_COUNT})
+        SELECT word FROM similar_words
+        WHERE distance <= (SELECT min(distance) FROM similar_words) + ${CORRECTION_DISTANCE_MARGIN}`,
   );
-  return words;
 }
