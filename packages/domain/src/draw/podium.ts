@@ -1,3 +1,4 @@
+import { FINISHES, type Finish } from '../ranking';
 import type { KnockoutRound, Round } from '../tournament';
 import { findPlayedEntryIds } from './entries';
 import { getMatchEntryIds, isMatchResolved, sortByMatchOrder } from './matches';
@@ -14,8 +15,7 @@ export interface Podium {
 
 export interface EntryFinish {
   entryId: string;
-  bestRound: Round;
-  isChampion: boolean;
+  finish: Finish;
 }
 
 function findResolvedFinal(matches: readonly DrawMatch[]): DrawMatch | undefined {
@@ -39,19 +39,21 @@ export function computePodium({ matches }: Pick<Draw, 'matches'>): Podium {
   };
 }
 
+function toFinish(round: Round): Finish {
+  return FINISHES.find((finish) => finish === round) ?? 'participation';
+}
+
 /** The best round of each entry that played a match. Byes and walkovers are not play. */
 export function computeEntryFinishes({ matches }: Pick<Draw, 'matches'>): EntryFinish[] {
-  const bestRounds = new Map<string, Round>();
+  const finishes = new Map<string, Finish>();
   for (const match of sortByMatchOrder(matches)) {
-    for (const entryId of getMatchEntryIds(match)) bestRounds.set(entryId, match.round);
+    for (const entryId of getMatchEntryIds(match)) finishes.set(entryId, toFinish(match.round));
   }
-  const playedEntryIds = findPlayedEntryIds(matches);
   const championEntryId = findResolvedFinal(matches)?.winner;
-  return [...bestRounds]
+  if (championEntryId) finishes.set(championEntryId, 'champion');
+
+  const playedEntryIds = findPlayedEntryIds(matches);
+  return [...finishes]
     .filter(([entryId]) => playedEntryIds.has(entryId))
-    .map(([entryId, bestRound]) => ({
-      entryId,
-      bestRound,
-      isChampion: entryId === championEntryId,
-    }));
+    .map(([entryId, finish]) => ({ entryId, finish }));
 }

@@ -3,13 +3,15 @@ import {
   deriveDraw,
   hasTournamentEnded,
   listDrawChanges,
+  sumBy,
   type Draw,
   type DrawEdit,
 } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError } from '../../http/errors';
-import { getEntryRecord } from '../entries/entry-records.service';
+import { getEntryRecord, getEntryUserIds } from '../entries/entry-records.service';
+import { getRankingPoints } from '../rankings/awards.service';
 import { callNextMatches } from '../schedule/court-queue.service';
 import { getCategory } from '../tournaments/categories.service';
 import {
@@ -52,6 +54,24 @@ function waiveRetirements(state: DrawState, entryId: string): DrawState {
   return { ...state, row: { ...state.row, waivedRetirementMatchIds } };
 }
 
+/** The points of each entry at the category's level, summed for a pair. */
+async function loadRankingPoints(
+  context: Context,
+  { category, entries }: DrawState,
+): Promise<Map<string, number>> {
+  const pointsByUser = await getRankingPoints(
+    context,
+    category.level,
+    entries.flatMap(getEntryUserIds),
+  );
+  return new Map(
+    entries.map((entry) => [
+      entry.id,
+      sumBy(getEntryUserIds(entry), (userId) => pointsByUser.get(userId) ?? 0),
+    ]),
+  );
+}
+
 async function computeEdit(
   context: Context,
   storedState: DrawState,
@@ -62,7 +82,10 @@ async function computeEdit(
   const state = isGenerating
     ? { ...storedState, row: { ...row, lotSalt: row.version } }
     : storedState;
-  const previous = toDraw(state);
+  const previous = toDraw(
+    state,
+    isGenerating ? await loadRankingPoints(context, state) : undefined,
+  );
   return {
     edit,
     state: edit.type === 'reinstate' ? waiveRetirements(state, edit.entryId) : state,

@@ -1,9 +1,16 @@
-import { formatCount, isMatchResolved } from '@shuttle-adda/domain';
+import {
+  computeEntryFinishes,
+  createMatchConverter,
+  formatCount,
+  groupBy,
+  isMatchResolved,
+} from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError } from '../../http/errors';
 import type { Match } from '../matches/matches.schemas';
 import { lockMatches } from '../matches/matches.service';
+import { awardRankingPoints, type EntryResult } from '../rankings/awards.service';
 import {
   lockTournament,
   requireNotEnded,
@@ -27,6 +34,18 @@ function requireAllResolved(matches: Match[]): void {
   }
 }
 
+function listEntryResults(matches: Match[]): EntryResult[] {
+  // A finish does not depend on which pool a match belongs to.
+  const toDrawMatch = createMatchConverter([]);
+  return [...groupBy(matches, (match) => match.categoryId)].flatMap(
+    ([categoryId, categoryMatches]) =>
+      computeEntryFinishes({ matches: categoryMatches.map(toDrawMatch) }).map((result) => ({
+        categoryId,
+        ...result,
+      })),
+  );
+}
+
 /** Makes the results final and awards ranking points. A repeated call has no effect. */
 export function finishTournament(
   context: Context,
@@ -43,5 +62,6 @@ export function finishTournament(
     const matches = await lockMatches(context, { tournamentId });
     requireAllResolved(matches);
     await setTournamentStatus(context, tournamentId, 'finished');
+    await awardRankingPoints(context, tournamentId, listEntryResults(matches));
   });
 }
