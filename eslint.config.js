@@ -61,8 +61,8 @@ export default defineConfig(
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
-    files: ['packages/mobile/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    files: ['packages/mobile/**/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { jest: 'readonly', process: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -50,6 +50,10 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     rooms.set(tournamentId, room);
     room.viewers.add(viewer);
     viewer.on('error', () => viewer.terminate());
+    // Browsers cannot send ping frames, so the app tests its connection with a message.
+    viewer.once('message', function answerPing() {
+      viewer.send('pong', () => viewer.once('message', answerPing));
+    });
     viewer.on('close', () => {
       room.viewers.delete(viewer);
       if (room.viewers.size === 0) rooms.delete(tournamentId);

@@ -3,7 +3,7 @@ import type { Database } from '../../database/pool';
 import { execute, queryOptionalRow, queryRows } from '../../database/query';
 import type { Match } from './matches.schemas';
 
-export type MatchScope = { tournamentId: string } | { categoryId: string };
+export type MatchScope = { tournamentId: string } | { categoryId: string } | { matchIds: string[] };
 
 const MATCH_COLUMNS = sql`
   id, tournament_id, category_id, round, pool_id, "order", entry_a, entry_b, status, scoring, games,
@@ -17,6 +17,13 @@ function toRecordSet(matches: Match[]): Sql {
     "entryA" uuid, "entryB" uuid, status text, scoring jsonb, games jsonb, winner uuid,
     "servingSide" text, "retiredSide" text, "isCorrected" boolean, "courtId" uuid, "staffId" uuid,
     "calledAt" timestamptz, "startedAt" timestamptz, "finishedAt" timestamptz, version integer)`;
+}
+
+function getScopeCondition(scope: MatchScope): Sql {
+  if ('matchIds' in scope) return sql`id = ANY(${scope.matchIds})`;
+  return 'categoryId' in scope
+    ? sql`category_id = ${scope.categoryId}`
+    : sql`tournament_id = ${scope.tournamentId}`;
 }
 
 function getLockClause(isLocking: boolean): Sql {
@@ -35,13 +42,9 @@ export function findMatch(
 }
 
 export function findMatches(db: Database, scope: MatchScope, isLocking: boolean): Promise<Match[]> {
-  const condition =
-    'categoryId' in scope
-      ? sql`category_id = ${scope.categoryId}`
-      : sql`tournament_id = ${scope.tournamentId}`;
   return queryRows(
     db,
-    sql`SELECT ${MATCH_COLUMNS} FROM matches WHERE ${condition} ORDER BY "order", id ${getLockClause(isLocking)}`,
+    sql`SELECT ${MATCH_COLUMNS} FROM matches WHERE ${getScopeCondition(scope)} ORDER BY "order", id ${getLockClause(isLocking)}`,
   );
 }
 

@@ -1,0 +1,101 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { SEED_PASSCODE } from '../../dev/seed/users';
+import type { Session } from '../../packages/server/src/modules/auth/auth.schemas';
+import {
+  createApiClient,
+  requireSuccess,
+  type ApiClient,
+} from '../../packages/server/tests/support/api-client';
+import { expect, test as base, type AppServer } from './fixtures';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const OTHER_VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 1280, height: 800 },
+];
+const TRANSITION_MS = 300;
+
+export const test = base.extend({ isSeeded: true });
+
+export async function signInAsSeedUser(
+  server: AppServer,
+  username: string,
+): Promise<ApiClient & { id: string; token: string }> {
+  const credentials = { mode: 'login', username, passcode: SEED_PASSCODE };
+  const { token, account } = await requireSuccess(
+    createApiClient(server.url).post<Session>('/auth/password', credentials),
+  );
+  return { ...createApiClient(server.url, token), id: account.id, token };
+}
+
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(TRANSITION_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(
+      ({ id, nodes }) =>
+        `${id}: ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
+    );
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Saves the page as it is, in light and dark. Use it for a sheet, a dialog or one state. */
+export async function captureState(page: Page, name: string): Promise<void> {
+  await saveScreenshot(page, `${name}.light`);
+  await checkAccessibility(page, name);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await saveScreenshot(page, `${name}.dark`);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Saves a loaded screen in light and dark, and at widths 320 and 1280. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await captureState(page, name);
+  for (const viewport of OTHER_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await saveScreenshot(page, `${name}.${viewport.width}`);
+  }
+  await page.setViewportSize(PHONE_VIEWPORT);
+}
+
+/** Saves the current screen offline, then reloads it without a cache for loading and error. */
+export async function captureFetchStates(page: Page, name: string): Promise<void> {
+  await page.context().setOffline(true);
+  await page.getByText('You are offline').filter({ visible: true }).waitFor();
+  await captureState(page, `${name}-offline`);
+  await page.context().setOffline(false);
+
+  const { promise: failure, resolve: failRequests } = createDeferred();
+  await page.route(
+    (url) => !/^\/(app|health)/.test(url.pathname),
+    async (route) => {
+      await failure;
+      await route.fulfill({
+        status: 500,
+        json: { code: 'internal', message: 'Something went wrong on our side. Please try again.' },
+      });
+    },
+  );
+  await page.addInitScript(() => localStorage.removeItem('query-cache'));
+  await page.reload();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await captureState(page, `${name}-loading`);
+  failRequests();
+  await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+  await captureState(page, `${name}-error`);
+}
+
+function createDeferred(): { promise: Promise<void>; resolve: () => void } {
+  let resolve = (): void => undefined;
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}

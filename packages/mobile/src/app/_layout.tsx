@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ScoringSync } from '@/features/court-mode/scoring-sync';
+import { CallBanner } from '@/features/schedule/call-banner';
+import { AppProviders } from '@/features/shell/app-providers';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }} />
+      <CallBanner />
+      <ScoringSync />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { createStyles, radius, spacing } from '@/theme';
+import { Icon, type IconName } from '../icon';
+import { Column } from '../layout';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>): ReactElement | null {
+  if (error)
+    return (
+      <Text variant="caption" color="danger" role="alert">
+        {error}
+      </Text>
+    );
+  return hint ? (
+    <Text variant="caption" color="textSecondary">
+      {hint}
+    </Text>
+  ) : null;
+}
+
+/** A label above a control, and its hint or error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="none" style={useFieldStyles().field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      <FieldMessage hint={hint} error={error} />
+    </Column>
+  );
+}
+
+interface PickerFieldProps extends FieldProps {
+  valueText: string | null;
+  placeholder: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A field that opens a sheet or a system picker. */
+export function PickerField({
+  valueText,
+  placeholder,
+  icon = 'chevronDown',
+  onPress,
+  ...field
+}: PickerFieldProps): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <Field {...field}>
+      <Touchable
+        label={`${field.label}: ${valueText ?? placeholder}`}
+        onPress={() => onPress()}
+        style={[styles.box, Boolean(field.error) && styles.invalidBox]}
+      >
+        <Text variant="bodyLarge" color={valueText ? 'text' : 'textSecondary'} style={styles.value}>
+          {valueText ?? placeholder}
+        </Text>
+        <Icon name={icon} size={20} color="textSecondary" />
+      </Touchable>
+    </Field>
+  );
+}
+
+export const useFieldStyles = createStyles((colors) => ({
+  field: { gap: 6 },
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalidBox: { borderColor: colors.danger },
+  value: { flex: 1, paddingVertical: spacing.sm },
+}));

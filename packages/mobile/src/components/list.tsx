@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import { useRefreshControl } from './use-refresh-control';
+
+export interface ListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'onEndReached' | 'extraData'
+> {
+  items: readonly Item[];
+  getKey: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement;
+  /** False for rows that touch, without the gap between cards. */
+  hasGaps?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+// Room for a floating button and the home indicator below the last item.
+const BOTTOM_PADDING = 96;
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+/** A virtualised list that fills a `Screen` with `isScrollable={false}`, with the page padding. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  hasGaps = true,
+  onRefresh,
+  ...props
+}: ListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={hasGaps ? Gap : null}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+      ListEmptyComponent={empty}
+      refreshControl={useRefreshControl(onRefresh)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: BOTTOM_PADDING },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  gap: { height: spacing.md },
+});

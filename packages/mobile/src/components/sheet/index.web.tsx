@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createStyles, radius, spacing, useIsWide } from '@/theme';
+import { SheetHeader, useCloseOnBlur, type SheetProps } from './sheet-parts';
+
+/** Sits at the bottom of a narrow window, and is a centred dialog in a wide one. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isTall,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  useCloseOnBlur(onClose);
+  return (
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.backdrop, isWide && styles.wideBackdrop]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.sheet, isWide && styles.wideSheet, isTall && styles.tall]}>
+          <View style={styles.section}>
+            <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.section}>{children}</ScrollView>
+          {footer && <View style={styles.section}>{footer}</View>}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  wideBackdrop: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '90%',
+    paddingVertical: 10,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  wideSheet: { borderRadius: radius.sheet },
+  tall: { height: '85%' },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+}));

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { Tournament } from '@/api/schema';
+
+export function DeskMoneyTab(_props: { tournament: Tournament }): ReactElement | null {
+  return null;
+}

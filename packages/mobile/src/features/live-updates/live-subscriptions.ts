@@ -1,0 +1,81 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { API_URL } from '@/api/config';
+import { queryClient } from '@/api/query-client';
+import type { LiveEvent } from '@/api/schema';
+import { LiveConnection } from './live-connection';
+
+/** A module-level function that writes an event into the query cache. */
+export type LiveEventHandler = (event: LiveEvent, tournamentId: string) => void;
+
+interface Channel {
+  connection: LiveConnection;
+  /** One item per subscriber, so a handler can occur several times. */
+  handlers: LiveEventHandler[];
+}
+
+const channels = new Map<string, Channel>();
+const useConnectedStore = create<Record<string, boolean>>(() => ({}));
+
+/** The prefix of every query key that holds a tournament's data. They refetch on each connect. */
+export function getTournamentKey(tournamentId: string): string[] {
+  return ['tournaments', tournamentId];
+}
+
+function openChannel(tournamentId: string): Channel {
+  const handlers: LiveEventHandler[] = [];
+  const url = `${API_URL.replace(/^http/, 'ws')}/live?tournamentId=${encodeURIComponent(tournamentId)}`;
+  const connection = new LiveConnection(url, {
+    onEvent: (event) => new Set(handlers).forEach((handler) => handler(event, tournamentId)),
+    onOpen: () => {
+      useConnectedStore.setState({ [tournamentId]: true });
+      void refetchFromNow(getTournamentKey(tournamentId));
+    },
+    onClose: () => useConnectedStore.setState({ [tournamentId]: false }),
+  });
+  return { connection, handlers };
+}
+
+/** Refetches with requests that start after this call; a first fetch in progress may be older. */
+export async function refetchFromNow(queryKey: readonly unknown[], exact = false): Promise<void> {
+  const hasFirstFetch =
+    queryClient.isFetching({
+      queryKey,
+      exact,
+      predicate: ({ state }) => state.data === undefined,
+    }) > 0;
+  await queryClient.invalidateQueries({ queryKey, exact });
+  if (hasFirstFetch) await queryClient.invalidateQueries({ queryKey, exact });
+}
+
+function subscribe(tournamentId: string, handler: LiveEventHandler): () => void {
+  const channel = channels.get(tournamentId) ?? openChannel(tournamentId);
+  channels.set(tournamentId, channel);
+  channel.handlers.push(handler);
+  return () => {
+    channel.handlers.splice(channel.handlers.indexOf(handler), 1);
+    if (channel.handlers.length > 0) return;
+    channel.connection.close();
+    channels.delete(tournamentId);
+    useConnectedStore.setState({ [tournamentId]: false });
+  };
+}
+
+function checkConnections(isAvailable: boolean): void {
+  if (isAvailable) channels.forEach(({ connection }) => connection.checkNow());
+}
+onlineManager.subscribe(checkConnections);
+focusManager.subscribe(checkConnections);
+
+/** Calls `handler` once per event, over one socket per tournament. Null subscribes to nothing. */
+export function useLiveEvents(tournamentId: string | null, handler: LiveEventHandler): void {
+  useEffect(
+    () => (tournamentId ? subscribe(tournamentId, handler) : undefined),
+    [tournamentId, handler],
+  );
+}
+
+export function useIsLiveConnected(tournamentId: string): boolean {
+  return useConnectedStore((state) => state[tournamentId] ?? false);
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function NextMatchCard(_props: { tournamentId?: string }): ReactElement | null {
+  return null;
+}

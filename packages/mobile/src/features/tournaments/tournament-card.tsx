@@ -1,0 +1,77 @@
+import { formatDateRange, formatRupees } from '@shuttle-adda/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { TournamentSummary } from '@/api/schema';
+import { Card } from '@/components/card';
+import { DateTile } from '@/components/date-tile';
+import { Icon } from '@/components/icon';
+import { Column, Divider, Row } from '@/components/layout';
+import { LevelTag, Tag } from '@/components/tag';
+import { Text } from '@/components/text';
+import {
+  CATEGORY_TYPE_LABELS,
+  formatFeeRange,
+  formatLocality,
+  getStatusTag,
+} from './tournament-labels';
+
+interface TournamentCardProps {
+  tournament: TournamentSummary;
+  /** Replaces opening the tournament's public screen. */
+  onPress?: () => void;
+}
+
+export function TournamentCard({ tournament, onPress }: TournamentCardProps): ReactElement {
+  const { id, name, startDate, endDate, venue, categories, prizePaise } = tournament;
+  const statusTag = getStatusTag(tournament);
+  const levels = new Set(categories.map((category) => category.level));
+  const types = new Set(categories.map((category) => category.type));
+  return (
+    <Card
+      label={`${name}, ${formatDateRange(startDate, endDate)}, ${formatLocality(venue)}, ${statusTag.text}`}
+      onPress={onPress ?? (() => router.push(`/tournaments/${id}`))}
+    >
+      <Row gap="md">
+        <DateTile date={startDate} />
+        <Column gap="none" isFlexible>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {formatLocality(venue)}
+          </Text>
+        </Column>
+        <Tag {...statusTag} />
+      </Row>
+      {categories.length > 0 && (
+        <>
+          <Row isWrapping>
+            {[...levels].map((level) => (
+              <LevelTag key={level} level={level} />
+            ))}
+            {[...types].map((type) => (
+              <Tag key={type} text={CATEGORY_TYPE_LABELS[type]} />
+            ))}
+          </Row>
+          <Divider />
+          <Row justify="space-between" isWrapping>
+            <Text color="textSecondary">
+              Entry{' '}
+              <Text variant="bodyStrong" isTabular>
+                {formatFeeRange(categories)}
+              </Text>
+            </Text>
+            {prizePaise !== null && prizePaise > 0 && (
+              <Row gap="xs">
+                <Icon name="trophy" size={18} color="warning" />
+                <Text variant="bodyStrong" isTabular>
+                  {formatRupees(prizePaise)}
+                </Text>
+              </Row>
+            )}
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api, unwrap } from '@/api/client';
+import { useIdempotencyKey } from '@/api/idempotency';
+import { usePagedQuery, type PagedQuery } from '@/api/paging';
+import { queryClient } from '@/api/query-client';
+import type {
+  LiveEvent,
+  operations,
+  Tournament,
+  TournamentInput,
+  TournamentSummary,
+} from '@/api/schema';
+import {
+  getTournamentKey,
+  refetchFromNow,
+  useLiveEvents,
+} from '@/features/live-updates/live-subscriptions';
+
+export type TournamentFilter = NonNullable<operations['listTournaments']['parameters']['query']>;
+
+export const tournamentKeys = {
+  all: ['tournaments'],
+  lists: ['tournaments', 'list'],
+  list: (filter: TournamentFilter) => [...tournamentKeys.lists, filter],
+  organised: ['tournaments', 'list', 'organised'],
+  /** Everything that is cached about one tournament. */
+  scope: getTournamentKey,
+  detail: (id: string) => [...getTournamentKey(id), 'detail'],
+};
+
+export function useTournaments(filter: TournamentFilter): PagedQuery<TournamentSummary> {
+  return usePagedQuery({
+    queryKey: tournamentKeys.list(filter),
+    fetchPage: (cursor) =>
+      unwrap(api.GET('/tournaments', { params: { query: { ...filter, cursor } } })),
+  });
+}
+
+export function useOrganisedTournaments(): PagedQuery<TournamentSummary> {
+  return usePagedQuery({
+    queryKey: tournamentKeys.organised,
+    fetchPage: (cursor) => unwrap(api.GET('/me/tournaments', { params: { query: { cursor } } })),
+  });
+}
+
+function applyTournamentEvent({ type }: LiveEvent, tournamentId: string): void {
+  if (type === 'tournament.updated' || type === 'draw.updated')
+    void refetchFromNow(tournamentKeys.detail(tournamentId));
+}
+
+export function useTournament(id: string): UseQueryResult<Tournament> {
+  const query = useQuery({
+    queryKey: tournamentKeys.detail(id),
+    queryFn: () => unwrap(api.GET('/tournaments/{id}', { params: { path: { id } } })),
+  });
+  useLiveEvents(query.data && query.data.status !== 'draft' ? id : null, applyTournamentEvent);
+  return query;
+}
+
+/** Creates a draft if `id` is null, and otherwise replaces that tournament's settings. */
+export function useSaveTournament(): UseMutationResult<
+  Tournament,
+  Error,
+  { id: string | null; body: TournamentInput }
+> {
+  const { header } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: ({ id, body }) =>
+      id
+        ? unwrap(api.PUT('/tournaments/{id}', { params: { path: { id } }, body }))
+        : unwrap(api.POST('/tournaments', { params: { header }, body })),
+    onSuccess: (tournament) =>
+      queryClient.setQueryData(tournamentKeys.detail(tournament.id), tournament),
+    meta: { invalidates: [tournamentKeys.lists] },
+  });
+}
+
+export function useChangeTournamentStatus(): UseMutationResult<
+  unknown,
+  Error,
+  { id: string; status: 'open' | 'closed' }
+> {
+  return useMutation({
+    mutationFn: ({ id, status }) =>
+      unwrap(api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } })),
+    meta: { invalidates: [tournamentKeys.all] },
+  });
+}
+
+export function useCancelTournament(id: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
+    meta: { invalidates: [tournamentKeys.all] },
+  });
+}
+
+export function useDeleteDraft(id: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => unwrap(api.DELETE('/tournaments/{id}', { params: { path: { id } } })),
+    meta: { invalidates: [tournamentKeys.lists] },
+  });
+}

@@ -1,0 +1,27 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+import { layout } from './tokens';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? darkColors : lightColors;
+}
+
+/** Whether the window is wide enough for the side rail and for columns. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= layout.railBreakpoint;
+}
+
+/** Builds a style sheet for each colour scheme, and returns a hook that picks the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(build(lightColors));
+  const darkStyles = StyleSheet.create(build(darkColors));
+  return function useStyles() {
+    return useIsDark() ? darkStyles : lightStyles;
+  };
+}
