@@ -1,6 +1,7 @@
 import { hasTournamentEnded, type RefundOutcome } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { ConflictError } from '../../http/errors';
+import { withdrawDrawnEntry } from '../draws/draw-edits.service';
 import { requireOrganiser } from '../tournaments/tournament-access.service';
 import { changeEntry, requireAction, type EntryAccess } from './entry-access.service';
 import { notifyAboutEntry } from './entry-notifications.service';
@@ -22,9 +23,8 @@ export function withdrawEntry(context: Context, userId: string, entryId: string)
   return changeEntry(context, userId, entryId, async (context, access) => {
     if (access.entry.status === 'withdrawn') return;
     requireAction(access, 'withdraw');
-    if (access.entry.isDrawn)
-      throw new ConflictError('entry_drawn', 'Withdraw this entry in the draw editor.');
-    await withdrawUndrawnEntry(context, access);
+    if (access.entry.isDrawn) await withdrawDrawnEntry(context, entryId, userId);
+    else await withdrawUndrawnEntry(context, access);
   });
 }
 
