@@ -4,6 +4,7 @@ import type { GameScore, Side } from './types';
 /** A best of 3 has at most 177 rallies; the rest is room for undo. */
 export const MAX_MATCH_EVENTS = 2000;
 export const MAX_BATCH_EVENTS = 200;
+export const MAX_CORRECTION_REASON_LENGTH = 200;
 
 /** What a scorer records while a match is being played. */
 export type PlayEvent =
