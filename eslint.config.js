@@ -62,7 +62,10 @@ export default defineConfig(
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
     files: ['packages/mobile/**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { jest: 'readonly', process: 'readonly' } },
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly', jest: 'readonly', process: 'readonly' },
+    },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

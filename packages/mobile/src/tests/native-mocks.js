@@ -31,3 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// Tests pick a value by firing `valueChange` on the view with the test id `system-picker`.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -9,6 +9,8 @@ export function createSecurityHeaders({ mapTileUrl, publicUrl }: Settings): Requ
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigins],
+        // The QR scanner is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         connectSrc: ["'self'", 'data:', 'blob:'],
         upgradeInsecureRequests: isHttps ? [] : null,
       },

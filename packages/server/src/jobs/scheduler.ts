@@ -1,11 +1,12 @@
 import PgBoss from 'pg-boss';
 import type { Context } from '../context';
+import { gameJobs } from '../modules/games/games.jobs';
 import { rankingJobs } from '../modules/rankings/rankings.jobs';
 import { scheduleJobs } from '../modules/schedule/schedule.jobs';
 import { systemJobs } from '../modules/system/system.jobs';
 import { describeError } from '../services/logger';
 
-const jobs = [...systemJobs, ...rankingJobs, ...scheduleJobs];
+const jobs = [...systemJobs, ...gameJobs, ...rankingJobs, ...scheduleJobs];
 
 export async function startScheduler(
   context: Context,

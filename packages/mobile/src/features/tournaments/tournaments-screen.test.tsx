@@ -22,9 +22,9 @@ describe('TournamentsScreen', () => {
     mockApi({ 'GET /tournaments': listTournaments });
   });
 
-  it('shows a skeleton while loading', () => {
+  it('shows a skeleton while loading', async () => {
     renderScreen(<TournamentsScreen />);
-    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('features a live tournament', async () => {
@@ -67,16 +67,16 @@ describe('TournamentsScreen', () => {
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
-  it('sends a guest to sign-in from Create', () => {
+  it('sends a guest to sign-in from Create', async () => {
     const app = renderScreen(<TournamentsScreen />);
-    fireEvent.press(screen.getByLabelText('Create tournament'));
+    fireEvent.press(await screen.findByLabelText('Create tournament'));
     expect(app.getPathname()).toBe('/sign-in');
   });
 
-  it('sends a signed-in user to the wizard from Create', () => {
+  it('sends a signed-in user to the wizard from Create', async () => {
     signIn();
     const app = renderScreen(<TournamentsScreen />);
-    fireEvent.press(screen.getByLabelText('Create tournament'));
+    fireEvent.press(await screen.findByLabelText('Create tournament'));
     expect(app.getPathname()).toBe('/tournaments/new');
   });
 });
