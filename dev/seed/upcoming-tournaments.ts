@@ -2,6 +2,7 @@ import { addDays, getIndiaDate, getItemAt } from '@shuttle-adda/domain';
 import type { Context } from '../../packages/server/src/context';
 import { acceptInvitation } from '../../packages/server/src/modules/entries/partners.service';
 import { reviewEntry } from '../../packages/server/src/modules/entries/payments.service';
+import { withdrawEntry } from '../../packages/server/src/modules/entries/withdrawals.service';
 import { addDeskEntries, submitPaidEntry } from './tournament-entries';
 import {
   buildCategory,
@@ -65,6 +66,19 @@ async function fillPaymentsQueue(
   });
 }
 
+/** One rejected payment, and one paid entry that was withdrawn and awaits a refund. */
+async function addUnsettledEntries(context: Context, tournament: SeedTournament, users: SeedUsers): Promise<void> {
+  const { organiserId, categories } = tournament;
+  const category = getItemAt(categories, 2);
+  const rejectedEntryId = await submitPaidEntry(context, category, { player: getItemAt(users.community, 17), txnRef: '401410093358' });
+  await reviewEntry(context, organiserId, rejectedEntryId, { decision: 'reject', reason: 'This payment has not reached our account.' });
+
+  const player = getItemAt(users.community, 18);
+  const withdrawnEntryId = await submitPaidEntry(context, category, { player, txnRef: '401433761902' });
+  await reviewEntry(context, organiserId, withdrawnEntryId, { decision: 'approve' });
+  await withdrawEntry(context, player.id, withdrawnEntryId);
+}
+
 export async function seedUpcomingTournaments(context: Context, users: SeedUsers): Promise<void> {
   const today = getIndiaDate(context.clock.now());
   const otherOrganiser = getItemAt(users.community, 31);
@@ -80,6 +94,7 @@ export async function seedUpcomingTournaments(context: Context, users: SeedUsers
       buildCategory('Advanced', 'singles'),
     ],
   });
+  await addUnsettledEntries(shiftClock(context, -200), cup, users);
   await fillPaymentsQueue(context, cup, users);
 
   const masters = await publishTournament(context, otherOrganiser, {
