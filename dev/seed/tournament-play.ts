@@ -1,16 +1,11 @@
-import {
-  getItemAt,
-  ROUNDS,
-  type DrawEdit,
-  type ScoringEvent,
-  type Side,
-} from '@shuttle-adda/domain';
+import { getItemAt, ROUNDS, type DrawEdit, type PlayEvent, type Side } from '@shuttle-adda/domain';
 import type { Context } from '../../packages/server/src/context';
 import { editDraw } from '../../packages/server/src/modules/draws/draw-edits.service';
 import { getDraw } from '../../packages/server/src/modules/draws/draws.service';
 import type { Match } from '../../packages/server/src/modules/matches/matches.schemas';
 import { listMatches } from '../../packages/server/src/modules/matches/matches.service';
 import { assignMatch } from '../../packages/server/src/modules/schedule/assignments.service';
+import type { DeviceBatch } from '../../packages/server/src/modules/scoring/batch-rules';
 import { recordBatch } from '../../packages/server/src/modules/scoring/scoring.service';
 import { generateRallies } from './match-rallies';
 import { addDeskEntries, type Entrant } from './tournament-entries';
@@ -79,7 +74,7 @@ async function sendEvents(
   context: Context,
   { organiserId }: SeedTournament,
   match: ReadyMatch,
-  batch: { firstSequence: number; events: ScoringEvent[] },
+  batch: Pick<DeviceBatch, 'firstSequence' | 'events'>,
 ): Promise<void> {
   await recordBatch(context, match.id, {
     ...batch,
@@ -100,7 +95,7 @@ export async function startMatch(
 ): Promise<void> {
   const courtId = getItemAt(tournament.courts, courtIndex).id;
   await assignMatch(context, tournament.organiserId, match.id, { courtId });
-  const events = rallies.map((side): ScoringEvent => ({ type: 'rally', side }));
+  const events = rallies.map((side): PlayEvent => ({ type: 'rally', side }));
   await sendEvents(context, tournament, match, { firstSequence: 1, events });
 }
 

@@ -67,14 +67,27 @@ async function fillPaymentsQueue(
 }
 
 /** One rejected payment, and one paid entry that was withdrawn and awaits a refund. */
-async function addUnsettledEntries(context: Context, tournament: SeedTournament, users: SeedUsers): Promise<void> {
+async function addUnsettledEntries(
+  context: Context,
+  tournament: SeedTournament,
+  users: SeedUsers,
+): Promise<void> {
   const { organiserId, categories } = tournament;
   const category = getItemAt(categories, 2);
-  const rejectedEntryId = await submitPaidEntry(context, category, { player: getItemAt(users.community, 17), txnRef: '401410093358' });
-  await reviewEntry(context, organiserId, rejectedEntryId, { decision: 'reject', reason: 'This payment has not reached our account.' });
+  const rejectedEntryId = await submitPaidEntry(context, category, {
+    player: getItemAt(users.community, 17),
+    txnRef: '401410093358',
+  });
+  await reviewEntry(context, organiserId, rejectedEntryId, {
+    decision: 'reject',
+    reason: 'This payment has not reached our account.',
+  });
 
   const player = getItemAt(users.community, 18);
-  const withdrawnEntryId = await submitPaidEntry(context, category, { player, txnRef: '401433761902' });
+  const withdrawnEntryId = await submitPaidEntry(context, category, {
+    player,
+    txnRef: '401433761902',
+  });
   await reviewEntry(context, organiserId, withdrawnEntryId, { decision: 'approve' });
   await withdrawEntry(context, player.id, withdrawnEntryId);
 }
