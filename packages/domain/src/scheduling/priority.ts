@@ -1,0 +1,60 @@
+import { getMatchEntryIds, getMatchOrder } from '../draw';
+import { linkKnockoutMatches } from './bracket-links';
+import { estimateMatchMinutes } from './durations';
+import { isMatchWaiting } from './match-state';
+import type { QueueMatch, QueueState } from './types';
+
+/**
+ * For each match, the minutes of play and rest in the longest chain from it to its category's
+ * final. It depends on the draw alone, so the order stays stable through the day.
+ */
+function computeCriticalPaths({ matches, minRestMinutes }: QueueState): Map<string, number> {
+  const nextMatchById = linkKnockoutMatches(matches);
+  const minutesByMatch = new Map<string, number>();
+  const knockoutMinutesByCategory = new Map<string, number>();
+  const poolMinutesByEntry = new Map<string, number>();
+  const getOrder = ({ round, order }: QueueMatch): number => getMatchOrder({ round, position: order });
+
+  for (const match of [...matches].sort((first, second) => getOrder(second) - getOrder(first))) {
+    const ownMinutes = estimateMatchMinutes(match.scoring) + minRestMinutes;
+    const knockoutMinutes = knockoutMinutesByCategory.get(match.categoryId) ?? 0;
+    if (match.round === 'groups') {
+      const entryIds = getMatchEntryIds(match);
+      const minutes = ownMinutes + Math.max(...entryIds.map((entryId) => poolMinutesByEntry.get(entryId) ?? knockoutMinutes));
+      minutesByMatch.set(match.id, minutes);
+      for (const entryId of entryIds) poolMinutesByEntry.set(entryId, minutes);
+    } else {
+      const nextMatch = nextMatchById.get(match.id);
+      const minutes = ownMinutes + ((nextMatch && minutesByMatch.get(nextMatch.id)) ?? 0);
+      minutesByMatch.set(match.id, minutes);
+      knockoutMinutesByCategory.set(match.categoryId, Math.max(knockoutMinutes, minutes));
+    }
+  }
+  return minutesByMatch;
+}
+
+/** The waiting matches: pinned ones, then those assigned to a court, then by critical path. */
+export function sortByPriority(state: QueueState): QueueMatch[] {
+  const criticalPaths = computeCriticalPaths(state);
+  const pinnedIndexes = new Map(state.pinnedMatchIds.map((matchId, index) => [matchId, index]));
+  const getPinnedIndex = ({ id }: QueueMatch): number => pinnedIndexes.get(id) ?? state.pinnedMatchIds.length;
+  const getCriticalPath = ({ id }: QueueMatch): number => criticalPaths.get(id) ?? 0;
+  return state.matches
+    .filter(isMatchWaiting)
+    .sort(
+      (first, second) =>
+        getPinnedIndex(first) - getPinnedIndex(second) ||
+        Number(second.courtId !== null) - Number(first.courtId !== null) ||
+        getCriticalPath(second) - getCriticalPath(first),
+    );
+}
+
+/** The `pinnedMatchIds` that put `matchId` at `index` of `queuedMatchIds` and keep what precedes it. */
+export function pinMatchAt(
+  { queuedMatchIds, pinnedMatchIds }: { queuedMatchIds: readonly string[]; pinnedMatchIds: readonly string[] },
+  matchId: string,
+  index: number,
+): string[] {
+  const precedingIds = queuedMatchIds.filter((id) => id !== matchId).slice(0, index);
+  return [...new Set([...precedingIds, matchId, ...pinnedMatchIds])];
+}
