@@ -3,7 +3,9 @@ import type { QueueMatch } from './types';
 
 /** Maps the id of each knockout match to the match that its winner plays next. */
 export function linkKnockoutMatches(matches: readonly QueueMatch[]): Map<string, QueueMatch> {
-  const matchesByNode = new Map(matches.map((match) => [`${match.categoryId}:${match.round}:${match.order}`, match]));
+  const matchesByNode = new Map(
+    matches.map((match) => [`${match.categoryId}:${match.round}:${match.order}`, match]),
+  );
   const nextMatchById = new Map<string, QueueMatch>();
   for (const match of matches) {
     if (match.round === 'groups') continue;
@@ -11,7 +13,9 @@ export function linkKnockoutMatches(matches: readonly QueueMatch[]): Map<string,
     let { order } = match;
     for (let distance = getDistanceFromFinal(match.round) - 1; distance >= 0; distance -= 1) {
       order = Math.floor(order / 2);
-      const nextMatch = matchesByNode.get(`${match.categoryId}:${getKnockoutRound(distance)}:${order}`);
+      const nextMatch = matchesByNode.get(
+        `${match.categoryId}:${getKnockoutRound(distance)}:${order}`,
+      );
       if (nextMatch) {
         nextMatchById.set(match.id, nextMatch);
         break;

@@ -21,9 +21,13 @@ function estimatePlayMinutes({ scoring, games }: Pick<QueueMatch, 'scoring' | 'g
   const { a, b, index } = getCurrentGame(scoring, games);
   const mostGamesWon = Math.max(...SIDES.map((side) => countGamesWon(scoring, games, side)));
   const mayNeedDecider = index < scoring.bestOf - 1;
-  const laterGameCount = getGamesToWin(scoring) - mostGamesWon - 1 + (mayNeedDecider ? DECIDER_PROBABILITY : 0);
+  const laterGameCount =
+    getGamesToWin(scoring) - mostGamesWon - 1 + (mayNeedDecider ? DECIDER_PROBABILITY : 0);
   const currentGameMinutes = Math.max(scoring.points - Math.max(a, b), 1) * MINUTES_PER_POINT;
-  return currentGameMinutes + laterGameCount * (scoring.points * MINUTES_PER_POINT + GAME_INTERVAL_MINUTES);
+  return (
+    currentGameMinutes +
+    laterGameCount * (scoring.points * MINUTES_PER_POINT + GAME_INTERVAL_MINUTES)
+  );
 }
 
 /** The default time from the call to the result. */
@@ -49,7 +53,13 @@ function getFormatKey({ bestOf, points }: Scoring): string {
   return `${bestOf}x${points}`;
 }
 
-function toSample({ status, scoring, calledAt, startedAt, finishedAt }: QueueMatch): DurationSample | null {
+function toSample({
+  status,
+  scoring,
+  calledAt,
+  startedAt,
+  finishedAt,
+}: QueueMatch): DurationSample | null {
   if (status !== 'done' || !startedAt || !finishedAt) return null;
   const occupiedSince = calledAt?.getTime() ?? startedAt.getTime() - WARM_UP_MINUTES * MINUTE_MS;
   const actualMinutes = (finishedAt.getTime() - occupiedSince) / MINUTE_MS;
@@ -60,7 +70,8 @@ function toSample({ status, scoring, calledAt, startedAt, finishedAt }: QueueMat
 }
 
 function computePace(samples: readonly DurationSample[], priorPace: number): number {
-  const actualMinutes = sumBy(samples, (sample) => sample.actualMinutes) + priorPace * PRIOR_MINUTES;
+  const actualMinutes =
+    sumBy(samples, (sample) => sample.actualMinutes) + priorPace * PRIOR_MINUTES;
   return actualMinutes / (sumBy(samples, (sample) => sample.defaultMinutes) + PRIOR_MINUTES);
 }
 

@@ -27,7 +27,11 @@ interface ForecastInput {
 }
 
 /** A match that was started without a court is taken to be on the last free one. */
-function findOccupiedCourt(courts: CourtTimeline[], match: QueueMatch, startTime: number): CourtTimeline | undefined {
+function findOccupiedCourt(
+  courts: CourtTimeline[],
+  match: QueueMatch,
+  startTime: number,
+): CourtTimeline | undefined {
   if (match.courtId) return courts.find((court) => court.id === match.courtId);
   return courts.filter((court) => court.freeTime === startTime).at(-1);
 }
@@ -36,16 +40,28 @@ function findOccupiedCourt(courts: CourtTimeline[], match: QueueMatch, startTime
  * Plays out the rest of the tournament with expected durations: whenever a court is free, it takes
  * the first waiting match that is ready. Times are epoch milliseconds.
  */
-export function forecastPlay({ state, activity, waitingMatches, startTime, horizonTime = Number.MAX_SAFE_INTEGER }: ForecastInput): { placements: Placement[]; endTime: number } {
+export function forecastPlay({
+  state,
+  activity,
+  waitingMatches,
+  startTime,
+  horizonTime = Number.MAX_SAFE_INTEGER,
+}: ForecastInput): { placements: Placement[]; endTime: number } {
   const getPace = measurePace(state.matches);
   const readiness = new Readiness(state, activity);
-  const courts = state.courts.filter((court) => !court.isClosed).map(({ id }) => ({ id, freeTime: startTime }));
+  const courts = state.courts
+    .filter((court) => !court.isClosed)
+    .map(({ id }) => ({ id, freeTime: startTime }));
   const openCourtIds = new Set(courts.map((court) => court.id));
   const placements: Placement[] = [];
   let time = startTime;
   let endTime = startTime;
 
-  function occupyCourt(court: CourtTimeline | undefined, match: QueueMatch, defaultMinutes: number): void {
+  function occupyCourt(
+    court: CourtTimeline | undefined,
+    match: QueueMatch,
+    defaultMinutes: number,
+  ): void {
     const matchEndTime = time + defaultMinutes * getPace(match.scoring) * MINUTE_MS;
     if (court) court.freeTime = Math.max(court.freeTime, matchEndTime);
     readiness.recordEnd(match, matchEndTime);
@@ -55,7 +71,11 @@ export function forecastPlay({ state, activity, waitingMatches, startTime, horiz
   const currentMatches = state.matches.filter(isMatchOnCourt);
   currentMatches.sort((first, second) => Number(!first.courtId) - Number(!second.courtId));
   for (const match of currentMatches) {
-    occupyCourt(findOccupiedCourt(courts, match, startTime), match, estimateRemainingMinutes(match, state.now));
+    occupyCourt(
+      findOccupiedCourt(courts, match, startTime),
+      match,
+      estimateRemainingMinutes(match, state.now),
+    );
   }
 
   const unplacedMatches = new Set(waitingMatches);
@@ -77,7 +97,10 @@ export function forecastPlay({ state, activity, waitingMatches, startTime, horiz
       placements.push({ match, courtId: court.id, startTime: time });
       occupyCourt(court, match, estimateMatchMinutes(match.scoring));
     }
-    time = Math.min(nextReadyTime, ...courts.map((court) => court.freeTime).filter((freeTime) => freeTime > time));
+    time = Math.min(
+      nextReadyTime,
+      ...courts.map((court) => court.freeTime).filter((freeTime) => freeTime > time),
+    );
   }
   return { placements, endTime };
 }

@@ -9,7 +9,12 @@ import type { QueueItem, QueuePlan, QueueState } from './types';
 export function planQueue(state: QueueState, playStartsAt = state.now): QueuePlan {
   const activity = new PlayerActivity(state);
   const waitingMatches = sortByPriority(state);
-  const { placements, endTime } = forecastPlay({ state, activity, waitingMatches, startTime: playStartsAt.getTime() });
+  const { placements, endTime } = forecastPlay({
+    state,
+    activity,
+    waitingMatches,
+    startTime: playStartsAt.getTime(),
+  });
 
   const placementsByMatch = new Map(placements.map((placement) => [placement.match, placement]));
   const orderedMatches = new Set([...placementsByMatch.keys(), ...waitingMatches]);
@@ -18,8 +23,10 @@ export function planQueue(state: QueueState, playStartsAt = state.now): QueuePla
     const isHeld = activity.isHeld(match);
     const blocker = activity.findBlocker(match);
     const placement = isHeld ? undefined : placementsByMatch.get(match);
-    const isPlayable = blocker?.type !== 'undecided' && activity.findAbsentEntryId(match) === undefined;
-    const isUpNext = placement !== undefined && isPlayable && !announcedCourtIds.has(placement.courtId);
+    const isPlayable =
+      blocker?.type !== 'undecided' && activity.findAbsentEntryId(match) === undefined;
+    const isUpNext =
+      placement !== undefined && isPlayable && !announcedCourtIds.has(placement.courtId);
     if (isUpNext) announcedCourtIds.add(placement.courtId);
     return {
       matchId: match.id,
@@ -31,13 +38,16 @@ export function planQueue(state: QueueState, playStartsAt = state.now): QueuePla
     };
   });
 
-  const hasEnd = placements.length === waitingMatches.length && !state.matches.every(isMatchResolved);
+  const hasEnd =
+    placements.length === waitingMatches.length && !state.matches.every(isMatchResolved);
   return { items, endsAt: hasEnd ? new Date(endTime) : null };
 }
 
 /** The match to call now on each free court. No two of them share a player. */
 export function proposeCalls(state: QueueState): { matchId: string; courtId: string }[] {
-  const occupiedCourtIds = new Set(state.matches.filter(isMatchOnCourt).map((match) => match.courtId));
+  const occupiedCourtIds = new Set(
+    state.matches.filter(isMatchOnCourt).map((match) => match.courtId),
+  );
   if (state.courts.every((court) => court.isClosed || occupiedCourtIds.has(court.id))) return [];
   const now = state.now.getTime();
   const { placements } = forecastPlay({

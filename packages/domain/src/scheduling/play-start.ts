@@ -1,4 +1,10 @@
-import { addMinutes, createIndiaInstant, getIndiaDate, parseClockTime, type PlainDate } from '../common';
+import {
+  addMinutes,
+  createIndiaInstant,
+  getIndiaDate,
+  parseClockTime,
+  type PlainDate,
+} from '../common';
 import { isMatchOnCourt } from './match-state';
 import { MAX_REST_MINUTES, type QueueState } from './types';
 
@@ -9,15 +15,28 @@ export interface PlayCalendar {
 }
 
 /** When the next match can start. Null if nobody knows: before an unannounced start, or in a long break. */
-export function findPlayStart({ now, matches }: QueueState, { startDate, dailyStartTime }: PlayCalendar): Date | null {
-  const finishTimes = matches.flatMap((match) => (match.status === 'done' && match.finishedAt) || []);
+export function findPlayStart(
+  { now, matches }: QueueState,
+  { startDate, dailyStartTime }: PlayCalendar,
+): Date | null {
+  const finishTimes = matches.flatMap(
+    (match) => (match.status === 'done' && match.finishedAt) || [],
+  );
   const breakThreshold = addMinutes(now, -MAX_REST_MINUTES);
-  if (matches.some(isMatchOnCourt) || finishTimes.some((finishedAt) => finishedAt >= breakThreshold)) return now;
+  if (
+    matches.some(isMatchOnCourt) ||
+    finishTimes.some((finishedAt) => finishedAt >= breakThreshold)
+  )
+    return now;
 
   const today = getIndiaDate(now);
   const dayStart = createIndiaInstant(today);
-  if (dailyStartTime === null || finishTimes.some((finishedAt) => finishedAt >= dayStart)) return null;
-  const announcedStart = createIndiaInstant(today > startDate ? today : startDate, parseClockTime(dailyStartTime));
+  if (dailyStartTime === null || finishTimes.some((finishedAt) => finishedAt >= dayStart))
+    return null;
+  const announcedStart = createIndiaInstant(
+    today > startDate ? today : startDate,
+    parseClockTime(dailyStartTime),
+  );
   return announcedStart > now ? announcedStart : now;
 }
 

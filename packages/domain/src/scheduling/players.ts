@@ -42,7 +42,8 @@ export class PlayerActivity {
     for (const entryId of getMatchEntryIds(match)) {
       for (const playerId of this.getEntryPlayerIds(entryId)) {
         const currentMatch = this.currentMatchByPlayer.get(playerId);
-        if (currentMatch && currentMatch.id !== match.id) return { type: 'playing', entryId, match: currentMatch };
+        if (currentMatch && currentMatch.id !== match.id)
+          return { type: 'playing', entryId, match: currentMatch };
       }
     }
     return null;
@@ -60,7 +61,11 @@ export class PlayerActivity {
     const restEndB = this.getEntryRestEnd(match.entryB);
     const restEndsAt = new Date(Math.max(restEndA, restEndB));
     if (restEndsAt <= this.state.now) return null;
-    return { type: 'resting', entryId: restEndA >= restEndB ? match.entryA : match.entryB, restEndsAt };
+    return {
+      type: 'resting',
+      entryId: restEndA >= restEndB ? match.entryA : match.entryB,
+      restEndsAt,
+    };
   }
 
   private getEntryPlayerIds(entryId: string | null): string[] {
@@ -68,7 +73,10 @@ export class PlayerActivity {
   }
 
   private getEntryRestEnd(entryId: string): number {
-    return Math.max(0, ...this.getEntryPlayerIds(entryId).map((playerId) => this.getRestEnd(playerId)));
+    return Math.max(
+      0,
+      ...this.getEntryPlayerIds(entryId).map((playerId) => this.getRestEnd(playerId)),
+    );
   }
 
   private recordMatch(match: QueueMatch): void {
@@ -89,13 +97,10 @@ export function findCallBlocker(state: QueueState, match: QueueMatch): CallBlock
   return new PlayerActivity(state).findBlocker(match);
 }
 
-/**
- * The calls that no longer stand: the match became a walkover, or one of its players has started
- * another match, which a scorer can do offline.
- */
+/** The calls with a player who has since started another match, which a scorer can do offline. */
 export function findInvalidCalls(state: QueueState): QueueMatch[] {
   const activity = new PlayerActivity(state);
-  return state.matches.filter((match) =>
-    isMatchCalled(match) ? activity.findPlayingBlocker(match) !== null : match.status === 'walkover' && match.calledAt !== null,
+  return state.matches.filter(
+    (match) => isMatchCalled(match) && activity.findPlayingBlocker(match),
   );
 }

@@ -13,14 +13,17 @@ function computeCriticalPaths({ matches, minRestMinutes }: QueueState): Map<stri
   const minutesByMatch = new Map<string, number>();
   const knockoutMinutesByCategory = new Map<string, number>();
   const poolMinutesByEntry = new Map<string, number>();
-  const getOrder = ({ round, order }: QueueMatch): number => getMatchOrder({ round, position: order });
+  const getOrder = ({ round, order }: QueueMatch): number =>
+    getMatchOrder({ round, position: order });
 
   for (const match of [...matches].sort((first, second) => getOrder(second) - getOrder(first))) {
     const ownMinutes = estimateMatchMinutes(match.scoring) + minRestMinutes;
     const knockoutMinutes = knockoutMinutesByCategory.get(match.categoryId) ?? 0;
     if (match.round === 'groups') {
       const entryIds = getMatchEntryIds(match);
-      const minutes = ownMinutes + Math.max(...entryIds.map((entryId) => poolMinutesByEntry.get(entryId) ?? knockoutMinutes));
+      const minutes =
+        ownMinutes +
+        Math.max(...entryIds.map((entryId) => poolMinutesByEntry.get(entryId) ?? knockoutMinutes));
       minutesByMatch.set(match.id, minutes);
       for (const entryId of entryIds) poolMinutesByEntry.set(entryId, minutes);
     } else {
@@ -37,7 +40,8 @@ function computeCriticalPaths({ matches, minRestMinutes }: QueueState): Map<stri
 export function sortByPriority(state: QueueState): QueueMatch[] {
   const criticalPaths = computeCriticalPaths(state);
   const pinnedIndexes = new Map(state.pinnedMatchIds.map((matchId, index) => [matchId, index]));
-  const getPinnedIndex = ({ id }: QueueMatch): number => pinnedIndexes.get(id) ?? state.pinnedMatchIds.length;
+  const getPinnedIndex = ({ id }: QueueMatch): number =>
+    pinnedIndexes.get(id) ?? state.pinnedMatchIds.length;
   const getCriticalPath = ({ id }: QueueMatch): number => criticalPaths.get(id) ?? 0;
   return state.matches
     .filter(isMatchWaiting)
@@ -51,7 +55,10 @@ export function sortByPriority(state: QueueState): QueueMatch[] {
 
 /** The `pinnedMatchIds` that put `matchId` at `index` of `queuedMatchIds` and keep what precedes it. */
 export function pinMatchAt(
-  { queuedMatchIds, pinnedMatchIds }: { queuedMatchIds: readonly string[]; pinnedMatchIds: readonly string[] },
+  {
+    queuedMatchIds,
+    pinnedMatchIds,
+  }: { queuedMatchIds: readonly string[]; pinnedMatchIds: readonly string[] },
   matchId: string,
   index: number,
 ): string[] {

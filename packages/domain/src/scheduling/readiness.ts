@@ -32,7 +32,8 @@ export class Readiness {
       if (prerequisites) prerequisites.unplacedCount += 1;
     }
     for (const match of unresolvedMatches) {
-      const sourceCount = getMatchEntryIds(match).length + this.getPrerequisites(match.id).unplacedCount;
+      const sourceCount =
+        getMatchEntryIds(match).length + this.getPrerequisites(match.id).unplacedCount;
       if (sourceCount < 2) this.poolDependentIds.add(match.id);
     }
   }
@@ -40,12 +41,16 @@ export class Readiness {
   /** Infinity while a match that it depends on has not been placed. */
   getReadyTime(match: QueueMatch): number {
     let readyTime = this.getPrerequisitesEnd(match.id);
-    if (this.poolDependentIds.has(match.id)) readyTime = Math.max(readyTime, this.getPrerequisitesEnd(match.categoryId));
+    if (this.poolDependentIds.has(match.id))
+      readyTime = Math.max(readyTime, this.getPrerequisitesEnd(match.categoryId));
     if (readyTime === Infinity) return readyTime;
 
     const { activity } = this;
     for (const playerId of activity.getPlayerIds(match)) {
-      readyTime = Math.max(readyTime, this.readyTimeByPlayer.get(playerId) ?? activity.getRestEnd(playerId));
+      readyTime = Math.max(
+        readyTime,
+        this.readyTimeByPlayer.get(playerId) ?? activity.getRestEnd(playerId),
+      );
     }
     const isDelayed = activity.isHeld(match) || activity.findAbsentEntryId(match) !== undefined;
     return isDelayed ? Math.max(readyTime, this.state.now.getTime() + ASSUMED_DELAY_MS) : readyTime;
@@ -53,7 +58,8 @@ export class Readiness {
 
   recordEnd(match: QueueMatch, endTime: number): void {
     const restEnd = endTime + this.state.minRestMinutes * MINUTE_MS;
-    for (const playerId of this.activity.getPlayerIds(match)) this.readyTimeByPlayer.set(playerId, restEnd);
+    for (const playerId of this.activity.getPlayerIds(match))
+      this.readyTimeByPlayer.set(playerId, restEnd);
     const prerequisites = this.findPrerequisitesWith(match);
     if (!prerequisites) return;
     prerequisites.unplacedCount -= 1;

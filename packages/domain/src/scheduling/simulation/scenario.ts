@@ -59,30 +59,43 @@ export function createScenario(seed: number): Scenario {
   // The hall plays up to 20% faster or slower than the default durations.
   const hallPace = 0.8 + 0.4 * random();
 
-  const draws = shuffleItems(CATEGORIES, random).map(({ entryCount, playersPerEntry }, categoryIndex) => {
-    const candidates = shuffleItems([...skills.keys()], random).sort(
-      (first, second) => getItemAt(entryCounts, first) - getItemAt(entryCounts, second),
-    );
-    const entryIds = Array.from({ length: entryCount }, (_, index) => {
-      const id = `${categoryIndex}-${index}`;
-      const players = candidates.splice(0, playersPerEntry);
-      for (const player of players) entryCounts[player] = getItemAt(entryCounts, player) + 1;
-      skillByEntry.set(id, sumBy(players, (player) => getItemAt(skills, player)) / playersPerEntry);
-      entries.push({ id, playerIds: players.map(String), isCheckedIn: true });
-      return id;
-    });
-    return createSeededDraw({ format: 'groupsKnockout', poolSize: 4, roundScoring: ROUND_SCORING }, entryIds);
-  });
+  const draws = shuffleItems(CATEGORIES, random).map(
+    ({ entryCount, playersPerEntry }, categoryIndex) => {
+      const candidates = shuffleItems([...skills.keys()], random).sort(
+        (first, second) => getItemAt(entryCounts, first) - getItemAt(entryCounts, second),
+      );
+      const entryIds = Array.from({ length: entryCount }, (_, index) => {
+        const id = `${categoryIndex}-${index}`;
+        const players = candidates.splice(0, playersPerEntry);
+        for (const player of players) entryCounts[player] = getItemAt(entryCounts, player) + 1;
+        skillByEntry.set(
+          id,
+          sumBy(players, (player) => getItemAt(skills, player)) / playersPerEntry,
+        );
+        entries.push({ id, playerIds: players.map(String), isCheckedIn: true });
+        return id;
+      });
+      return createSeededDraw(
+        { format: 'groupsKnockout', poolSize: 4, roundScoring: ROUND_SCORING },
+        entryIds,
+      );
+    },
+  );
 
   function createScript(scoring: Scoring, entryA: string, entryB: string): MatchScript {
-    const rallyProbability = 0.5 + 0.25 * ((skillByEntry.get(entryA) ?? 0) - (skillByEntry.get(entryB) ?? 0));
+    const rallyProbability =
+      0.5 + 0.25 * ((skillByEntry.get(entryA) ?? 0) - (skillByEntry.get(entryB) ?? 0));
     const scores: Score[] = [];
     let score: Score = { games: [], winner: null };
     while (!score.winner) {
       score = addRally(scoring, score, random() < rallyProbability ? 'A' : 'B');
       scores.push(score);
     }
-    return { scores, warmUpMinutes: 2 + 4 * random(), minutesPerRally: hallPace * (0.26 + 0.2 * random()) };
+    return {
+      scores,
+      warmUpMinutes: 2 + 4 * random(),
+      minutesPerRally: hallPace * (0.26 + 0.2 * random()),
+    };
   }
 
   return { entries, draws, createScript };

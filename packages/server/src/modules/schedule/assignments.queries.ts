@@ -3,18 +3,6 @@ import type { Database } from '../../database/pool';
 import { execute, queryOptionalRow } from '../../database/query';
 import type { TournamentCourt } from '../tournaments/tournaments.schemas';
 
-export function findCourt(
-  db: Database,
-  tournamentId: string,
-  courtId: string,
-): Promise<TournamentCourt | null> {
-  return queryOptionalRow(
-    db,
-    sql`SELECT id, name, staff_id, is_closed FROM tournament_courts
-        WHERE tournament_id = ${tournamentId} AND id = ${courtId}`,
-  );
-}
-
 export async function updateCourt(db: Database, court: TournamentCourt): Promise<void> {
   await execute(
     db,

@@ -1,22 +1,37 @@
+import { isMatchCalled, isMatchOnCourt } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
-import { runInTransaction } from '../../database/transaction';
-import { InvalidFieldsError, NotFoundError } from '../../http/errors';
-import { saveAndPublishMatch } from '../matches/matches.service';
-import { lockOwnTournament } from '../tournaments/tournament-access.service';
+import { InvalidFieldsError } from '../../http/errors';
+import type { Match } from '../matches/matches.schemas';
 import { publishTournamentChange } from '../tournaments/tournament-status.service';
-import * as queries from './assignments.queries';
+import { findStaffMember, updateCourt } from './assignments.queries';
 import type { CourtChange, MatchAssignment } from './assignments.schemas';
-import { callNextMatches } from './court-queue.service';
-import { changeOwnMatch } from './match-access.service';
+import { requireFreeCourt } from './call-rules.service';
+import { clearCall, saveAssignment, saveCall } from './match-calls.service';
+import { changeOwnDay, changeOwnMatch } from './organiser-changes.service';
+import { getCourt, type TournamentDay } from './tournament-day.service';
 
 async function requireStaffMember(
   context: Context,
   tournamentId: string,
   staffId: string,
 ): Promise<void> {
-  if (!(await queries.findStaffMember(context.db, tournamentId, staffId))) {
+  if (!(await findStaffMember(context.db, tournamentId, staffId))) {
     throw new InvalidFieldsError({ staffId: 'Choose one of this tournament’s scorers.' });
   }
+}
+
+/** A waiting match may be assigned to a busy court. One that is on court moves, so it needs a free one. */
+async function assignCourt(
+  context: Context,
+  day: TournamentDay,
+  match: Match,
+  courtId: string | null,
+): Promise<void> {
+  const court = courtId === null ? null : getCourt(day, courtId);
+  if (court && isMatchOnCourt(match)) requireFreeCourt(day, court.id);
+  if (!isMatchCalled(match)) await saveAssignment(context, day, match.id, { courtId });
+  else if (court) await saveCall(context, day, { matchId: match.id, courtId: court.id });
+  else await clearCall(context, day, match.id);
 }
 
 export function assignMatch(
@@ -25,13 +40,11 @@ export function assignMatch(
   matchId: string,
   assignment: MatchAssignment,
 ): Promise<void> {
-  return changeOwnMatch(context, userId, matchId, async (context, match) => {
+  return changeOwnMatch(context, userId, matchId, async (context, day, match) => {
     const { courtId = match.courtId, staffId = match.staffId } = assignment;
     if (staffId) await requireStaffMember(context, match.tournamentId, staffId);
-    if (courtId && !(await queries.findCourt(context.db, match.tournamentId, courtId))) {
-      throw new NotFoundError('court');
-    }
-    await saveAndPublishMatch(context, { ...match, courtId, staffId });
+    if (staffId !== match.staffId) await saveAssignment(context, day, matchId, { staffId });
+    if (courtId !== match.courtId) await assignCourt(context, day, match, courtId);
   });
 }
 
@@ -42,13 +55,10 @@ export function changeCourt(
   { tournamentId, courtId }: { tournamentId: string; courtId: string },
   change: CourtChange,
 ): Promise<void> {
-  return runInTransaction(context, async (context) => {
-    await lockOwnTournament(context, userId, tournamentId);
-    const court = await queries.findCourt(context.db, tournamentId, courtId);
-    if (!court) throw new NotFoundError('court');
+  return changeOwnDay(context, userId, tournamentId, async (context, day) => {
+    const court = getCourt(day, courtId);
     if (change.staffId) await requireStaffMember(context, tournamentId, change.staffId);
-    await queries.updateCourt(context.db, { ...court, ...change });
+    await updateCourt(context.db, Object.assign(court, change));
     await publishTournamentChange(context, tournamentId);
-    await callNextMatches(context, tournamentId);
   });
 }
