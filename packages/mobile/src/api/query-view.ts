@@ -1,3 +1,5 @@
+import { isAccessRefusal } from './errors';
+
 /** The part of a query's result that decides which state a screen shows. */
 export interface QueryView<Data> {
   data: Data | undefined;
@@ -21,4 +23,11 @@ export function combineQueries<Data extends Record<string, unknown>>(queries: {
     isPaused: views.some((view) => view.isPaused),
     refetch: () => Promise.all(views.map((view) => view.refetch())),
   };
+}
+
+/** Cached data is shown whenever there is some, unless the server has since refused access to it. */
+export function hasUsableData<Query extends QueryView<unknown>>(
+  query: Query,
+): query is Query & { data: Exclude<Query['data'], undefined> } {
+  return query.data !== undefined && !isAccessRefusal(query.error);
 }

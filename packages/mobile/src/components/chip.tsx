@@ -39,10 +39,10 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? color : 'primary'} />}
-      <Text variant="bodyStrong" color={color} numberOfLines={1}>
+      <Text variant="bodyStrong" color={color} numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      {kind === 'menu' && <Icon name="chevronDown" size={18} color={color} />}
+      {kind === 'menu' && <Icon name="chevronDown" size={16} color={color} />}
     </Touchable>
   );
 }
@@ -71,13 +71,14 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  title: { fontWeight: '500' },
   disabled: { opacity: 0.45 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

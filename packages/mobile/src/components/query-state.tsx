@@ -1,22 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { isAccessRefusal, NetworkError } from '@/api/errors';
-import type { QueryView } from '@/api/query-view';
+import { NetworkError } from '@/api/errors';
+import { hasUsableData, type QueryView } from '@/api/query-view';
 import { ErrorState } from './error-state';
 import { CardsSkeleton } from './skeleton';
 
-interface QueryStateProps<Data> {
+interface MissingDataStateProps<Data> {
   query: QueryView<Data>;
   skeleton?: ReactElement;
-  children: (data: Data) => ReactNode;
 }
 
-/** Shows cached data whenever there is some, unless the server has since refused access to it. */
-export function QueryState<Data>({
+/** The loading, offline or error state, for a screen whose frame itself depends on the data. */
+export function MissingDataState({
   query,
   skeleton = <CardsSkeleton />,
-  children,
-}: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined && !isAccessRefusal(query.error)) return children(query.data);
+}: MissingDataStateProps<unknown>): ReactElement {
   const error = query.isPaused ? new NetworkError() : query.error;
   return error ? <ErrorState error={error} onRetry={() => void query.refetch()} /> : skeleton;
+}
+
+export function QueryState<Data>({
+  query,
+  skeleton,
+  children,
+}: MissingDataStateProps<Data> & { children: (data: Data) => ReactNode }): ReactNode {
+  return hasUsableData(query) ? (
+    children(query.data)
+  ) : (
+    <MissingDataState query={query} skeleton={skeleton} />
+  );
 }

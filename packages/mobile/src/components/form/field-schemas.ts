@@ -1,4 +1,11 @@
-import { formatRupees, MAX_AMOUNT_PAISE, parseRupees } from '@shuttle-adda/domain';
+import {
+  formatRupees,
+  MAX_AMOUNT_PAISE,
+  normaliseUsername,
+  parseRupees,
+  USERNAME_HINT,
+  USERNAME_PATTERN,
+} from '@shuttle-adda/domain';
 import { z } from 'zod';
 
 // The page's Content-Security-Policy forbids the `new Function` that zod would try.
@@ -17,3 +24,9 @@ export const amountSchema = z
       .number('Enter an amount such as 300 or 300.50.')
       .max(MAX_AMOUNT_PAISE, `Enter ${formatRupees(MAX_AMOUNT_PAISE)} or less.`),
   );
+
+export const usernameSchema = z
+  .string()
+  .overwrite(normaliseUsername)
+  .min(1, 'Enter a username.')
+  .regex(USERNAME_PATTERN, USERNAME_HINT);

@@ -105,3 +105,10 @@ export function useDeleteDraft(id: string): UseMutationResult<unknown, Error, vo
     meta: { invalidates: [tournamentKeys.lists] },
   });
 }
+
+export function useFinishTournament(id: string): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => unwrap(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
+    meta: { invalidates: [tournamentKeys.all, ['rankings']] },
+  });
+}

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { runIfSignedIn } from '@/api/sign-in-guard';
 import { Button } from '@/components/button';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -8,15 +6,12 @@ import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
 import { FilterBar } from './filter-bar';
 import { LiveTournamentCard } from './live-tournament-card';
+import { openWizard } from './open-wizard';
 import { TournamentCard } from './tournament-card';
 import { useTournaments, type TournamentFilter } from './tournament-queries';
 
 // The rest are on the Live tab.
 const MAX_LIVE_CARD_COUNT = 2;
-
-export function openWizard(): void {
-  runIfSignedIn(() => router.push('/tournaments/new'));
-}
 
 export function TournamentsScreen(): ReactElement {
   const [filter, setFilter] = useState<TournamentFilter>({});
@@ -47,7 +42,7 @@ export function TournamentsScreen(): ReactElement {
     <StateMessage
       icon="trophy"
       title="No tournaments coming up"
-      message="Run your own: entries, draws and live scores are all here."
+      message="Run your own, with entries, draws and live scores in one place."
       action={{ title: 'Create a tournament', onPress: openWizard }}
     />
   );
