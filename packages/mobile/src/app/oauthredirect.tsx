@@ -1,0 +1,1 @@
+export { GoogleRedirectScreen as default } from '@/features/auth/google-redirect-screen';

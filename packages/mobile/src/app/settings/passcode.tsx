@@ -1,0 +1,1 @@
+export { PasscodeScreen as default } from '@/features/settings/passcode-screen';

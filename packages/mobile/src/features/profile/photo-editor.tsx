@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '@/api/errors';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconCircle } from '@/components/icon-circle';
+import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { pickImage } from '@/platform/pick-image';
+import { showToast } from '@/platform/toast';
+import { useSavePhoto } from './account-queries';
+import { usePhotoRemoval } from './use-photo-removal';
+
+const AVATAR_SIZE = 72;
+
+/** The photo is saved as soon as it is chosen, apart from the form around it. */
+export function PhotoEditor({
+  name,
+  photoUrl,
+}: {
+  name: string;
+  photoUrl: string | null;
+}): ReactElement {
+  const savePhoto = useSavePhoto();
+  const confirmRemoval = usePhotoRemoval();
+  const uploadPhoto = (uri: string): void =>
+    savePhoto.mutate(uri, { onSuccess: () => showToast('Photo saved') });
+
+  async function choosePhoto(): Promise<void> {
+    const uri = await pickImage({ isSquare: true });
+    if (uri) uploadPhoto(uri);
+  }
+
+  return (
+    <Card>
+      <Row gap="lg">
+        {photoUrl || name.trim() ? (
+          <Avatar player={{ name, photoUrl }} size={AVATAR_SIZE} />
+        ) : (
+          <IconCircle icon="account" size={AVATAR_SIZE} />
+        )}
+        <Column gap="none" align="flex-start" isFlexible>
+          <Button
+            variant="text"
+            isCompact
+            icon="imageAdd"
+            title={photoUrl ? 'Change photo' : 'Add photo'}
+            isLoading={savePhoto.isPending}
+            onPress={choosePhoto}
+          />
+          {photoUrl ? (
+            <Button
+              variant="text"
+              isCompact
+              icon="delete"
+              title="Remove photo"
+              onPress={confirmRemoval}
+            />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              Optional. It helps players find you in the hall.
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {savePhoto.isError && (
+        <Notice
+          tone="danger"
+          icon="error"
+          title="Photo not saved"
+          text={getErrorMessage(savePhoto.error)}
+          action={
+            <Button
+              variant="danger"
+              isCompact
+              title="Retry"
+              onPress={() => uploadPhoto(savePhoto.variables)}
+            />
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { Icon } from '@/components/icon';
+import { ListGroup, ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { showErrorToast } from '@/platform/toast';
+
+const CREDITS_BY_SECTION = {
+  Places: [
+    {
+      title: 'GeoNames',
+      subtitle: 'Indian cities and their coordinates, to which we added former names',
+      url: 'https://www.geonames.org/',
+    },
+    {
+      title: 'CC BY 4.0',
+      subtitle: 'The licence of the GeoNames data',
+      url: 'https://creativecommons.org/licenses/by/4.0/',
+    },
+  ],
+  Maps: [
+    { title: '© Mapbox', subtitle: 'Map tiles', url: 'https://www.mapbox.com/about/maps/' },
+    {
+      title: '© OpenStreetMap contributors',
+      subtitle: 'Map data, under the Open Database License',
+      url: 'https://www.openstreetmap.org/copyright',
+    },
+  ],
+  Software: [
+    {
+      title: 'Material Design Icons',
+      subtitle: 'By Pictogrammers, under the Apache License 2.0',
+      url: 'https://pictogrammers.com/library/mdi/',
+    },
+    { title: 'React Native and Expo', subtitle: 'Under the MIT License', url: 'https://expo.dev/' },
+    {
+      title: 'Leaflet',
+      subtitle: 'The map on the web, under the BSD 2-Clause License',
+      url: 'https://leafletjs.com/',
+    },
+  ],
+};
+
+function openLink(url: string): void {
+  Linking.openURL(url).catch(() => showErrorToast('No browser could open this link.'));
+}
+
+export function CreditsScreen(): ReactElement {
+  return (
+    <Screen title="Credits" parentHref="/settings">
+      {Object.entries(CREDITS_BY_SECTION).map(([sectionTitle, credits]) => (
+        <Section key={sectionTitle} title={sectionTitle}>
+          <ListGroup>
+            {credits.map(({ url, ...row }) => (
+              <ListRow
+                key={url}
+                {...row}
+                trailing={<Icon name="openExternal" size={20} color="textSecondary" />}
+                onPress={() => openLink(url)}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
