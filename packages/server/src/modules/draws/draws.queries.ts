@@ -13,7 +13,7 @@ export interface DrawRow extends CategoryDraw {
 export function getDrawRow(db: Database, categoryId: string): Promise<DrawRow> {
   return queryRow(
     db,
-    sql`SELECT categories.id AS category_id, coalesce(version, 0) AS version,
+    sql`SELECT categories.id AS category_id, tournament_id, coalesce(version, 0) AS version,
                coalesce(results_version, 0) AS results_version,
                coalesce(is_locked, false) AS is_locked, coalesce(lot_salt, 0) AS lot_salt,
                coalesce(slots, '[]') AS slots, coalesce(retired_entry_ids, '{}') AS retired_entry_ids,

@@ -56,6 +56,7 @@ const versionedRecordSchema = z.object({ categoryId: idSchema, version: z.int() 
 /** Before the first edit, the version is 0 and the lists are empty. */
 export const drawSchema = versionedRecordSchema
   .extend({
+    tournamentId: idSchema,
     isLocked: z.boolean(),
     pools: z.array(poolSchema),
     /** The first round from top to bottom; null is a bye. */

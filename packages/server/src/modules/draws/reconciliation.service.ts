@@ -1,12 +1,12 @@
 import { deriveDraw } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
-import type { Match } from '../matches/matches.schemas';
 import { lockDrawState, runDrawRule, toDraw } from './draw-state.service';
 import { publishDrawEvent, saveDraw } from './draw-storage.service';
 
 /**
  * Saves and publishes what follows from the category's stored results: walkovers after a
- * retirement, qualifiers and the next round. The caller must hold the tournament's lock.
+ * retirement, qualifiers and the next round. It refuses a correction that would change who plays in
+ * a started match. The caller must hold the tournament's lock.
  */
 export async function reconcileDraw(context: Context, categoryId: string): Promise<void> {
   const state = await lockDrawState(context, categoryId);
@@ -14,16 +14,4 @@ export async function reconcileDraw(context: Context, categoryId: string): Promi
   for (const match of await saveDraw(context, state, draw, 'result')) {
     await publishDrawEvent(context, state, 'match.updated', match.id);
   }
-}
-
-/**
- * Refuses `correctedMatch` if it would change who plays in a started match. The caller must hold
- * the tournament's lock.
- */
-export async function requireCorrectable(context: Context, correctedMatch: Match): Promise<void> {
-  const state = await lockDrawState(context, correctedMatch.categoryId);
-  const matches = state.matches.map((match) =>
-    match.id === correctedMatch.id ? correctedMatch : match,
-  );
-  runDrawRule(() => deriveDraw(toDraw({ ...state, matches })));
 }
