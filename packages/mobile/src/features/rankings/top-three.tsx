@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { RankingRow } from '@/api/schema';
+import { Avatar } from '@/components/avatar';
+import { HeroCard } from '@/components/hero-card';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { PlayerLink } from '@/features/players/player-link';
+import { createStyles, radius, spacing } from '@/theme';
+import { describeRank, formatRankedName } from './ranking-labels';
+
+export const TOP_THREE_HEIGHT = 216;
+const STEP_HEIGHTS = [72, 52, 40];
+/** Indexes into the rows from left to right, with the leader in the middle. */
+const STEP_ORDER = [1, 0, 2];
+
+function Step({ row: { rank, player, points } }: { row: RankingRow }): ReactElement {
+  const styles = useStyles();
+  return (
+    <PlayerLink player={player} label={describeRank(rank, player, points)} style={styles.column}>
+      {rank === 1 && <Icon name="crown" size={22} color="gold" />}
+      <View style={styles.avatarRing}>
+        <Avatar player={player} size={rank === 1 ? 56 : 46} />
+      </View>
+      <Text variant="bodyStrong" color="onHero" align="center" numberOfLines={2}>
+        {formatRankedName(player)}
+      </Text>
+      <Text variant="caption" color="onHeroSecondary" isTabular>
+        {points} pts
+      </Text>
+      <View style={[styles.step, { minHeight: STEP_HEIGHTS[rank - 1] }]}>
+        <Text variant="heading" color="onHero" isTabular>
+          {rank}
+        </Text>
+      </View>
+    </PlayerLink>
+  );
+}
+
+/** The first rows of a board. Players who share a rank stand on steps of equal height. */
+export function TopThree({ rows }: { rows: RankingRow[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <HeroCard contentStyle={styles.content}>
+      {STEP_ORDER.map((index) => {
+        const row = rows[index];
+        return row ? <Step key={index} row={row} /> : <View key={index} style={styles.column} />;
+      })}
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: {
+    minHeight: TOP_THREE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: 0,
+  },
+  column: { flex: 1, maxWidth: 160, alignItems: 'center' },
+  avatarRing: {
+    marginBottom: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radius.full,
+    borderColor: colors.onHero,
+  },
+  step: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+    borderTopLeftRadius: radius.field,
+    borderTopRightRadius: radius.field,
+    backgroundColor: colors.heroOverlay,
+  },
+}));
