@@ -13,7 +13,11 @@ export function InboxButton(): ReactElement {
   const styles = useStyles();
   const unreadCount = useUnreadCount();
   return (
-    <IconButton icon="bell" label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'} onPress={() => router.push('/inbox')}>
+    <IconButton
+      icon="bell"
+      label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
+      onPress={() => router.push('/inbox')}
+    >
       {unreadCount > 0 && (
         <View style={styles.badge}>
           <Text variant="tag" color="surface" allowFontScaling={false} isTabular>

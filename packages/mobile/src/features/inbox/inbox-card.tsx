@@ -20,7 +20,11 @@ export function InboxCard({ item, now, onPress }: InboxCardProps): ReactElement 
   const { kind, title, body, isRead } = item;
   const timeText = formatTimeAgo(new Date(item.createdAt), now);
   return (
-    <Card label={`${isRead ? '' : 'Unread: '}${title}. ${body} ${timeText}`} onPress={onPress} style={styles.card}>
+    <Card
+      label={`${isRead ? '' : 'Unread: '}${title}. ${body} ${timeText}`}
+      onPress={onPress}
+      style={styles.card}
+    >
       <IconCircle icon={KIND_ICONS[kind].icon} tone={isRead ? 'neutral' : KIND_ICONS[kind].tone} />
       <Column gap="none" isFlexible>
         <Row justify="space-between">

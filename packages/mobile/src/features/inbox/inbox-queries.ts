@@ -29,7 +29,11 @@ export function useUnreadCount(): number {
 }
 
 /** `isSilent` suits opening an item, where a failure only leaves it unread. */
-export function useMarkRead({ isSilent = false } = {}): UseMutationResult<unknown, Error, InboxReadRange> {
+export function useMarkRead({ isSilent = false } = {}): UseMutationResult<
+  unknown,
+  Error,
+  InboxReadRange
+> {
   return useMutation({
     mutationFn: (body) => unwrap(api.POST('/me/notifications/read', { body })),
     meta: { invalidates: [INBOX_KEY], showsOwnError: isSilent },

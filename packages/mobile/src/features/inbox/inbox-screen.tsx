@@ -16,7 +16,13 @@ function MarkAllReadButton(): ReactElement | null {
   const markRead = useMarkRead();
   if (!newestItem) return null;
   return (
-    <Button variant="text" title="Mark all read" isCompact isLoading={markRead.isPending} onPress={() => markRead.mutate({ firstId: 1, lastId: newestItem.id })} />
+    <Button
+      variant="text"
+      title="Mark all read"
+      isCompact
+      isLoading={markRead.isPending}
+      onPress={() => markRead.mutate({ firstId: 1, lastId: newestItem.id })}
+    />
   );
 }
 

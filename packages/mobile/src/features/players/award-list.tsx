@@ -48,13 +48,23 @@ function AwardRow({ award }: { award: Award }): ReactElement {
   );
 }
 
-export function AwardList({ query, isOwn }: { query: PagedQuery<Award>; isOwn: boolean }): ReactElement {
+export function AwardList({
+  query,
+  isOwn,
+}: {
+  query: PagedQuery<Award>;
+  isOwn: boolean;
+}): ReactElement {
   const empty = (
     <StateMessage
       icon="podium"
       title="No ranking points yet"
       message="Points come from Advanced, Open and Elite categories, and count for 12 months."
-      action={isOwn ? { title: 'Find a tournament', onPress: () => router.navigate('/tournaments') } : undefined}
+      action={
+        isOwn
+          ? { title: 'Find a tournament', onPress: () => router.navigate('/tournaments') }
+          : undefined
+      }
     />
   );
   return (
@@ -73,7 +83,12 @@ export function AwardList({ query, isOwn }: { query: PagedQuery<Award>; isOwn: b
         }
       </QueryState>
       {query.hasNextPage && (
-        <Button variant="tonal" title="Show earlier tournaments" isLoading={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <Button
+          variant="tonal"
+          title="Show earlier tournaments"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </>
   );

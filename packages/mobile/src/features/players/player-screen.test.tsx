@@ -15,7 +15,13 @@ const event = {
   categoryName: 'Open Singles',
   level: 'Open',
 };
-const award = { ...event, finish: 'final', points: 70, fieldSize: 24, expiresAt: '2027-12-19T20:00:00Z' };
+const award = {
+  ...event,
+  finish: 'final',
+  points: 70,
+  fieldSize: 24,
+  expiresAt: '2027-12-19T20:00:00Z',
+};
 const page = {
   player: buildPlayer('Sameer'),
   state: 'Telangana',
@@ -29,7 +35,14 @@ const page = {
   titleCount: 1,
   titles: [{ ...event, date: '2026-06-24' }],
   recentResults: [
-    { ...event, matchId: 'match-1', round: 'final', opponentName: 'Rohit', isWin: false, games: [{ a: 18, b: 21 }] },
+    {
+      ...event,
+      matchId: 'match-1',
+      round: 'final',
+      opponentName: 'Rohit',
+      isWin: false,
+      games: [{ a: 18, b: 21 }],
+    },
   ],
 };
 
@@ -66,8 +79,12 @@ describe('PlayerScreen', () => {
   });
 
   it('loads earlier awards on request', async () => {
-    const earlierPage = buildPage([{ ...award, categoryId: 'category-2', tournamentName: 'Old Cup' }]);
-    mockApi({ [AWARDS_ROUTE]: ({ query }) => (query.cursor ? earlierPage : buildPage([award], 'next')) });
+    const earlierPage = buildPage([
+      { ...award, categoryId: 'category-2', tournamentName: 'Old Cup' },
+    ]);
+    mockApi({
+      [AWARDS_ROUTE]: ({ query }) => (query.cursor ? earlierPage : buildPage([award], 'next')),
+    });
     await renderPlayer();
     fireEvent.press(await screen.findByText('Show earlier tournaments'));
     expect(await screen.findByText('Old Cup')).toBeOnTheScreen();

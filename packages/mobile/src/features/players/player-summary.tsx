@@ -44,12 +44,21 @@ export function PlayerSummary({ page }: { page: PlayerPage }): ReactElement {
         ]}
       />
       {recordAgainstViewer && (
-        <Notice icon="swapHorizontal" tone="primary" text={`Head to head: ${describeHeadToHead(recordAgainstViewer)}`} />
+        <Notice
+          icon="swapHorizontal"
+          tone="primary"
+          text={`Head to head: ${describeHeadToHead(recordAgainstViewer)}`}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
 });

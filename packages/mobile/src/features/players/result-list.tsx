@@ -35,7 +35,13 @@ function ResultRow({ result }: { result: PlayerResult }): ReactElement {
 
 export function ResultList({ results }: { results: PlayerResult[] }): ReactElement {
   if (results.length === 0) {
-    return <StateMessage icon="scoreboard" title="No results yet" message="Tournament matches appear here once they are played." />;
+    return (
+      <StateMessage
+        icon="scoreboard"
+        title="No results yet"
+        message="Tournament matches appear here once they are played."
+      />
+    );
   }
   return (
     <ListGroup>

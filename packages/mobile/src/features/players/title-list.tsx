@@ -8,7 +8,13 @@ import { FinishIcon } from '@/features/rankings/finish-icon';
 
 export function TitleList({ titles }: { titles: PlayerTitle[] }): ReactElement {
   if (titles.length === 0) {
-    return <StateMessage icon="trophy" title="No titles yet" message="Every final won appears here, in any category." />;
+    return (
+      <StateMessage
+        icon="trophy"
+        title="No titles yet"
+        message="Every final won appears here, in any category."
+      />
+    );
   }
   return (
     <ListGroup>

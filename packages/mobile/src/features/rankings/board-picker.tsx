@@ -25,7 +25,9 @@ export function BoardPicker({ selection, onChange }: BoardPickerProps): ReactEle
     const areaName = selection[scope];
     const isSelected = selection.scope === scope;
     if (areaName && !isSelected) {
-      return <Chip title={areaName} kind="button" onPress={() => onChange({ ...selection, scope })} />;
+      return (
+        <Chip title={areaName} kind="button" onPress={() => onChange({ ...selection, scope })} />
+      );
     }
     return (
       <Chip

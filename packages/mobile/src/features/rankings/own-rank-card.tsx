@@ -16,7 +16,13 @@ function describeStanding({ standing }: OwnRank, board: RankingBoard): string {
   return `${standing.pointsBehind} behind the next rank · ${countText}`;
 }
 
-export function OwnRankCard({ ownRank, board }: { ownRank: OwnRank; board: RankingBoard }): ReactElement {
+export function OwnRankCard({
+  ownRank,
+  board,
+}: {
+  ownRank: OwnRank;
+  board: RankingBoard;
+}): ReactElement {
   return (
     <Card isFlush isHighlighted style={styles.card}>
       <RankRow

@@ -21,7 +21,11 @@ export function RankRow({ player, rank, points, detail }: RankRowProps): ReactEl
   const styles = useStyles();
   const summary = rank === null ? formatRankedName(player) : describeRank(rank, player, points);
   return (
-    <PlayerLink player={player} label={detail ? `${summary}, ${detail}` : summary} style={styles.row}>
+    <PlayerLink
+      player={player}
+      label={detail ? `${summary}, ${detail}` : summary}
+      style={styles.row}
+    >
       <Text variant="bodyStrong" color="neutral" align="center" isTabular style={styles.rank}>
         {rank ?? '–'}
       </Text>
@@ -59,7 +63,14 @@ export function RankingListRow(props: RankingListRowProps): ReactElement {
   const countText = tournamentCount === null ? null : formatCount(tournamentCount, 'tournament');
   const detail = showsCity && player.city ? `${player.city} · ${countText}` : countText;
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last, player.isViewer && styles.own]}>
+    <View
+      style={[
+        styles.slice,
+        isFirst && styles.first,
+        isLast && styles.last,
+        player.isViewer && styles.own,
+      ]}
+    >
       {!isFirst && <Divider />}
       <RankRow player={player} rank={rank} points={points} detail={detail} />
     </View>
@@ -77,8 +88,17 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   rank: { minWidth: 28 },
-  slice: { backgroundColor: colors.surface, borderColor: colors.border, borderLeftWidth: 1, borderRightWidth: 1 },
+  slice: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   own: { backgroundColor: colors.highlight },
 }));

@@ -60,7 +60,9 @@ describe('the ranking list', () => {
 
   it('loads the next page at the end of the list', async () => {
     const nextPage = buildPage([buildRow(6, 10, buildPlayer('Zoya'))]);
-    mockApi({ 'GET /rankings': ({ query }) => (query.cursor ? nextPage : buildPage(rows, 'next')) });
+    mockApi({
+      'GET /rankings': ({ query }) => (query.cursor ? nextPage : buildPage(rows, 'next')),
+    });
     await renderRankings();
     expect(await screen.findByText('Zoya')).toBeOnTheScreen();
   });
@@ -104,7 +106,9 @@ describe('the choice of board', () => {
   it('starts a player on their own level and city', async () => {
     signIn({ level: 'Elite' });
     await renderRankings();
-    expect(listRequestedBoards()).toEqual([{ level: 'Elite', state: 'Telangana', city: 'Hyderabad' }]);
+    expect(listRequestedBoards()).toEqual([
+      { level: 'Elite', state: 'Telangana', city: 'Hyderabad' },
+    ]);
   });
 
   it("widens to the city's state in one tap", async () => {
@@ -120,7 +124,11 @@ describe('the choice of board', () => {
     fireEvent.press(screen.getByLabelText('Choose a city'));
     fireEvent.press(await screen.findByText('Pune'));
     await screen.findByText('Sameer');
-    expect(listRequestedBoards().at(-1)).toEqual({ level: 'Open', state: 'Maharashtra', city: 'Pune' });
+    expect(listRequestedBoards().at(-1)).toEqual({
+      level: 'Open',
+      state: 'Maharashtra',
+      city: 'Pune',
+    });
   });
 
   it('forgets the city when another state is chosen', async () => {

@@ -39,7 +39,10 @@ export function RankingsScreen(): ReactElement {
       message={`Play an ${board.level} category to be the first on this list.`}
       action={
         board.state
-          ? { title: 'See all of India', onPress: () => setSelection({ ...selection, scope: 'country' }) }
+          ? {
+              title: 'See all of India',
+              onPress: () => setSelection({ ...selection, scope: 'country' }),
+            }
           : { title: 'Find a tournament', onPress: () => router.navigate('/tournaments') }
       }
     />
@@ -54,7 +57,9 @@ export function RankingsScreen(): ReactElement {
     <Screen
       title="Rankings"
       isScrollable={false}
-      actions={<IconButton icon="info" label="How points work" onPress={() => setIsGuideOpen(true)} />}
+      actions={
+        <IconButton icon="info" label="How points work" onPress={() => setIsGuideOpen(true)} />
+      }
       toolbar={<BoardPicker selection={selection} onChange={setSelection} />}
     >
       <PagedList
@@ -63,7 +68,12 @@ export function RankingsScreen(): ReactElement {
         query={{ ...rankingsQuery, data: otherRows } as PagedQuery<RankingRow>}
         getKey={(row) => row.key}
         renderItem={(row, index) => (
-          <RankingListRow row={row} showsCity={!board.city} isFirst={index === 0} isLast={row === otherRows?.at(-1)} />
+          <RankingListRow
+            row={row}
+            showsCity={!board.city}
+            isFirst={index === 0}
+            isLast={row === otherRows?.at(-1)}
+          />
         )}
         hasGaps={false}
         header={hasRows ? <TopThree rows={topRows} /> : null}
@@ -75,10 +85,14 @@ export function RankingsScreen(): ReactElement {
             <RowsSkeleton count={4} />
           </Column>
         }
-        onRefresh={() => Promise.all([rankingsQuery.refetch(), isSignedIn && ownRankQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([rankingsQuery.refetch(), isSignedIn && ownRankQuery.refetch()])
+        }
       />
       {hasRows && !isSignedIn && <GuestRankCard />}
-      {hasRows && isSignedIn && ownRankQuery.data && <OwnRankCard ownRank={ownRankQuery.data} board={board} />}
+      {hasRows && isSignedIn && ownRankQuery.data && (
+        <OwnRankCard ownRank={ownRankQuery.data} board={board} />
+      )}
       {isGuideOpen && <PointsGuideSheet onClose={() => setIsGuideOpen(false)} />}
     </Screen>
   );
