@@ -43,20 +43,22 @@ export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place
   );
 }
 
-export function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
+export async function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
   const { tsquery, preferredCity, now } = criteria;
   const selectVenues = (cityCondition: Sql): Sql => sql`
-    SELECT id, name, address, area, city, state, status = 'published' AS is_listed FROM venues
+    SELECT id, name, address, area, city, state, status = 'published' AS "isListed" FROM venues
     WHERE search_words @@ ${tsquery}::tsquery AND ${cityCondition} AND ${getFindableCondition(now)}
     LIMIT ${MAX_VENUE_COUNT}`;
-  return queryRows(
-    db,
+  // Not prepared: a generic plan reads every index entry of a common word, whereas a plan for this
+  // word stops at the limit.
+  const { rows } = await db.query<VenueSummary>(
     sql`SELECT * FROM (
           (${selectVenues(sql`city = ${preferredCity}`)})
           UNION ALL (${selectVenues(sql`city <> ${preferredCity}`)})
           LIMIT ${MAX_VENUE_COUNT}) matches
-        ORDER BY city <> ${preferredCity}, NOT is_listed, name, id`,
+        ORDER BY city <> ${preferredCity}, NOT "isListed", name, id`,
   );
+  return rows;
 }
 
 /** The known words that resemble or contain `word`, without those far behind the best. */
