@@ -3,7 +3,6 @@ import { eraseUserEntries } from '../src/modules/entries/entries-erasure.service
 import { createUncheckedEntries, editDraw, generateDraw, listMatches } from './support/draws';
 import {
   createApprovedEntry,
-  createEntry,
   createSubmittedEntry,
   approveEntry,
   getEntry,
@@ -28,6 +27,14 @@ async function createDrawnFixture() {
   await generateDraw(organiser, doublesId);
   return { ...fixture, partner, entryId, incompleteEntrant, incompleteEntry };
 }
+
+describe('a drawn category', () => {
+  it('takes no more entries from the app', async () => {
+    const { doublesId } = await createDrawnFixture();
+    const { body } = await (await createUser(server)).post('/entries', { categoryId: doublesId });
+    expect(body.code).toBe('category_drawn');
+  });
+});
 
 describe('an entry after the draw', () => {
   it('cannot be withdrawn by its player', async () => {
@@ -60,9 +67,9 @@ describe('an entry after the draw', () => {
     expect(response.status).toBe(204);
   });
 
-  it('stays in the draw with an unnamed partner when the invited player enters on their own', async () => {
-    const { player, partner, doublesId, entryId } = await createDrawnFixture();
-    await createEntry(partner, doublesId);
+  it('stays in the draw with an unnamed partner when the invited player declines', async () => {
+    const { player, partner, entryId } = await createDrawnFixture();
+    await partner.post(`/entries/${entryId}/decline`);
     expect(await getEntry(player, entryId)).toMatchObject({
       isDrawn: true,
       name: 'Arjun Rao / Unnamed player #1',

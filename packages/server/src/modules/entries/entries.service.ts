@@ -85,11 +85,11 @@ export async function createEntry(
     if (!isOpenForEntries(tournament, getIndiaDate(context.clock.now()))) {
       throw new ConflictError('entries_closed', 'Entries are closed. Ask at the organiser’s desk.');
     }
-    await releaseCategory(context, {
-      userId,
-      tournament,
-      category: await getCategory(context, input.categoryId),
-    });
+    const selectedCategory = await getCategory(context, input.categoryId);
+    if (selectedCategory.isDrawn) {
+      throw new ConflictError('category_drawn', 'The draw is made. Ask at the organiser’s desk.');
+    }
+    await releaseCategory(context, { userId, tournament, category: selectedCategory });
 
     // Read again: declining a desk entry frees its slot.
     const category = await getCategory(context, input.categoryId);

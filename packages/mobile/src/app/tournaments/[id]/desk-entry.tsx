@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DeskEntryScreen } from '@/features/entries/desk-entry-screen';
+
+export default function DeskEntryRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <DeskEntryScreen tournamentId={id} />;
+}

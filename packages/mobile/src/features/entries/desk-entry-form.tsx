@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatRupees, isCategoryFull } from '@shuttle-adda/domain';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import type { Tournament } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { FormChoiceField } from '@/components/form/choice-field';
+import { SwitchField } from '@/components/form/inline-fields';
+import { createSubmitHandler } from '@/components/form/submit-handler';
+import { useLeaveGuard } from '@/components/form/use-leave-guard';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { formatFee } from '@/features/tournaments/tournament-labels';
+import { showToast } from '@/platform/toast';
+import { useCreateDeskEntry, useDeskEntries } from './desk-queries';
+import { formatSlots } from './entry-labels';
+import { isDraftEmpty, optionalPlayerSchema, requiredPlayerSchema, type PlayerDraft } from './player-draft';
+import { PlayerField } from './player-field';
+
+const EMPTY_PLAYER: PlayerDraft = { kind: 'typed', text: '' };
+const FORM_PATHS: Record<string, string> = { 'players.0': 'player', 'players.1': 'partner' };
+
+const deskEntrySchema = z.object({
+  categoryId: z.string().min(1, 'Choose a category.'),
+  player: requiredPlayerSchema,
+  partner: optionalPlayerSchema,
+  checkedIn: z.boolean(),
+});
+
+/** Stays open after a save, with the category kept, since walk-ins come in a queue. */
+export function DeskEntryForm({ tournament }: { tournament: Tournament }): ReactElement {
+  const { categories } = tournament;
+  const { data: deskEntries } = useDeskEntries(tournament.id);
+  const createEntry = useCreateDeskEntry(tournament.id);
+  const form = useForm({
+    resolver: zodResolver(deskEntrySchema),
+    defaultValues: {
+      categoryId: categories.length === 1 ? categories[0]?.id : '',
+      player: EMPTY_PLAYER,
+      partner: EMPTY_PLAYER,
+      checkedIn: true,
+    },
+  });
+  const { control } = form;
+  const [categoryId, player] = useWatch({ control, name: ['categoryId', 'player'] });
+  const category = categories.find(({ id }) => id === categoryId);
+  const isDoubles = category?.type === 'doubles';
+  const isFull = category !== undefined && isCategoryFull(category);
+  useLeaveGuard(!isDraftEmpty(player));
+
+  const addEntry = createSubmitHandler(
+    form,
+    async ({ categoryId, player, partner, checkedIn }) => {
+      await createEntry.mutateAsync({ categoryId, checkedIn, players: isDoubles && partner ? [player, partner] : [player] });
+      showToast(`${form.getValues('player').text.trim()} added to ${category?.name}`);
+      form.reset({ categoryId, checkedIn, player: EMPTY_PLAYER, partner: EMPTY_PLAYER });
+    },
+    (apiPath) => FORM_PATHS[apiPath] ?? apiPath,
+  );
+
+  return (
+    <Screen
+      title="Desk entry"
+      subtitle={tournament.name}
+      parentHref={`/tournaments/${tournament.id}/desk`}
+      width="form"
+      footer={<Button icon="accountAdd" title={category?.feePaise ? `Add entry · ${formatRupees(category.feePaise)} cash` : 'Add entry'} isDisabled={isFull} isLoading={createEntry.isPending} onPress={addEntry} />}
+    >
+      <FormChoiceField control={control} name="categoryId" label="Category" hint={category && `${formatFee(category.feePaise)} · ${formatSlots(category)}`} options={categories.map(({ id, name }) => ({ value: id, label: name }))} />
+      {isFull && <Notice tone="warning" icon="alert" text={`${category.name} is full. Edit the tournament to raise its cap.`} />}
+      {!isFull && category?.isDrawn === true && <Notice text="The draw is made. After adding this entry, place it in the draw editor." />}
+      <Card>
+        <PlayerField control={control} name="player" subject="Player" deskEntries={deskEntries} />
+      </Card>
+      {isDoubles && (
+        <Card>
+          <PlayerField control={control} name="partner" subject="Partner" deskEntries={deskEntries} />
+        </Card>
+      )}
+      <Controller control={control} name="checkedIn" render={({ field }) => <SwitchField label="Check in now" hint="The players are here at the hall." value={field.value} onChange={field.onChange} />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { RefundOutcome } from '@shuttle-adda/domain';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { api, unwrap } from '@/api/client';
+import { useIdempotencyKey } from '@/api/idempotency';
+import { queryClient } from '@/api/query-client';
+import type { DeskEntry, DeskEntryInput, Entry, EntryReview, LiveEvent, PassScanResult } from '@/api/schema';
+import { getTournamentKey, refetchFromNow, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import { getEntryChangeKeys } from './entry-queries';
+
+type DeskMutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
+
+function getDeskKey(tournamentId: string): string[] {
+  return [...getTournamentKey(tournamentId), 'desk-entries'];
+}
+
+function applyDeskEvent({ type }: LiveEvent, tournamentId: string): void {
+  if (type === 'tournament.updated') void refetchFromNow(getDeskKey(tournamentId));
+}
+
+/** Shows a saved change at once; the refetch that follows can take long on hall Wi-Fi. */
+function patchDeskEntries(tournamentId: string, ids: string[], patch: Partial<DeskEntry>): void {
+  queryClient.setQueryData<DeskEntry[]>(getDeskKey(tournamentId), (entries) =>
+    entries?.map((entry) => (ids.includes(entry.id) ? { ...entry, ...patch } : entry)),
+  );
+}
+
+export function useDeskEntries(id: string): UseQueryResult<DeskEntry[]> {
+  const query = useQuery({
+    queryKey: getDeskKey(id),
+    queryFn: () => unwrap(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
+  });
+  useLiveEvents(query.data ? id : null, applyDeskEvent);
+  return query;
+}
+
+export function useReviewEntry(tournamentId: string): DeskMutation<{ id: string; review: EntryReview }, Entry> {
+  return useMutation({
+    mutationFn: ({ id, review }) => unwrap(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
+    onSuccess: ({ id, status, payment }) => patchDeskEntries(tournamentId, [id], { status, ...payment }),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntryInput> {
+  const { header, renew } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/desk-entries', { params: { header }, body })),
+    onSuccess: renew,
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useSetCheckedIn(id: string): DeskMutation<{ entryIds: string[]; checkedIn: boolean }> {
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
+    onSuccess: (_result, { entryIds, checkedIn }) => patchDeskEntries(id, entryIds, { checkedIn }),
+    meta: { invalidates: [getDeskKey(id)] },
+  });
+}
+
+export function useScanPass(id: string): DeskMutation<string, PassScanResult> {
+  return useMutation({
+    mutationFn: (text) => unwrap(api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } })),
+    meta: { invalidates: [getDeskKey(id)], showsOwnError: true },
+  });
+}
+
+export function useSetRefundOutcome(tournamentId: string): DeskMutation<{ id: string; outcome: RefundOutcome | null }> {
+  return useMutation({
+    mutationFn: ({ id, outcome }) => unwrap(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
+    onSuccess: (_result, { id, outcome }) => patchDeskEntries(tournamentId, [id], { refundOutcome: outcome }),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useLinkPlaceholder(tournamentId: string, id: string): DeskMutation<string> {
+  return useMutation({
+    mutationFn: (username) => unwrap(api.PUT('/placeholders/{id}/account', { params: { path: { id } }, body: { username } })),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useRenamePlaceholder(tournamentId: string, id: string): DeskMutation<string> {
+  return useMutation({
+    mutationFn: (name) => unwrap(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}

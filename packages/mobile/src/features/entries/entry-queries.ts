@@ -1,0 +1,97 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api, unwrap } from '@/api/client';
+import { useIdempotencyKey } from '@/api/idempotency';
+import { usePagedQuery, type PagedQuery } from '@/api/paging';
+import { queryClient } from '@/api/query-client';
+import type { Entry, EntryInput, LiveEvent, PlayerChoice } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session-store';
+import { createUploadOptions } from '@/api/upload';
+import { getTournamentKey, refetchFromNow, useIsLiveConnected, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+
+export type EntryPeriod = 'upcoming' | 'past';
+
+const entryKeys = {
+  all: ['entries'],
+  lists: ['entries', 'list'],
+  list: (period: EntryPeriod, tournamentId?: string) => [...entryKeys.lists, period, tournamentId],
+  detail: (id: string) => ['entries', 'detail', id],
+};
+
+/** The key prefixes that a change to one of the tournament's entries makes stale. */
+export function getEntryChangeKeys(tournamentId: string): string[][] {
+  return [entryKeys.all, getTournamentKey(tournamentId)];
+}
+
+function cacheEntry(entry: Entry): void {
+  queryClient.setQueryData(entryKeys.detail(entry.id), entry);
+}
+
+export function useOwnEntries(period: EntryPeriod, tournamentId?: string): PagedQuery<Entry> {
+  return usePagedQuery({
+    queryKey: entryKeys.list(period, tournamentId),
+    enabled: useIsSignedIn(),
+    async fetchPage(cursor) {
+      const page = await unwrap(api.GET('/me/entries', { params: { query: { period, tournamentId, cursor } } }));
+      // A pass then opens without a connection, even if its entry was never opened before.
+      page.items.forEach(cacheEntry);
+      return page;
+    },
+  });
+}
+
+function applyEntryEvent({ type }: LiveEvent): void {
+  if (type === 'tournament.updated') void refetchFromNow(entryKeys.all);
+}
+
+export function useEntry(id: string): UseQueryResult<Entry> {
+  const query = useQuery({
+    queryKey: entryKeys.detail(id),
+    queryFn: () => unwrap(api.GET('/entries/{id}', { params: { path: { id } } })),
+    enabled: useIsSignedIn(),
+  });
+  const tournamentId = query.data?.tournament.id ?? null;
+  useLiveEvents(tournamentId, applyEntryEvent);
+
+  // The key cannot start with the tournament's, so a connect does not refetch it by itself.
+  const isConnected = useIsLiveConnected(tournamentId ?? '');
+  useEffect(() => {
+    if (isConnected) void refetchFromNow(entryKeys.detail(id));
+  }, [isConnected, id]);
+  return query;
+}
+
+export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, Error, EntryInput> {
+  const { header } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (body) => unwrap(api.POST('/entries', { params: { header }, body })),
+    onSuccess: cacheEntry,
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useSubmitScreenshot({ id, tournament }: Entry): UseMutationResult<Entry, Error, { screenshot: string; txnRef: string }> {
+  return useMutation({
+    mutationFn: async (fields) =>
+      unwrap(api.POST('/entries/{id}/screenshot', { params: { path: { id } }, ...(await createUploadOptions(fields, 'screenshot')) })),
+    onSuccess: cacheEntry,
+    meta: { invalidates: getEntryChangeKeys(tournament.id), showsOwnError: true },
+  });
+}
+
+type EntryCommand = 'accept' | 'decline' | 'withdraw' | 'resubmit' | 'cash-payment';
+
+/** Sends one of the commands that take no input. */
+export function useEntryCommand(tournamentId: string): UseMutationResult<unknown, Error, { id: string; command: EntryCommand }> {
+  return useMutation({
+    mutationFn: ({ id, command }) => unwrap(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
+export function useSetPartner(tournamentId: string, id: string): UseMutationResult<unknown, Error, PlayerChoice> {
+  return useMutation({
+    mutationFn: (partner) => unwrap(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}

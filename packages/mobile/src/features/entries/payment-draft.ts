@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface PaymentDraftState {
+  /** The entry whose payment screen is open. It stays set if the OS ends the app. */
+  openEntryId: string | null;
+  /** The reference that was typed last, until its entry is submitted. */
+  reference: { entryId: string; text: string } | null;
+}
+
+/** A phone with little memory often ends this app while the UPI app is in front. */
+export const usePaymentDraftStore = create<PaymentDraftState>()(
+  persist((): PaymentDraftState => ({ openEntryId: null, reference: null }), {
+    name: 'payment-draft',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

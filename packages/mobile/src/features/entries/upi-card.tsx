@@ -1,0 +1,53 @@
+import { buildUpiLink, formatRupees } from '@shuttle-adda/domain';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import type { Entry } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Column, Divider, Row } from '@/components/layout';
+import { QrCode } from '@/components/qr-code';
+import { Text } from '@/components/text';
+import { showErrorToast, showToast } from '@/platform/toast';
+import { getPartnerName } from './entry-labels';
+
+const QR_CODE_SIZE = 104;
+
+/** UPI apps often refuse a link to a personal ID, so the QR code and the ID are always shown too. */
+export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): ReactElement {
+  const { tournament, feePaise } = entry;
+  const link = buildUpiLink({ upiId, payeeName: tournament.name, amountPaise: feePaise });
+  const partnerName = getPartnerName(entry);
+
+  function openUpiApp(): void {
+    Linking.openURL(link).catch(() => showErrorToast('No UPI app opened. Copy the UPI ID and pay in your app.'));
+  }
+
+  function copyUpiId(): void {
+    setStringAsync(upiId).then(
+      () => showToast('UPI ID copied'),
+      () => showErrorToast('The UPI ID was not copied. Type it into your UPI app.'),
+    );
+  }
+
+  return (
+    <Card>
+      <Column gap="none" align="center">
+        <Text variant="caption" color="textSecondary" align="center">
+          {partnerName ? `${tournament.name} · you and ${partnerName}` : tournament.name}
+        </Text>
+        <Text variant="display" isTabular>{formatRupees(feePaise)}</Text>
+      </Column>
+      <Button icon="openExternal" title="Pay with a UPI app" onPress={openUpiApp} />
+      <Divider />
+      <Row>
+        <QrCode value={link} label="UPI payment QR code" size={QR_CODE_SIZE} />
+        <Column gap="none" align="flex-start" isFlexible>
+          <Text variant="caption" color="textSecondary">Or scan, or pay to this UPI ID</Text>
+          <Text variant="button" selectable style={{ maxWidth: '100%' }}>{upiId}</Text>
+          <Button variant="text" icon="copy" title="Copy UPI ID" isCompact onPress={copyUpiId} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
