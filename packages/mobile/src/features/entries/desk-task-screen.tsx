@@ -1,13 +1,9 @@
 import { hasTournamentEnded } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
-import { useIsSignedIn } from '@/api/session-store';
-import { NotAllowedState } from '@/components/error-state';
-import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { SignInGate } from '@/components/sign-in-gate';
 import { StateMessage } from '@/components/state-message';
-import { useTournament } from '@/features/tournaments/tournament-queries';
+import { OrganiserGate } from '@/features/tournaments/organiser-gate';
 import { goBack } from '@/platform/navigation';
 
 interface DeskTaskScreenProps {
@@ -18,29 +14,23 @@ interface DeskTaskScreenProps {
 }
 
 export function DeskTaskScreen({ tournamentId, title, children }: DeskTaskScreenProps): ReactElement {
-  const query = useTournament(tournamentId);
-  const tournament = query.data;
-  const isOrganiser = useIsSignedIn() && tournament?.viewerRole === 'organiser';
-  const isDraft = tournament?.status === 'draft';
-  if (isOrganiser && !isDraft && !hasTournamentEnded(tournament.status)) return children(tournament);
-
   const parentHref = `/tournaments/${tournamentId}/desk` as const;
-  const refusal = isOrganiser ? (
-    <StateMessage
-      icon="lock"
-      tone="neutral"
-      title={isDraft ? 'Publish the tournament first' : 'This tournament has ended'}
-      message="Entries and check-in are open from publishing until the end."
-      action={{ title: 'Back to the desk', onPress: () => goBack(parentHref) }}
-    />
-  ) : (
-    <NotAllowedState message="Only the organiser can use the desk." />
-  );
-  return (
-    <Screen title={title} subtitle={tournament?.name} parentHref={parentHref} width="form">
-      <SignInGate message="The desk is for the tournament’s organiser.">
-        <QueryState query={query}>{() => refusal}</QueryState>
-      </SignInGate>
-    </Screen>
-  );
+
+  function renderTask(tournament: Tournament): ReactElement {
+    const isDraft = tournament.status === 'draft';
+    if (!isDraft && !hasTournamentEnded(tournament.status)) return children(tournament);
+    return (
+      <Screen title={title} subtitle={tournament.name} parentHref={parentHref} width="form">
+        <StateMessage
+          icon="lock"
+          tone="neutral"
+          title={isDraft ? 'Publish the tournament first' : 'This tournament has ended'}
+          message="Entries and check-in are open from publishing until the end."
+          action={{ title: 'Back to the desk', onPress: () => goBack(parentHref) }}
+        />
+      </Screen>
+    );
+  }
+
+  return <OrganiserGate tournamentId={tournamentId} title={title}>{renderTask}</OrganiserGate>;
 }

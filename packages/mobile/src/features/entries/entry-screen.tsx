@@ -1,6 +1,6 @@
 import { isAwaitingPayment } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
-import { isAccessRefusal } from '@/api/errors';
+import { hasUsableData } from '@/api/query-view';
 import type { Entry } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { Button } from '@/components/button';
@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { MenuSheet } from '@/components/menu-sheet';
-import { QueryState } from '@/components/query-state';
+import { MissingDataState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
 import { CardsSkeleton } from '@/components/skeleton';
@@ -70,12 +70,12 @@ function EntryOverview({ entry, onRefresh }: { entry: Entry; onRefresh: () => Pr
 /** An entry that awaits its payment opens as the payment form, so the flow resumes from anywhere. */
 export function EntryScreen({ entryId }: { entryId: string }): ReactElement {
   const query = useEntry(entryId);
-  const entry = useIsSignedIn() && !isAccessRefusal(query.error) ? query.data : undefined;
+  const entry = useIsSignedIn() && hasUsableData(query) ? query.data : undefined;
   if (!entry) {
     return (
       <Screen {...SCREEN_FRAME} title="Entry">
         <SignInGate message="An entry is shown to its players and its organiser.">
-          <QueryState query={query} skeleton={<CardsSkeleton count={2} heroHeight={96} />}>{() => null}</QueryState>
+          <MissingDataState query={query} skeleton={<CardsSkeleton count={2} heroHeight={96} />} />
         </SignInGate>
       </Screen>
     );

@@ -1,0 +1,70 @@
+import { formatRupees } from '@shuttle-adda/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { DeskEntry } from '@/api/schema';
+import { confirmAction } from '@/components/confirm-dialog';
+import { MenuSheet, type MenuItem } from '@/components/menu-sheet';
+import { showToast } from '@/platform/toast';
+import { useSetCheckedIn } from './desk-queries';
+import { confirmWithdrawal } from './entry-confirmations';
+import { useEntryCommand } from './entry-queries';
+import { getPartnerActionTitle, PartnerSheet } from './partner-sheet';
+import { PlaceholderSheet, type Placeholder } from './placeholder-sheet';
+
+interface DeskEntryMenu {
+  openMenu: (entry: DeskEntry) => void;
+  /** Render it beside the list. */
+  sheets: ReactElement;
+}
+
+/** Everything that the organiser can do with one entry of the check-in list. */
+export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): DeskEntryMenu {
+  const [menuEntry, setMenuEntry] = useState<DeskEntry | null>(null);
+  const [entryToPartner, setEntryToPartner] = useState<DeskEntry | null>(null);
+  const [placeholder, setPlaceholder] = useState<Placeholder | null>(null);
+  const { mutate: setCheckedIn } = useSetCheckedIn(tournamentId);
+  const { mutate: sendCommand } = useEntryCommand(tournamentId);
+
+  async function takeCash({ id, name, feePaise }: DeskEntry): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Received ${formatRupees(feePaise)} in cash?`,
+      message: `This approves the entry of ${name}.`,
+      confirmTitle: 'Approve entry',
+    });
+    if (isConfirmed) sendCommand({ id, command: 'cash-payment' }, { onSuccess: () => showToast(`${name} approved`) });
+  }
+
+  async function withdrawEntry(entry: DeskEntry): Promise<void> {
+    if (!(await confirmWithdrawal(entry))) return;
+    sendCommand({ id: entry.id, command: 'withdraw' }, { onSuccess: () => showToast(`${entry.name} withdrawn`) });
+  }
+
+  function listItems(entry: DeskEntry): (MenuItem | false)[] {
+    const { id, status, actions } = entry;
+    const placeholderItems = entry.members.map(({ placeholderId, player }): MenuItem | false =>
+      placeholderId !== null && {
+        title: `Link or rename ${player.name}`,
+        subtitle: 'An account earns ranking points',
+        icon: 'link',
+        onPress: () => setPlaceholder({ id: placeholderId, name: player.name }),
+      },
+    );
+    return [
+      entry.checkedIn && { title: 'Undo check-in', icon: 'undo', onPress: () => setCheckedIn({ entryIds: [id], checkedIn: false }) },
+      status !== 'approved' && entry.feePaise > 0 && { title: 'Paid in cash', icon: 'cash', onPress: () => takeCash(entry) },
+      actions.includes('setPartner') && { title: getPartnerActionTitle(entry), icon: 'accountAdd', onPress: () => setEntryToPartner(entry) },
+      ...placeholderItems,
+      { title: 'View entry', icon: 'ticket', onPress: () => router.push(`/entries/${id}`) },
+      actions.includes('withdraw') && { title: 'Withdraw entry', icon: 'closeCircle', isDestructive: true, onPress: () => withdrawEntry(entry) },
+    ];
+  }
+
+  const sheets = (
+    <>
+      {menuEntry && <MenuSheet title={menuEntry.name} subtitle={`#${menuEntry.number} · ${menuEntry.categoryName}`} items={listItems(menuEntry)} onClose={() => setMenuEntry(null)} />}
+      {entryToPartner && <PartnerSheet tournamentId={tournamentId} entry={entryToPartner} deskEntries={entries} onClose={() => setEntryToPartner(null)} />}
+      {placeholder && <PlaceholderSheet tournamentId={tournamentId} placeholder={placeholder} onClose={() => setPlaceholder(null)} />}
+    </>
+  );
+  return { openMenu: setMenuEntry, sheets };
+}
