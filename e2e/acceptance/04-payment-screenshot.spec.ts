@@ -3,7 +3,10 @@ import { pickScreenshot } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { getField, getText, pressButton } from '../support/locators';
 
-test("an uploaded screenshot submits the entry and reaches the organiser's queue", async ({ server, openApp }) => {
+test("an uploaded screenshot submits the entry and reaches the organiser's queue", async ({
+  server,
+  openApp,
+}) => {
   const { organiser, player, tournament } = await createEntryFixture(server);
   const desk = await openApp(`/tournaments/${tournament.id}/desk`, organiser);
   await expect(getText(desk, 'No payments to review')).toBeVisible();

@@ -4,7 +4,10 @@ import { pickScreenshot } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { getField, getText, pressButton } from '../support/locators';
 
-test('a failed upload leaves the entry pending, and Retry submits it', async ({ server, openApp }) => {
+test('a failed upload leaves the entry pending, and Retry submits it', async ({
+  server,
+  openApp,
+}) => {
   const { player, singlesId } = await createEntryFixture(server);
   const { id } = await createEntry(player, singlesId);
   const page = await openApp(`/entries/${id}`, player);
@@ -19,7 +22,10 @@ test('a failed upload leaves the entry pending, and Retry submits it', async ({ 
   await expect(getText(page, 'Payment submitted')).toBeVisible();
 });
 
-test('the payment form returns with its reference after the app is ended', async ({ server, openApp }) => {
+test('the payment form returns with its reference after the app is ended', async ({
+  server,
+  openApp,
+}) => {
   const { player, singlesId } = await createEntryFixture(server);
   const { id } = await createEntry(player, singlesId);
   const page = await openApp(`/entries/${id}`, player);

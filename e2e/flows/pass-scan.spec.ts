@@ -4,7 +4,10 @@ import { installCamera } from '../support/entries';
 import { expect, test } from '../support/fixtures';
 import { getText, pressButton } from '../support/locators';
 
-test("the desk reads the pass on a player's screen, and loads nothing from another origin", async ({ server, openApp }) => {
+test("the desk reads the pass on a player's screen, and loads nothing from another origin", async ({
+  server,
+  openApp,
+}) => {
   const { organiser, player, tournament, singlesId } = await createEntryFixture(server);
   const { id } = await createApprovedEntry(organiser, player, singlesId);
   const page = await openApp(`/entries/${id}`, player);

@@ -1,13 +1,23 @@
 import type { Page } from '../../packages/server/src/http/pagination';
 import type { Entry } from '../../packages/server/src/modules/entries/entries.schemas';
 import type { TournamentSummary } from '../../packages/server/src/modules/tournaments/tournaments.schemas';
-import { approveEntry, createApprovedEntry, rejectEntry } from '../../packages/server/tests/support/entries';
+import {
+  approveEntry,
+  createApprovedEntry,
+  rejectEntry,
+} from '../../packages/server/tests/support/entries';
 import { createEntryFixture } from '../../packages/server/tests/support/entry-fixture';
 import { createUser } from '../../packages/server/tests/support/users';
 import { installCamera, pickScreenshot } from '../support/entries';
 import type { AppServer } from '../support/fixtures';
 import { getField, getText, pressButton, selectOption, selectTab } from '../support/locators';
-import { captureFetchStates, captureScreen, captureState, signInAsSeedUser, test } from '../support/screenshots';
+import {
+  captureFetchStates,
+  captureScreen,
+  captureState,
+  signInAsSeedUser,
+  test,
+} from '../support/screenshots';
 
 async function findSeedDesk(server: AppServer) {
   const organiser = await signInAsSeedUser(server, 'ravi');
@@ -95,7 +105,10 @@ test('desk payments, check-in and money', async ({ server, openApp }) => {
 
   await selectTab(page, 'Check-in');
   await captureScreen(page, 'desk-check-in');
-  await page.getByRole('button', { name: /^Options for/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Options for/ })
+    .first()
+    .click();
   await captureState(page, 'desk-entry-menu');
   await pressButton(page, 'Close');
   await selectTab(page, 'Money');
@@ -127,7 +140,10 @@ test('scan and joint check-in', async ({ server, openApp }) => {
   await getText(page, 'The camera is not allowed').waitFor();
   await captureState(page, 'scan-denied');
   const passPage = await openApp(`/entries/${id}`, player);
-  await installCamera(page, await passPage.getByRole('img', { name: /Check-in pass/ }).screenshot());
+  await installCamera(
+    page,
+    await passPage.getByRole('img', { name: /Check-in pass/ }).screenshot(),
+  );
   await page.reload();
   await getText(page, /^Also in Open Doubles/).waitFor();
   await captureScreen(page, 'scan');

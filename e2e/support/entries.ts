@@ -14,17 +14,20 @@ export async function pickScreenshot(page: Page, image?: Buffer): Promise<void> 
 /** From the next page load, the page's camera shows `image`. */
 export async function installCamera(page: Page, image: Buffer): Promise<void> {
   await page.context().grantPermissions(['camera']);
-  await page.addInitScript((imageUrl) => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      const picture = await createImageBitmap(await (await fetch(imageUrl)).blob());
-      const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
-      const context = canvas.getContext('2d')!;
-      context.fillStyle = 'silver';
-      setInterval(() => {
-        context.fillRect(0, 0, 640, 480);
-        context.drawImage(picture, 190, 110, 260, 260);
-      }, 200);
-      return canvas.captureStream();
-    };
-  }, `data:image/png;base64,${image.toString('base64')}`);
+  await page.addInitScript(
+    (imageUrl) => {
+      navigator.mediaDevices.getUserMedia = async () => {
+        const picture = await createImageBitmap(await (await fetch(imageUrl)).blob());
+        const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+        const context = canvas.getContext('2d')!;
+        context.fillStyle = 'silver';
+        setInterval(() => {
+          context.fillRect(0, 0, 640, 480);
+          context.drawImage(picture, 190, 110, 260, 260);
+        }, 200);
+        return canvas.captureStream();
+      };
+    },
+    `data:image/png;base64,${image.toString('base64')}`,
+  );
 }

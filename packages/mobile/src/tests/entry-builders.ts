@@ -6,7 +6,16 @@ export function buildMember(name: string, overrides: Partial<EntryMember> = {}):
 }
 
 export function buildPayment(overrides: Partial<NonNullable<Entry['payment']>> = {}) {
-  return { screenshotUrl: null, txnRef: null, rejectReason: null, submittedAt: null, paymentMethod: null, refundReason: null, refundOutcome: null, ...overrides };
+  return {
+    screenshotUrl: null,
+    txnRef: null,
+    rejectReason: null,
+    submittedAt: null,
+    paymentMethod: null,
+    refundReason: null,
+    refundOutcome: null,
+    ...overrides,
+  };
 }
 
 const UNDRAWN_ENTRY = { feePaise: 30_000, checkedIn: false, noShow: false, isDrawn: false };
@@ -18,10 +27,19 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
     id: 'entry-1',
     number: 1,
     name: 'Ananya Nair',
-    members: [buildMember('Ananya Nair', { player: buildPlayer('Ananya Nair', { isViewer: true }) })],
+    members: [
+      buildMember('Ananya Nair', { player: buildPlayer('Ananya Nair', { isViewer: true }) }),
+    ],
     status: 'pending',
     actions: ['submit', 'withdraw'],
-    tournament: { id: 'tournament-1', name: 'Deccan Open', status: 'open', startDate: '2027-01-16', endDate: '2027-01-17', venueName: 'Lakeview Shuttle Arena' },
+    tournament: {
+      id: 'tournament-1',
+      name: 'Deccan Open',
+      status: 'open',
+      startDate: '2027-01-16',
+      endDate: '2027-01-17',
+      venueName: 'Lakeview Shuttle Arena',
+    },
     category: buildCategory(),
     viewerRole: 'entrant',
     payment: buildPayment(),
@@ -32,10 +50,18 @@ export function buildEntry(overrides: Partial<Entry> = {}): Entry {
 }
 
 /** An approved entry, paid by UPI and not checked in. */
-export function buildDeskEntry(number: number, name: string, overrides: Partial<DeskEntry> = {}): DeskEntry {
+export function buildDeskEntry(
+  number: number,
+  name: string,
+  overrides: Partial<DeskEntry> = {},
+): DeskEntry {
   return {
     ...UNDRAWN_ENTRY,
-    ...buildPayment({ paymentMethod: 'upi', submittedAt: '2027-01-10T04:18:00Z', screenshotUrl: `/entries/entry-${number}/screenshot` }),
+    ...buildPayment({
+      paymentMethod: 'upi',
+      submittedAt: '2027-01-10T04:18:00Z',
+      screenshotUrl: `/entries/entry-${number}/screenshot`,
+    }),
     id: `entry-${number}`,
     number,
     name,

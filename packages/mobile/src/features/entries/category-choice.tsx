@@ -17,7 +17,12 @@ interface CategoryChoiceProps {
   onSelect: () => void;
 }
 
-export function CategoryChoice({ category, isSelected, refusal, onSelect }: CategoryChoiceProps): ReactElement {
+export function CategoryChoice({
+  category,
+  isSelected,
+  refusal,
+  onSelect,
+}: CategoryChoiceProps): ReactElement {
   const styles = useStyles();
   const fee = formatFee(category.feePaise);
   const radioIcon = isSelected ? 'radioChecked' : 'radio';
@@ -30,24 +35,42 @@ export function CategoryChoice({ category, isSelected, refusal, onSelect }: Cate
       onPress={() => onSelect()}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Icon name={refusal ? 'block' : radioIcon} size={22} color={isSelected ? 'primary' : 'textSecondary'} />
+      <Icon
+        name={refusal ? 'block' : radioIcon}
+        size={22}
+        color={isSelected ? 'primary' : 'textSecondary'}
+      />
       <Column gap="xs" isFlexible>
         <Row justify="space-between">
-          <Text variant="cardTitle" color={refusal ? 'textSecondary' : 'text'}>{category.name}</Text>
-          <Text variant="cardTitle" color={refusal ? 'textSecondary' : 'text'} isTabular>{fee}</Text>
+          <Text variant="cardTitle" color={refusal ? 'textSecondary' : 'text'}>
+            {category.name}
+          </Text>
+          <Text variant="cardTitle" color={refusal ? 'textSecondary' : 'text'} isTabular>
+            {fee}
+          </Text>
         </Row>
         <Row isWrapping gap="xs">
           <LevelTag level={category.level} />
           <Tag text={CATEGORY_TYPE_LABELS[category.type]} />
           {refusal !== null && <Tag text={refusal} tone="blue" />}
         </Row>
-        <Text variant="caption" color="textSecondary">{formatSlots(category)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatSlots(category)}
+        </Text>
       </Column>
     </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.surface, boxShadow: shadows.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   selected: { backgroundColor: colors.highlight, boxShadow: `0 0 0 2px ${colors.primary}` },
 }));

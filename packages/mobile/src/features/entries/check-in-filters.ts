@@ -22,7 +22,9 @@ export function searchEntries(entries: DeskEntry[], text: string): DeskEntry[] {
 
   const words = searchText.split(' ');
   return entries.filter(({ name, categoryName, members }) => {
-    const usernames = members.flatMap(({ player }) => (player.username ? `@${player.username}` : []));
+    const usernames = members.flatMap(({ player }) =>
+      player.username ? `@${player.username}` : [],
+    );
     const entryText = normaliseSearchText([name, categoryName, ...usernames].join(' '));
     return words.every((word) => entryText.includes(word));
   });

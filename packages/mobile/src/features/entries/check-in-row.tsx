@@ -22,16 +22,29 @@ interface CheckInRowProps {
   onOpenMenu: () => void;
 }
 
-export function CheckInRow({ tournamentId, entry, isReadOnly, onOfferRelated, onOpenMenu }: CheckInRowProps): ReactElement {
+export function CheckInRow({
+  tournamentId,
+  entry,
+  isReadOnly,
+  onOfferRelated,
+  onOpenMenu,
+}: CheckInRowProps): ReactElement {
   const { id, name, number, categoryName } = entry;
   const checkIn = useSetCheckedIn(tournamentId);
-  const checkInAlone = (): void => checkIn.mutate({ entryIds: [id], checkedIn: true }, { onSuccess: playLightHaptic });
+  const checkInAlone = (): void =>
+    checkIn.mutate({ entryIds: [id], checkedIn: true }, { onSuccess: playLightHaptic });
   return (
     <Card style={[styles.card, !isReadOnly && styles.cardWithMenu]}>
       <Column gap="none" isFlexible>
         <Text variant="button">{name}</Text>
-        <Text variant="caption" color="textSecondary">#{number} · {categoryName}</Text>
-        {entry.needsPartner && <Text variant="caption" color="warning">Needs a partner</Text>}
+        <Text variant="caption" color="textSecondary">
+          #{number} · {categoryName}
+        </Text>
+        {entry.needsPartner && (
+          <Text variant="caption" color="warning">
+            Needs a partner
+          </Text>
+        )}
       </Column>
       <Row gap="none" style={styles.controls}>
         {canCheckIn(entry) && !isReadOnly ? (
@@ -47,14 +60,25 @@ export function CheckInRow({ tournamentId, entry, isReadOnly, onOfferRelated, on
         ) : (
           <Tag {...getEntryStatusTag(entry)} />
         )}
-        {!isReadOnly && <IconButton icon="moreVertical" label={`Options for ${name}, ${categoryName}`} onPress={onOpenMenu} />}
+        {!isReadOnly && (
+          <IconButton
+            icon="moreVertical"
+            label={`Options for ${name}, ${categoryName}`}
+            onPress={onOpenMenu}
+          />
+        )}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   cardWithMenu: { paddingRight: 0 },
   controls: { flexShrink: 0 },
 });

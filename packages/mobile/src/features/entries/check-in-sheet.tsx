@@ -36,7 +36,14 @@ export function CheckInSheet({ tournamentId, entries, onClose }: CheckInSheetPro
       title="Check in together"
       subtitle="These players are in more than one category."
       onClose={onClose}
-      footer={<Button title={`Check in ${formatCount(entryIds.length, 'entry', 'entries')}`} isDisabled={entryIds.length === 0} isLoading={checkIn.isPending} onPress={checkInSelected} />}
+      footer={
+        <Button
+          title={`Check in ${formatCount(entryIds.length, 'entry', 'entries')}`}
+          isDisabled={entryIds.length === 0}
+          isLoading={checkIn.isPending}
+          onPress={checkInSelected}
+        />
+      }
     >
       {entries.map(({ id, name, number, categoryName }) => {
         const isSelected = entryIds.includes(id);
@@ -46,13 +53,22 @@ export function CheckInSheet({ tournamentId, entries, onClose }: CheckInSheetPro
             role="checkbox"
             label={`${name}, ${categoryName}`}
             aria-checked={isSelected}
-            onPress={() => setEntryIds(isSelected ? entryIds.filter((otherId) => otherId !== id) : [...entryIds, id])}
+            onPress={() =>
+              setEntryIds(
+                isSelected ? entryIds.filter((otherId) => otherId !== id) : [...entryIds, id],
+              )
+            }
             style={styles.row}
           >
-            <Icon name={isSelected ? 'checkboxChecked' : 'checkbox'} color={isSelected ? 'primary' : 'textSecondary'} />
+            <Icon
+              name={isSelected ? 'checkboxChecked' : 'checkbox'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            />
             <Column gap="none" isFlexible>
               <Text variant="button">{name}</Text>
-              <Text variant="caption" color="textSecondary">#{number} · {categoryName}</Text>
+              <Text variant="caption" color="textSecondary">
+                #{number} · {categoryName}
+              </Text>
             </Column>
           </Touchable>
         );
@@ -62,5 +78,10 @@ export function CheckInSheet({ tournamentId, entries, onClose }: CheckInSheetPro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: layout.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatRupees, isCategoryFull } from '@shuttle-adda/domain';
+import { formatRupees, getItemAt, isCategoryFull } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,7 +16,12 @@ import { formatFee } from '@/features/tournaments/tournament-labels';
 import { showToast } from '@/platform/toast';
 import { useCreateDeskEntry, useDeskEntries } from './desk-queries';
 import { formatSlots } from './entry-labels';
-import { isDraftEmpty, optionalPlayerSchema, requiredPlayerSchema, type PlayerDraft } from './player-draft';
+import {
+  isDraftEmpty,
+  optionalPlayerSchema,
+  requiredPlayerSchema,
+  type PlayerDraft,
+} from './player-draft';
 import { PlayerField } from './player-field';
 
 const EMPTY_PLAYER: PlayerDraft = { kind: 'typed', text: '' };
@@ -37,7 +42,7 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
   const form = useForm({
     resolver: zodResolver(deskEntrySchema),
     defaultValues: {
-      categoryId: categories.length === 1 ? categories[0]?.id : '',
+      categoryId: categories.length === 1 ? getItemAt(categories, 0).id : '',
       player: EMPTY_PLAYER,
       partner: EMPTY_PLAYER,
       checkedIn: true,
@@ -53,7 +58,11 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
   const addEntry = createSubmitHandler(
     form,
     async ({ categoryId, player, partner, checkedIn }) => {
-      await createEntry.mutateAsync({ categoryId, checkedIn, players: isDoubles && partner ? [player, partner] : [player] });
+      await createEntry.mutateAsync({
+        categoryId,
+        checkedIn,
+        players: isDoubles && partner ? [player, partner] : [player],
+      });
       showToast(`${form.getValues('player').text.trim()} added to ${category?.name}`);
       form.reset({ categoryId, checkedIn, player: EMPTY_PLAYER, partner: EMPTY_PLAYER });
     },
@@ -66,20 +75,60 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
       subtitle={tournament.name}
       parentHref={`/tournaments/${tournament.id}/desk`}
       width="form"
-      footer={<Button icon="accountAdd" title={category?.feePaise ? `Add entry · ${formatRupees(category.feePaise)} cash` : 'Add entry'} isDisabled={isFull} isLoading={createEntry.isPending} onPress={addEntry} />}
+      footer={
+        <Button
+          icon="accountAdd"
+          title={
+            category?.feePaise ? `Add entry · ${formatRupees(category.feePaise)} cash` : 'Add entry'
+          }
+          isDisabled={isFull}
+          isLoading={createEntry.isPending}
+          onPress={addEntry}
+        />
+      }
     >
-      <FormChoiceField control={control} name="categoryId" label="Category" hint={category && `${formatFee(category.feePaise)} · ${formatSlots(category)}`} options={categories.map(({ id, name }) => ({ value: id, label: name }))} />
-      {isFull && <Notice tone="warning" icon="alert" text={`${category.name} is full. Edit the tournament to raise its cap.`} />}
-      {!isFull && category?.isDrawn === true && <Notice text="The draw is made. After adding this entry, place it in the draw editor." />}
+      <FormChoiceField
+        control={control}
+        name="categoryId"
+        label="Category"
+        hint={category && `${formatFee(category.feePaise)} · ${formatSlots(category)}`}
+        options={categories.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      {isFull && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          text={`${category.name} is full. Edit the tournament to raise its cap.`}
+        />
+      )}
+      {!isFull && category?.isDrawn === true && (
+        <Notice text="The draw is made. After adding this entry, place it in the draw editor." />
+      )}
       <Card>
         <PlayerField control={control} name="player" subject="Player" deskEntries={deskEntries} />
       </Card>
       {isDoubles && (
         <Card>
-          <PlayerField control={control} name="partner" subject="Partner" deskEntries={deskEntries} />
+          <PlayerField
+            control={control}
+            name="partner"
+            subject="Partner"
+            deskEntries={deskEntries}
+          />
         </Card>
       )}
-      <Controller control={control} name="checkedIn" render={({ field }) => <SwitchField label="Check in now" hint="The players are here at the hall." value={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="checkedIn"
+        render={({ field }) => (
+          <SwitchField
+            label="Check in now"
+            hint="The players are here at the hall."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import { computeEntryTotals, formatCount, formatRupees, type EntryTotals } from '@shuttle-adda/domain';
+import {
+  computeEntryTotals,
+  formatCount,
+  formatRupees,
+  type EntryTotals,
+} from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import type { DeskEntry, Tournament } from '@/api/schema';
 import { IconCircle } from '@/components/icon-circle';
@@ -24,10 +29,22 @@ function MoneyTotals({ totals }: { totals: EntryTotals }): ReactElement {
     <>
       <ListGroup>
         {TOTAL_ROWS.map(({ total, title, icon, tone }) => (
-          <ListRow key={total} title={title} leading={<IconCircle icon={icon} tone={tone} size={36} />} trailing={<Text variant="cardTitle" isTabular>{formatRupees(totals[total])}</Text>} />
+          <ListRow
+            key={total}
+            title={title}
+            leading={<IconCircle icon={icon} tone={tone} size={36} />}
+            trailing={
+              <Text variant="cardTitle" isTabular>
+                {formatRupees(totals[total])}
+              </Text>
+            }
+          />
         ))}
       </ListGroup>
-      <Section title="Refunds" action={totals.refundDueCount > 0 && <Tag text={dueText} tone="warning" />} />
+      <Section
+        title="Refunds"
+        action={totals.refundDueCount > 0 && <Tag text={dueText} tone="warning" />}
+      />
     </>
   );
 }
@@ -35,7 +52,10 @@ function MoneyTotals({ totals }: { totals: EntryTotals }): ReactElement {
 /** The refunds that are due, then the settled ones. */
 function listRefunds(entries: DeskEntry[]): DeskEntry[] {
   const refunds = entries.filter((entry) => entry.refundReason);
-  return [...refunds.filter((entry) => !entry.refundOutcome), ...refunds.filter((entry) => entry.refundOutcome)];
+  return [
+    ...refunds.filter((entry) => !entry.refundOutcome),
+    ...refunds.filter((entry) => entry.refundOutcome),
+  ];
 }
 
 export function DeskMoneyTab({ tournament }: { tournament: Tournament }): ReactElement {
@@ -47,7 +67,13 @@ export function DeskMoneyTab({ tournament }: { tournament: Tournament }): ReactE
       items={listRefunds(entries)}
       renderItem={(entry) => <RefundCard tournamentId={tournament.id} entry={entry} />}
       header={<MoneyTotals totals={computeEntryTotals(entries)} />}
-      empty={<Notice icon="checkCircleOutline" title="No refunds are due" text="A paid entry that is withdrawn, over the cap or cancelled is listed here." />}
+      empty={
+        <Notice
+          icon="checkCircleOutline"
+          title="No refunds are due"
+          text="A paid entry that is withdrawn, over the cap or cancelled is listed here."
+        />
+      }
     />
   );
 }

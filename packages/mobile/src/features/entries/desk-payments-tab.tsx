@@ -25,16 +25,33 @@ export function DeskPaymentsTab({ tournament }: { tournament: Tournament }): Rea
       <DeskList
         query={query}
         items={hasEnded ? [] : listQueue(query.data ?? [])}
-        renderItem={(entry) => <PaymentCard tournament={tournament} entry={entry} now={now} onReject={() => setEntryToReject(entry)} />}
+        renderItem={(entry) => (
+          <PaymentCard
+            tournament={tournament}
+            entry={entry}
+            now={now}
+            onReject={() => setEntryToReject(entry)}
+          />
+        )}
         empty={
           <StateMessage
             icon="checkCircleOutline"
             title="No payments to review"
-            message={hasEnded ? 'This tournament has ended. Any refunds are on the Money tab.' : 'A player’s screenshot appears here as soon as they send it.'}
+            message={
+              hasEnded
+                ? 'This tournament has ended. Any refunds are on the Money tab.'
+                : 'A player’s screenshot appears here as soon as they send it.'
+            }
           />
         }
       />
-      {entryToReject && <RejectSheet tournamentId={tournament.id} entry={entryToReject} onClose={() => setEntryToReject(null)} />}
+      {entryToReject && (
+        <RejectSheet
+          tournamentId={tournament.id}
+          entry={entryToReject}
+          onClose={() => setEntryToReject(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,27 @@
 import type { RefundOutcome } from '@shuttle-adda/domain';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
 import { useIdempotencyKey } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
-import type { DeskEntry, DeskEntryInput, Entry, EntryReview, LiveEvent, PassScanResult } from '@/api/schema';
-import { getTournamentKey, refetchFromNow, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import type {
+  DeskEntry,
+  DeskEntryInput,
+  Entry,
+  EntryReview,
+  LiveEvent,
+  PassScanResult,
+} from '@/api/schema';
+import {
+  getTournamentKey,
+  refetchFromNow,
+  useLiveEvents,
+} from '@/features/live-updates/live-subscriptions';
+import { showToast } from '@/platform/toast';
 import { getEntryChangeKeys } from './entry-queries';
 
 type DeskMutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
@@ -33,10 +50,16 @@ export function useDeskEntries(id: string): UseQueryResult<DeskEntry[]> {
   return query;
 }
 
-export function useReviewEntry(tournamentId: string): DeskMutation<{ id: string; review: EntryReview }, Entry> {
+export function useReviewEntry(
+  tournamentId: string,
+): DeskMutation<{ id: string; review: EntryReview }, Entry> {
   return useMutation({
-    mutationFn: ({ id, review }) => unwrap(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
-    onSuccess: ({ id, status, payment }) => patchDeskEntries(tournamentId, [id], { status, ...payment }),
+    mutationFn: ({ id, review }) =>
+      unwrap(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
+    onSuccess({ id, name, status, payment }) {
+      patchDeskEntries(tournamentId, [id], { status, ...payment });
+      showToast(`${name} ${status}`);
+    },
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
@@ -50,9 +73,12 @@ export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntry
   });
 }
 
-export function useSetCheckedIn(id: string): DeskMutation<{ entryIds: string[]; checkedIn: boolean }> {
+export function useSetCheckedIn(
+  id: string,
+): DeskMutation<{ entryIds: string[]; checkedIn: boolean }> {
   return useMutation({
-    mutationFn: (body) => unwrap(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
+    mutationFn: (body) =>
+      unwrap(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
     onSuccess: (_result, { entryIds, checkedIn }) => patchDeskEntries(id, entryIds, { checkedIn }),
     meta: { invalidates: [getDeskKey(id)] },
   });
@@ -60,29 +86,40 @@ export function useSetCheckedIn(id: string): DeskMutation<{ entryIds: string[]; 
 
 export function useScanPass(id: string): DeskMutation<string, PassScanResult> {
   return useMutation({
-    mutationFn: (text) => unwrap(api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } })),
+    mutationFn: (text) =>
+      unwrap(
+        api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } }),
+      ),
     meta: { invalidates: [getDeskKey(id)], showsOwnError: true },
   });
 }
 
-export function useSetRefundOutcome(tournamentId: string): DeskMutation<{ id: string; outcome: RefundOutcome | null }> {
+export function useSetRefundOutcome(
+  tournamentId: string,
+): DeskMutation<{ id: string; outcome: RefundOutcome | null }> {
   return useMutation({
-    mutationFn: ({ id, outcome }) => unwrap(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
-    onSuccess: (_result, { id, outcome }) => patchDeskEntries(tournamentId, [id], { refundOutcome: outcome }),
+    mutationFn: ({ id, outcome }) =>
+      unwrap(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
+    onSuccess: (_result, { id, outcome }) =>
+      patchDeskEntries(tournamentId, [id], { refundOutcome: outcome }),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
 
 export function useLinkPlaceholder(tournamentId: string, id: string): DeskMutation<string> {
   return useMutation({
-    mutationFn: (username) => unwrap(api.PUT('/placeholders/{id}/account', { params: { path: { id } }, body: { username } })),
+    mutationFn: (username) =>
+      unwrap(
+        api.PUT('/placeholders/{id}/account', { params: { path: { id } }, body: { username } }),
+      ),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
 
 export function useRenamePlaceholder(tournamentId: string, id: string): DeskMutation<string> {
   return useMutation({
-    mutationFn: (name) => unwrap(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
+    mutationFn: (name) =>
+      unwrap(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

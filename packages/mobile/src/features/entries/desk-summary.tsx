@@ -14,5 +14,9 @@ export function DeskSummary({ tournament }: { tournament: Tournament }): ReactEl
     { label: 'Collected', value: formatRupees(collectedPaise) },
     { label: 'Checked in', value: `${checkedInCount} / ${approvedCount}` },
   ];
-  return <StatRow stats={entries ? stats : stats.map(({ label }) => ({ label, value: UNKNOWN_FIGURE }))} />;
+  return (
+    <StatRow
+      stats={entries ? stats : stats.map(({ label }) => ({ label, value: UNKNOWN_FIGURE }))}
+    />
+  );
 }

@@ -13,7 +13,11 @@ interface DeskTaskScreenProps {
   children: (tournament: Tournament) => ReactElement;
 }
 
-export function DeskTaskScreen({ tournamentId, title, children }: DeskTaskScreenProps): ReactElement {
+export function DeskTaskScreen({
+  tournamentId,
+  title,
+  children,
+}: DeskTaskScreenProps): ReactElement {
   const parentHref = `/tournaments/${tournamentId}/desk` as const;
 
   function renderTask(tournament: Tournament): ReactElement {
@@ -32,5 +36,9 @@ export function DeskTaskScreen({ tournamentId, title, children }: DeskTaskScreen
     );
   }
 
-  return <OrganiserGate tournamentId={tournamentId} title={title}>{renderTask}</OrganiserGate>;
+  return (
+    <OrganiserGate tournamentId={tournamentId} title={title}>
+      {renderTask}
+    </OrganiserGate>
+  );
 }

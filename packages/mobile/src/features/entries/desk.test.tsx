@@ -21,25 +21,41 @@ const SCAN_ROUTE = 'POST /tournaments/tournament-1/pass-scans';
 const REVIEW_ROUTE = 'PATCH /entries/entry-1/review';
 
 const tournament = buildTournament({ viewerRole: 'organiser' });
-const submitted = buildDeskEntry(1, 'Dev Chauhan', { status: 'submitted', paymentMethod: null, txnRef: '401599120446' });
+const submitted = buildDeskEntry(1, 'Dev Chauhan', {
+  status: 'submitted',
+  paymentMethod: null,
+  txnRef: '401599120446',
+});
 const arjun = buildDeskEntry(2, 'Arjun Reddy');
 const pair = buildDeskEntry(3, 'Arjun Reddy / Kiran Shetty', { categoryName: 'Open Doubles' });
-const walkIn = buildDeskEntry(4, 'Omkar Lad', { paymentMethod: 'cash', members: [buildMember('Omkar Lad', { state: 'withoutAccount', placeholderId: 'placeholder-1' })] });
+const walkIn = buildDeskEntry(4, 'Omkar Lad', {
+  paymentMethod: 'cash',
+  members: [buildMember('Omkar Lad', { state: 'withoutAccount', placeholderId: 'placeholder-1' })],
+});
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Returns a function that waits for the body of the request to a route. */
 function renderDesk(element, entries, replies = {}) {
   signIn();
-  const requests = mockApi({ 'GET /tournaments/tournament-1': tournament, [DESK_ROUTE]: entries, ...replies });
+  const requests = mockApi({
+    'GET /tournaments/tournament-1': tournament,
+    [DESK_ROUTE]: entries,
+    ...replies,
+  });
   renderScreen(element);
-  const getBody = (route) => waitFor(() => requests.filter((request) => request.route === route)[0].body);
+  const getBody = (route) =>
+    waitFor(() => requests.filter((request) => request.route === route)[0].body);
   return { requests, getBody };
 }
 
 describe('DeskSummary', () => {
   it('counts approved entries, confirmed money and check-ins', async () => {
-    renderDesk(<DeskSummary tournament={tournament} />, [submitted, arjun, { ...walkIn, checkedIn: true }]);
+    renderDesk(<DeskSummary tournament={tournament} />, [
+      submitted,
+      arjun,
+      { ...walkIn, checkedIn: true },
+    ]);
     expect(await screen.findByText('₹600')).toBeOnTheScreen();
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
   });
@@ -69,7 +85,9 @@ describe('DeskPaymentsTab', () => {
   });
 
   it('rejects with a common reason', async () => {
-    const { getBody } = renderDesk(tab, [submitted], { [REVIEW_ROUTE]: buildEntry({ status: 'rejected' }) });
+    const { getBody } = renderDesk(tab, [submitted], {
+      [REVIEW_ROUTE]: buildEntry({ status: 'rejected' }),
+    });
     await pressButton('Reject Dev Chauhan');
     await pressButton('Wrong amount');
     await pressButton('Reject entry');
@@ -83,7 +101,13 @@ describe('DeskPaymentsTab', () => {
   });
 
   it('shows both payments of a reused reference', async () => {
-    const duplicate = { ...walkIn, entryId: walkIn.id, otherTournamentName: null, isSameReference: true, isSameScreenshot: false };
+    const duplicate = {
+      ...walkIn,
+      entryId: walkIn.id,
+      otherTournamentName: null,
+      isSameReference: true,
+      isSameScreenshot: false,
+    };
     renderDesk(tab, [{ ...submitted, duplicates: [duplicate] }]);
     await pressButton('Same reference as entry #4, Omkar Lad. Compare');
     expect(screen.getByText('#1 Dev Chauhan')).toBeOnTheScreen();
@@ -101,11 +125,15 @@ describe('applyZoomChange', () => {
   const frame = { width: 400, height: 800 };
 
   it('stops panning at the edge of the image', () => {
-    expect(applyZoomChange({ scale: 1, x: 0, y: 0 }, { factor: 2, dx: 900, dy: -900 }, frame)).toEqual({ scale: 2, x: 200, y: -400 });
+    expect(
+      applyZoomChange({ scale: 1, x: 0, y: 0 }, { factor: 2, dx: 900, dy: -900 }, frame),
+    ).toEqual({ scale: 2, x: 200, y: -400 });
   });
 
   it('does not shrink the image below its frame', () => {
-    expect(applyZoomChange({ scale: 2, x: 200, y: 10 }, { factor: 0.1, dx: 0, dy: 0 }, frame)).toEqual({ scale: 1, x: 0, y: 0 });
+    expect(
+      applyZoomChange({ scale: 2, x: 200, y: 10 }, { factor: 0.1, dx: 0, dy: 0 }, frame),
+    ).toEqual({ scale: 1, x: 0, y: 0 });
   });
 });
 
@@ -116,7 +144,9 @@ describe('searchEntries', () => {
     ['#4', [4]],
     ['@kiran.shetty', [3]],
   ])('finds %j', (text, expectedNumbers) => {
-    expect(searchEntries([arjun, pair, walkIn], text).map(({ number }) => number)).toEqual(expectedNumbers);
+    expect(searchEntries([arjun, pair, walkIn], text).map(({ number }) => number)).toEqual(
+      expectedNumbers,
+    );
   });
 });
 
@@ -130,7 +160,9 @@ describe('DeskCheckInTab', () => {
   });
 
   it("offers the player's other entries", async () => {
-    const { getBody } = renderDesk(tab, [{ ...arjun, relatedEntryIds: [pair.id] }, pair], { [CHECK_IN_ROUTE]: null });
+    const { getBody } = renderDesk(tab, [{ ...arjun, relatedEntryIds: [pair.id] }, pair], {
+      [CHECK_IN_ROUTE]: null,
+    });
     await pressButton('Check in Arjun Reddy, Open Singles');
     await pressButton('Check in 2 entries');
     expect((await getBody(CHECK_IN_ROUTE)).entryIds).toEqual(['entry-2', 'entry-3']);
@@ -170,7 +202,11 @@ describe('DeskMoneyTab', () => {
 
   it('marks a refund', async () => {
     const route = 'PUT /entries/entry-2/refund';
-    const { getBody } = renderDesk(tab, [{ ...arjun, status: 'withdrawn', refundReason: 'withdrawn' }], { [route]: null });
+    const { getBody } = renderDesk(
+      tab,
+      [{ ...arjun, status: 'withdrawn', refundReason: 'withdrawn' }],
+      { [route]: null },
+    );
     await pressButton('Mark refunded: Arjun Reddy');
     expect(await getBody(route)).toEqual({ outcome: 'refunded' });
   });
@@ -204,7 +240,9 @@ describe('DeskEntryScreen', () => {
     fireEvent.changeText(await screen.findByLabelText('Player’s name'), 'omk');
     await pressButton('Omkar Lad · Open Singles');
     await pressButton('Add entry · ₹300 cash');
-    expect((await getBody('POST /desk-entries')).players).toEqual([{ kind: 'placeholder', placeholderId: 'placeholder-1' }]);
+    expect((await getBody('POST /desk-entries')).players).toEqual([
+      { kind: 'placeholder', placeholderId: 'placeholder-1' },
+    ]);
   });
 });
 
@@ -226,7 +264,11 @@ describe('ScanScreen', () => {
   });
 
   it('sends a pass once while it stays in view', async () => {
-    const { requests } = renderScanner(true, { entry: arjun, wasCheckedIn: false, relatedEntries: [pair] });
+    const { requests } = renderScanner(true, {
+      entry: arjun,
+      wasCheckedIn: false,
+      relatedEntries: [pair],
+    });
     await showCode('pass');
     await screen.findByText('Checked in');
     await showCode('pass');

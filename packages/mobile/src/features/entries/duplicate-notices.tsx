@@ -17,19 +17,40 @@ function describeMatch({ isSameReference, isSameScreenshot }: DuplicatePayment):
 }
 
 function describeDuplicate(duplicate: DuplicatePayment): string {
-  const tournamentText = duplicate.otherTournamentName ? `, at ${duplicate.otherTournamentName}` : '';
+  const tournamentText = duplicate.otherTournamentName
+    ? `, at ${duplicate.otherTournamentName}`
+    : '';
   return `${describeMatch(duplicate)} as entry #${duplicate.number}, ${duplicate.name}${tournamentText}`;
 }
 
-function ComparedPayment({ payment, caption }: { payment: DeskEntry | DuplicatePayment; caption: string }): ReactElement {
+function ComparedPayment({
+  payment,
+  caption,
+}: {
+  payment: DeskEntry | DuplicatePayment;
+  caption: string;
+}): ReactElement {
   const claim = formatPaymentClaim(payment.feePaise, payment.txnRef);
   return (
     <Column gap="xs" isFlexible>
-      {payment.screenshotUrl !== null && <ScreenshotThumbnail path={payment.screenshotUrl} title={payment.name} subtitle={claim} style={styles.screenshot} />}
+      {payment.screenshotUrl !== null && (
+        <ScreenshotThumbnail
+          path={payment.screenshotUrl}
+          title={payment.name}
+          subtitle={claim}
+          style={styles.screenshot}
+        />
+      )}
       <Column gap="none">
-        <Text variant="overline" color="textSecondary">{caption}</Text>
-        <Text variant="bodyStrong">#{payment.number} {payment.name}</Text>
-        <Text variant="caption" color="textSecondary">{claim}</Text>
+        <Text variant="overline" color="textSecondary">
+          {caption}
+        </Text>
+        <Text variant="bodyStrong">
+          #{payment.number} {payment.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {claim}
+        </Text>
       </Column>
     </Column>
   );
@@ -37,19 +58,35 @@ function ComparedPayment({ payment, caption }: { payment: DeskEntry | DuplicateP
 
 /** A warning for each entry with the same reference or screenshot. It opens both side by side. */
 export function DuplicateNotices({ entry }: { entry: DeskEntry }): ReactElement {
-  const [compared, setCompared] = useState<{ entry: DeskEntry; duplicate: DuplicatePayment } | null>(null);
+  const [compared, setCompared] = useState<{
+    entry: DeskEntry;
+    duplicate: DuplicatePayment;
+  } | null>(null);
   return (
     <>
       {entry.duplicates.map((duplicate) => (
-        <Touchable key={duplicate.entryId} label={`${describeDuplicate(duplicate)}. Compare`} onPress={() => setCompared({ entry, duplicate })} style={styles.notice}>
-          <Notice tone="warning" icon="alert" text={describeDuplicate(duplicate)} action={<Icon name="chevronRight" size={20} color="warning" />} />
+        <Touchable
+          key={duplicate.entryId}
+          label={`${describeDuplicate(duplicate)}. Compare`}
+          onPress={() => setCompared({ entry, duplicate })}
+          style={styles.notice}
+        >
+          <Notice
+            tone="warning"
+            icon="alert"
+            text={describeDuplicate(duplicate)}
+            action={<Icon name="chevronRight" size={20} color="warning" />}
+          />
         </Touchable>
       ))}
       {compared && (
         <Sheet title={describeMatch(compared.duplicate)} onClose={() => setCompared(null)}>
           <Row gap="md" align="flex-start">
             <ComparedPayment payment={compared.entry} caption="This entry" />
-            <ComparedPayment payment={compared.duplicate} caption={compared.duplicate.otherTournamentName ?? 'Other entry'} />
+            <ComparedPayment
+              payment={compared.duplicate}
+              caption={compared.duplicate.otherTournamentName ?? 'Other entry'}
+            />
           </Row>
           <Notice text="One transfer can pay for two entries. Check the amount in your own UPI app." />
         </Sheet>

@@ -29,18 +29,32 @@ function getRefusal(category: Category, ownEntry: Entry | undefined): string | n
 }
 
 /** The category and partner steps. The entry is then created, and its own screen takes the payment. */
-export function EnterForm({ tournament, initialCategoryId }: { tournament: Tournament; initialCategoryId?: string }): ReactElement {
+export function EnterForm({
+  tournament,
+  initialCategoryId,
+}: {
+  tournament: Tournament;
+  initialCategoryId?: string;
+}): ReactElement {
   const { categories } = tournament;
-  const [categoryId, setCategoryId] = useState(categories.length === 1 ? categories[0]?.id : initialCategoryId);
+  const [categoryId, setCategoryId] = useState(
+    categories.length === 1 ? categories[0]?.id : initialCategoryId,
+  );
   const [step, setStep] = useState<1 | 2>(1);
   const { data: ownEntries = [] } = useOwnEntries('upcoming', tournament.id);
   const createEntry = useCreateEntry(tournament.id);
-  const form = useForm({ resolver: zodResolver(enterFormSchema), defaultValues: { partner: { kind: 'account', text: '' } } });
+  const form = useForm({
+    resolver: zodResolver(enterFormSchema),
+    defaultValues: { partner: { kind: 'account', text: '' } },
+  });
   const hasPartner = !isDraftEmpty(useWatch({ control: form.control, name: 'partner' }));
   const allowLeaving = useLeaveGuard(hasPartner);
 
-  const findOwnEntry = (id?: string): Entry | undefined => ownEntries.find((entry) => entry.category.id === id);
-  const category = categories.find((category) => category.id === categoryId && !getRefusal(category, findOwnEntry(category.id)));
+  const findOwnEntry = (id?: string): Entry | undefined =>
+    ownEntries.find((entry) => entry.category.id === id);
+  const category = categories.find(
+    (category) => category.id === categoryId && !getRefusal(category, findOwnEntry(category.id)),
+  );
   const isPartnerStep = step === 2 && category !== undefined;
   const isPartnerStepNext = !isPartnerStep && category?.type === 'doubles';
   const stepNumber = isPartnerStep ? 2 : 1;
@@ -85,13 +99,25 @@ export function EnterForm({ tournament, initialCategoryId }: { tournament: Tourn
         <>
           <Column role="radiogroup" aria-label="Category">
             {categories.map((option) => (
-              <CategoryChoice key={option.id} category={option} isSelected={option === category} refusal={getRefusal(option, findOwnEntry(option.id))} onSelect={() => selectCategory(option)} />
+              <CategoryChoice
+                key={option.id}
+                category={option}
+                isSelected={option === category}
+                refusal={getRefusal(option, findOwnEntry(option.id))}
+                onSelect={() => selectCategory(option)}
+              />
             ))}
           </Column>
           <MyTournamentEntries tournament={tournament} />
         </>
       )}
-      {findOwnEntry(category?.id) && <Notice tone="warning" icon="alert" text="You are invited to another entry in this category. Entering declines that invitation." />}
+      {findOwnEntry(category?.id) && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          text="You are invited to another entry in this category. Entering declines that invitation."
+        />
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,12 @@ export function EnterScreen({ tournamentId, categoryId }: EnterScreenProps): Rea
     return <EnterForm tournament={query.data} initialCategoryId={categoryId} />;
   }
   return (
-    <Screen title="Enter tournament" subtitle={query.data?.name} parentHref={parentHref} width="form">
+    <Screen
+      title="Enter tournament"
+      subtitle={query.data?.name}
+      parentHref={parentHref}
+      width="form"
+    >
       <QueryState query={query}>
         {() => (
           <StateMessage

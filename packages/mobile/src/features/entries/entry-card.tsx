@@ -14,22 +14,33 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const tag = getOwnEntryTag(entry);
   const partnerName = getPartnerName(entry);
   return (
-    <Card label={`${tournament.name}, ${category.name}, ${tag.text}`} onPress={() => router.push(`/entries/${entry.id}`)}>
+    <Card
+      label={`${tournament.name}, ${category.name}, ${tag.text}`}
+      onPress={() => router.push(`/entries/${entry.id}`)}
+    >
       <Row gap="md">
         <DateTile date={tournament.startDate} />
         <Column gap="xs" isFlexible>
           <Column gap="none">
-            <Text variant="cardTitle" numberOfLines={2}>{tournament.name}</Text>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {tournament.name}
+            </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {partnerName ? `${category.name} · with ${partnerName}` : category.name}
             </Text>
           </Column>
           <Row isWrapping gap="xs">
             <Tag {...tag} />
-            {!partnerName && entry.actions.includes('setPartner') && <Tag text="Partner needed" tone="warning" />}
+            {!partnerName && entry.actions.includes('setPartner') && (
+              <Tag text="Partner needed" tone="warning" />
+            )}
           </Row>
         </Column>
-        <Icon name={entry.passText ? 'qrCode' : 'chevronRight'} size={22} color={entry.passText ? 'primary' : 'textSecondary'} />
+        <Icon
+          name={entry.passText ? 'qrCode' : 'chevronRight'}
+          size={22}
+          color={entry.passText ? 'primary' : 'textSecondary'}
+        />
       </Row>
     </Card>
   );

@@ -2,7 +2,12 @@ import { formatRupees } from '@shuttle-adda/domain';
 import type { Entry } from '@/api/schema';
 import { confirmAction } from '@/components/confirm-dialog';
 
-export function confirmWithdrawal({ name, status, feePaise, isDrawn }: Pick<Entry, 'name' | 'status' | 'feePaise' | 'isDrawn'>): Promise<boolean> {
+export function confirmWithdrawal({
+  name,
+  status,
+  feePaise,
+  isDrawn,
+}: Pick<Entry, 'name' | 'status' | 'feePaise' | 'isDrawn'>): Promise<boolean> {
   const isPaid = feePaise > 0 && (status === 'submitted' || status === 'approved');
   const sentences = [
     `${name} will be taken out of this category.`,

@@ -19,7 +19,12 @@ jest.mock('@/platform/read-local-file', () => ({ readLocalFile: async () => new 
 const doubles = buildCategory({ id: 'category-2', name: 'Open Doubles', type: 'doubles' });
 const fullCategory = buildCategory({ id: 'category-3', name: 'Elite Singles', approvedCount: 24 });
 const submittedEntry = buildEntry({ status: 'submitted', upiId: null });
-const approvedEntry = buildEntry({ status: 'approved', upiId: null, actions: ['withdraw'], passText: 'shuttleadda:pass:code' });
+const approvedEntry = buildEntry({
+  status: 'approved',
+  upiId: null,
+  actions: ['withdraw'],
+  passText: 'shuttleadda:pass:code',
+});
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -35,7 +40,9 @@ beforeEach(() => usePaymentDraftStore.setState(usePaymentDraftStore.getInitialSt
 describe('EnterScreen', () => {
   function renderEnterScreen(categoryId, replies = {}) {
     const requests = mockApi({
-      'GET /tournaments/tournament-1': buildTournament({ categories: [buildCategory(), doubles, fullCategory] }),
+      'GET /tournaments/tournament-1': buildTournament({
+        categories: [buildCategory(), doubles, fullCategory],
+      }),
       'GET /me/entries': buildPage([]),
       'POST /entries': buildEntry(),
       ...replies,
@@ -63,7 +70,9 @@ describe('EnterScreen', () => {
   });
 
   it('says when entries are closed', async () => {
-    renderEnterScreen('category-1', { 'GET /tournaments/tournament-1': buildTournament({ status: 'closed' }) });
+    renderEnterScreen('category-1', {
+      'GET /tournaments/tournament-1': buildTournament({ status: 'closed' }),
+    });
     expect(await screen.findByText('Entries are closed')).toBeOnTheScreen();
   });
 
@@ -72,14 +81,23 @@ describe('EnterScreen', () => {
     const requests = renderEnterScreen('category-2');
     await enterWithPartner(' @Kiran7');
     await waitFor(() => expect(screen).toHavePathname('/entries/entry-1'));
-    expect(requests.find(({ route }) => route === 'POST /entries').body).toEqual({ categoryId: 'category-2', partner: { kind: 'account', username: 'kiran7' } });
+    expect(requests.find(({ route }) => route === 'POST /entries').body).toEqual({
+      categoryId: 'category-2',
+      partner: { kind: 'account', username: 'kiran7' },
+    });
   });
 
   it('keeps the partner when the server refuses the username', async () => {
     signIn();
-    renderEnterScreen('category-2', { 'POST /entries': refuse(400, 'Invalid', { fields: { partner: 'No one has the username kirn.' } }) });
+    renderEnterScreen('category-2', {
+      'POST /entries': refuse(400, 'Invalid', {
+        fields: { partner: 'No one has the username kirn.' },
+      }),
+    });
     await enterWithPartner('kirn');
-    expect(await screen.findByRole('alert', { name: 'No one has the username kirn.' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('alert', { name: 'No one has the username kirn.' }),
+    ).toBeOnTheScreen();
     expect(screen.getByDisplayValue('kirn')).toBeOnTheScreen();
   });
 });
@@ -89,7 +107,9 @@ describe('the payment form', () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     renderEntry(buildEntry());
     await pressButton('Pay with a UPI app');
-    expect(openURL).toHaveBeenCalledWith('upi://pay?pa=smashclub@examplebank&pn=Deccan%20Open&am=300.00&cu=INR');
+    expect(openURL).toHaveBeenCalledWith(
+      'upi://pay?pa=smashclub@examplebank&pn=Deccan%20Open&am=300.00&cu=INR',
+    );
   });
 
   it('says what to do when no UPI app opens', async () => {
@@ -115,7 +135,9 @@ describe('the payment form', () => {
   it('asks for the screenshot before sending anything', async () => {
     const requests = renderEntry(buildEntry());
     await pressButton('Submit entry');
-    expect(screen.getByRole('alert', { name: 'Add the screenshot of your payment.' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('alert', { name: 'Add the screenshot of your payment.' }),
+    ).toBeOnTheScreen();
     expect(requests.filter(({ route }) => route.startsWith('POST'))).toEqual([]);
   });
 
@@ -125,13 +147,18 @@ describe('the payment form', () => {
     await screen.findByText('Screenshot added');
     await pressButton('Submit entry');
     await screen.findByText('The screenshot was not sent');
-    mockApi({ 'POST /entries/entry-1/screenshot': submittedEntry, 'GET /entries/entry-1': submittedEntry });
+    mockApi({
+      'POST /entries/entry-1/screenshot': submittedEntry,
+      'GET /entries/entry-1': submittedEntry,
+    });
     await pressButton('Retry');
     expect(await screen.findByText('Payment submitted')).toBeOnTheScreen();
   });
 
   it('shows the rejection reason above the form', async () => {
-    renderEntry(buildEntry({ status: 'rejected', payment: buildPayment({ rejectReason: 'Wrong amount' }) }));
+    renderEntry(
+      buildEntry({ status: 'rejected', payment: buildPayment({ rejectReason: 'Wrong amount' }) }),
+    );
     expect(await screen.findByText('Wrong amount')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resubmit entry' })).toBeOnTheScreen();
   });
@@ -139,7 +166,10 @@ describe('the payment form', () => {
   it('stores the open entry and the typed reference on the device', async () => {
     renderEntry(buildEntry());
     fireEvent.changeText(await screen.findByLabelText('Transaction reference (optional)'), '4015');
-    expect(JSON.parse(await AsyncStorage.getItem('payment-draft')).state).toEqual({ openEntryId: 'entry-1', reference: { entryId: 'entry-1', text: '4015' } });
+    expect(JSON.parse(await AsyncStorage.getItem('payment-draft')).state).toEqual({
+      openEntryId: 'entry-1',
+      reference: { entryId: 'entry-1', text: '4015' },
+    });
   });
 
   it('reopens after the app was ended during a payment', async () => {
@@ -168,7 +198,9 @@ describe('EntryScreen', () => {
 
   it('accepts an invitation', async () => {
     const members = [buildMember('Kiran Shetty'), ...buildEntry().members];
-    renderEntry(buildEntry({ members, viewerRole: 'invitee', actions: ['accept', 'leave'], payment: null }));
+    renderEntry(
+      buildEntry({ members, viewerRole: 'invitee', actions: ['accept', 'leave'], payment: null }),
+    );
     await screen.findByText('Invitation');
     mockApi({ 'POST /entries/entry-1/accept': null, 'GET /entries/entry-1': approvedEntry });
     await pressButton('Accept');
@@ -184,13 +216,18 @@ describe('EntryScreen', () => {
   });
 
   it('adds a partner by name', async () => {
-    const requests = renderEntry({ ...approvedEntry, category: doubles, actions: ['setPartner'] }, { 'PUT /entries/entry-1/partner': null });
+    const requests = renderEntry(
+      { ...approvedEntry, category: doubles, actions: ['setPartner'] },
+      { 'PUT /entries/entry-1/partner': null },
+    );
     await pressButton('Add a partner');
     fireEvent.press(screen.getByRole('tab', { name: 'By name' }));
     fireEvent.changeText(screen.getByLabelText('Partner’s name'), 'प्रिया');
     await pressButton('Save partner');
     await screen.findByText('Partner saved');
-    expect(requests.find(({ route }) => route.startsWith('PUT')).body).toEqual({ partner: { kind: 'typed', name: 'प्रिया' } });
+    expect(requests.find(({ route }) => route.startsWith('PUT')).body).toEqual({
+      partner: { kind: 'typed', name: 'प्रिया' },
+    });
   });
 });
 
@@ -204,7 +241,10 @@ describe('MyEntriesScreen', () => {
 
   it('opens the pass of a listed entry without a connection', async () => {
     signIn();
-    mockApi({ 'GET /me/entries': buildPage([approvedEntry]), 'GET /entries/entry-1': failWithNetworkError });
+    mockApi({
+      'GET /me/entries': buildPage([approvedEntry]),
+      'GET /entries/entry-1': failWithNetworkError,
+    });
     renderScreen(<MyEntriesScreen />, { 'entries/[id]': () => <EntryScreen entryId="entry-1" /> });
     await pressButton('Deccan Open, Open Singles, Approved');
     expect(await screen.findByLabelText('Check-in pass for entry 1')).toBeOnTheScreen();

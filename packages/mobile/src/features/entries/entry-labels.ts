@@ -12,7 +12,12 @@ const STATUS_TAGS: Record<EntryStatus, TagProps> = {
 
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = { upi: 'UPI', cash: 'Cash' };
 
-export function getEntryStatusTag({ status, feePaise, checkedIn, noShow }: Pick<Entry, 'status' | 'feePaise' | 'checkedIn' | 'noShow'>): TagProps {
+export function getEntryStatusTag({
+  status,
+  feePaise,
+  checkedIn,
+  noShow,
+}: Pick<Entry, 'status' | 'feePaise' | 'checkedIn' | 'noShow'>): TagProps {
   if (status === 'submitted' && feePaise === 0) return { text: 'Awaiting approval', tone: 'blue' };
   if (status === 'approved' && noShow) return { text: 'No-show', tone: 'danger' };
   if (status === 'approved' && checkedIn) return { text: 'Checked in', tone: 'success' };
@@ -39,7 +44,8 @@ export function getPartnerName({ members }: Entry): string | null {
 
 export function formatRefundState({ feePaise, payment }: Entry): string | null {
   if (!payment?.refundReason) return null;
-  if (payment.refundOutcome === 'declined') return 'The organiser has recorded that no refund is due.';
+  if (payment.refundOutcome === 'declined')
+    return 'The organiser has recorded that no refund is due.';
   return payment.refundOutcome === 'refunded'
     ? `The organiser has refunded ${formatRupees(feePaise)}.`
     : `${formatRupees(feePaise)} is on the organiser’s refunds list.`;

@@ -1,4 +1,9 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, unwrap } from '@/api/client';
 import { useIdempotencyKey } from '@/api/idempotency';
@@ -7,7 +12,14 @@ import { queryClient } from '@/api/query-client';
 import type { Entry, EntryInput, LiveEvent, PlayerChoice } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { createUploadOptions } from '@/api/upload';
-import { getTournamentKey, refetchFromNow, useIsLiveConnected, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import {
+  getTournamentKey,
+  refetchFromNow,
+  useIsLiveConnected,
+  useLiveEvents,
+} from '@/features/live-updates/live-subscriptions';
+import { playSuccessHaptic } from '@/platform/haptics';
+import { usePaymentDraftStore } from './payment-draft';
 
 export type EntryPeriod = 'upcoming' | 'past';
 
@@ -32,7 +44,9 @@ export function useOwnEntries(period: EntryPeriod, tournamentId?: string): Paged
     queryKey: entryKeys.list(period, tournamentId),
     enabled: useIsSignedIn(),
     async fetchPage(cursor) {
-      const page = await unwrap(api.GET('/me/entries', { params: { query: { period, tournamentId, cursor } } }));
+      const page = await unwrap(
+        api.GET('/me/entries', { params: { query: { period, tournamentId, cursor } } }),
+      );
       // A pass then opens without a connection, even if its entry was never opened before.
       page.items.forEach(cacheEntry);
       return page;
@@ -70,11 +84,23 @@ export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, E
   });
 }
 
-export function useSubmitScreenshot({ id, tournament }: Entry): UseMutationResult<Entry, Error, { screenshot: string; txnRef: string }> {
+export function useSubmitScreenshot({
+  id,
+  tournament,
+}: Entry): UseMutationResult<Entry, Error, { screenshot: string; txnRef: string }> {
   return useMutation({
     mutationFn: async (fields) =>
-      unwrap(api.POST('/entries/{id}/screenshot', { params: { path: { id } }, ...(await createUploadOptions(fields, 'screenshot')) })),
-    onSuccess: cacheEntry,
+      unwrap(
+        api.POST('/entries/{id}/screenshot', {
+          params: { path: { id } },
+          ...(await createUploadOptions(fields, 'screenshot')),
+        }),
+      ),
+    onSuccess(entry) {
+      cacheEntry(entry);
+      usePaymentDraftStore.setState({ reference: null });
+      playSuccessHaptic();
+    },
     meta: { invalidates: getEntryChangeKeys(tournament.id), showsOwnError: true },
   });
 }
@@ -82,16 +108,23 @@ export function useSubmitScreenshot({ id, tournament }: Entry): UseMutationResul
 type EntryCommand = 'accept' | 'decline' | 'withdraw' | 'resubmit' | 'cash-payment';
 
 /** Sends one of the commands that take no input. */
-export function useEntryCommand(tournamentId: string): UseMutationResult<unknown, Error, { id: string; command: EntryCommand }> {
+export function useEntryCommand(
+  tournamentId: string,
+): UseMutationResult<unknown, Error, { id: string; command: EntryCommand }> {
   return useMutation({
-    mutationFn: ({ id, command }) => unwrap(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
+    mutationFn: ({ id, command }) =>
+      unwrap(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
 
-export function useSetPartner(tournamentId: string, id: string): UseMutationResult<unknown, Error, PlayerChoice> {
+export function useSetPartner(
+  tournamentId: string,
+  id: string,
+): UseMutationResult<unknown, Error, PlayerChoice> {
   return useMutation({
-    mutationFn: (partner) => unwrap(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
+    mutationFn: (partner) =>
+      unwrap(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

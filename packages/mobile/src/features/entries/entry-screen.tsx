@@ -30,27 +30,56 @@ function EntryMenuButton({ entry }: { entry: Entry }): ReactElement {
   return (
     <>
       <IconButton icon="moreVertical" label="Entry options" onPress={() => setIsOpen(true)} />
-      {isOpen && <MenuSheet title={`Entry #${entry.number}`} subtitle={entry.name} items={items} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <MenuSheet
+          title={`Entry #${entry.number}`}
+          subtitle={entry.name}
+          items={items}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
       {sheet}
     </>
   );
 }
 
-function EntryOverview({ entry, onRefresh }: { entry: Entry; onRefresh: () => Promise<unknown> }): ReactElement {
+function EntryOverview({
+  entry,
+  onRefresh,
+}: {
+  entry: Entry;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
   const { id } = entry;
   const { items, sheet, leaveEntry } = useEntryActions(entry);
   const { mutate: sendCommand, isPending } = useEntryCommand(entry.tournament.id);
   const invitationButtons = entry.actions.includes('accept') && (
     <Row>
       <Button variant="tonal" title="Decline" isFlexible onPress={leaveEntry} />
-      <Button icon="check" title="Accept" isFlexible isLoading={isPending} onPress={() => sendCommand({ id, command: 'accept' })} />
+      <Button
+        icon="check"
+        title="Accept"
+        isFlexible
+        isLoading={isPending}
+        onPress={() => sendCommand({ id, command: 'accept' })}
+      />
     </Row>
   );
   const resubmitButton = needsSubmission(entry) && (
-    <Button title="Resubmit entry" isLoading={isPending} onPress={() => sendCommand({ id, command: 'resubmit' })} />
+    <Button
+      title="Resubmit entry"
+      isLoading={isPending}
+      onPress={() => sendCommand({ id, command: 'resubmit' })}
+    />
   );
   return (
-    <Screen {...SCREEN_FRAME} title={entry.viewerRole ? 'Your entry' : 'Entry'} subtitle={`#${entry.number} · ${entry.category.name}`} onRefresh={onRefresh} footer={invitationButtons || resubmitButton}>
+    <Screen
+      {...SCREEN_FRAME}
+      title={entry.viewerRole ? 'Your entry' : 'Entry'}
+      subtitle={`#${entry.number} · ${entry.category.name}`}
+      onRefresh={onRefresh}
+      footer={invitationButtons || resubmitButton}
+    >
       <EntryHero entry={entry} />
       <EntryStatusCard entry={entry} />
       <EntryPlayers entry={entry} />

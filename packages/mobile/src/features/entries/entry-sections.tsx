@@ -14,16 +14,28 @@ import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatFee } from '@/features/tournaments/tournament-labels';
-import { formatPaymentClaim, formatRefundState, formatTxnRef, PAYMENT_METHOD_LABELS } from './entry-labels';
+import {
+  formatPaymentClaim,
+  formatRefundState,
+  formatTxnRef,
+  PAYMENT_METHOD_LABELS,
+} from './entry-labels';
 import { ScreenshotThumbnail } from './screenshot-thumbnail';
 
 export function EntryHero({ entry: { tournament, category } }: { entry: Entry }): ReactElement {
   return (
-    <HeroCard label={`Open ${tournament.name}`} onPress={() => router.push(`/tournaments/${tournament.id}`)}>
+    <HeroCard
+      label={`Open ${tournament.name}`}
+      onPress={() => router.push(`/tournaments/${tournament.id}`)}
+    >
       <Row>
         <Column gap="none" isFlexible>
-          <Text variant="overline" color="onHeroSecondary">{category.name}</Text>
-          <Text variant="heading" color="onHero">{tournament.name}</Text>
+          <Text variant="overline" color="onHeroSecondary">
+            {category.name}
+          </Text>
+          <Text variant="heading" color="onHero">
+            {tournament.name}
+          </Text>
           <Text variant="caption" color="onHeroSecondary">
             {formatDateRange(tournament.startDate, tournament.endDate)} · {tournament.venueName}
           </Text>
@@ -55,7 +67,13 @@ export function EntryPlayers({ entry }: { entry: Entry }): ReactElement {
           />
         ))}
       </ListGroup>
-      {needsPartner && <Notice tone="warning" icon="alert" text="A pair without a partner stays out of the draw." />}
+      {needsPartner && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          text="A pair without a partner stays out of the draw."
+        />
+      )}
     </Section>
   );
 }
@@ -70,17 +88,27 @@ export function EntryPayment({ entry }: { entry: Entry }): ReactElement | null {
       <Card>
         <Row gap="md">
           {payment.screenshotUrl && !isCash ? (
-            <ScreenshotThumbnail path={payment.screenshotUrl} title={entry.name} subtitle={formatPaymentClaim(feePaise, payment.txnRef)} />
+            <ScreenshotThumbnail
+              path={payment.screenshotUrl}
+              title={entry.name}
+              subtitle={formatPaymentClaim(feePaise, payment.txnRef)}
+            />
           ) : (
             <IconCircle icon="cash" />
           )}
           <Column gap="none" isFlexible>
             <Text variant="bodyStrong">
-              {payment.paymentMethod ? `${PAYMENT_METHOD_LABELS[payment.paymentMethod]} received` : 'Screenshot sent'}
+              {payment.paymentMethod
+                ? `${PAYMENT_METHOD_LABELS[payment.paymentMethod]} received`
+                : 'Screenshot sent'}
             </Text>
-            <Text variant="caption" color="textSecondary">{isCash ? 'Paid at the desk' : formatTxnRef(payment.txnRef)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {isCash ? 'Paid at the desk' : formatTxnRef(payment.txnRef)}
+            </Text>
           </Column>
-          <Text variant="heading" isTabular>{formatFee(feePaise)}</Text>
+          <Text variant="heading" isTabular>
+            {formatFee(feePaise)}
+          </Text>
         </Row>
         {refundText !== null && <Notice tone="blue" icon="refund" text={refundText} />}
       </Card>

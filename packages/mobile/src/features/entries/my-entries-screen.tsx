@@ -22,7 +22,11 @@ export function MyEntriesScreen(): ReactElement {
       title="My entries"
       parentHref="/me"
       isScrollable={false}
-      toolbar={useIsSignedIn() && <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
+      toolbar={
+        useIsSignedIn() && (
+          <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+        )
+      }
     >
       <SignInGate message="Your tournament entries and passes are kept here.">
         <PagedList
@@ -34,7 +38,10 @@ export function MyEntriesScreen(): ReactElement {
               icon="ticket"
               title={`No ${period} entries`}
               message="Enter a tournament, and its status and pass will be here."
-              action={{ title: 'Find a tournament', onPress: () => router.dismissTo('/tournaments') }}
+              action={{
+                title: 'Find a tournament',
+                onPress: () => router.dismissTo('/tournaments'),
+              }}
             />
           }
         />

@@ -7,7 +7,11 @@ import { Section } from '@/components/section';
 import { getOwnEntryTag, getPartnerName } from './entry-labels';
 import { useOwnEntries } from './entry-queries';
 
-export function MyTournamentEntries({ tournament }: { tournament: Tournament }): ReactElement | null {
+export function MyTournamentEntries({
+  tournament,
+}: {
+  tournament: Tournament;
+}): ReactElement | null {
   const { data: entries = [] } = useOwnEntries('upcoming', tournament.id);
   if (entries.length === 0) return null;
   return (
@@ -19,7 +23,9 @@ export function MyTournamentEntries({ tournament }: { tournament: Tournament }):
           return (
             <ListRow
               key={entry.id}
-              leading={<IconCircle icon={entry.passText ? 'qrCode' : 'ticket'} tone={tone} size={36} />}
+              leading={
+                <IconCircle icon={entry.passText ? 'qrCode' : 'ticket'} tone={tone} size={36} />
+              }
               title={entry.category.name}
               subtitle={partnerName ? `${text} · with ${partnerName}` : text}
               onPress={() => router.push(`/entries/${entry.id}`)}

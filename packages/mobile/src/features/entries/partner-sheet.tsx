@@ -27,7 +27,12 @@ interface PartnerSheetProps {
   onClose: () => void;
 }
 
-export function PartnerSheet({ tournamentId, entry, deskEntries, onClose }: PartnerSheetProps): ReactElement {
+export function PartnerSheet({
+  tournamentId,
+  entry,
+  deskEntries,
+  onClose,
+}: PartnerSheetProps): ReactElement {
   const setPartner = useSetPartner(tournamentId, entry.id);
   const form = useForm({
     resolver: zodResolver(partnerFormSchema),
@@ -43,9 +48,16 @@ export function PartnerSheet({ tournamentId, entry, deskEntries, onClose }: Part
       title={getPartnerActionTitle(entry)}
       subtitle={entry.name}
       onClose={onClose}
-      footer={<Button title="Save partner" isLoading={setPartner.isPending} onPress={savePartner} />}
+      footer={
+        <Button title="Save partner" isLoading={setPartner.isPending} onPress={savePartner} />
+      }
     >
-      <PlayerField control={form.control} name="partner" subject="Partner" deskEntries={deskEntries} />
+      <PlayerField
+        control={form.control}
+        name="partner"
+        subject="Partner"
+        deskEntries={deskEntries}
+      />
     </Sheet>
   );
 }

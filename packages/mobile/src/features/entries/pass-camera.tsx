@@ -31,7 +31,8 @@ export function PassCamera(props: PassCameraProps): ReactElement {
 
   function handleScan({ data: text }: BarcodeScanningResult): void {
     const { isPaused, onScan } = latestProps.current;
-    const isRepeat = text === lastScan.current.text && Date.now() - lastScan.current.seenAt < RESCAN_GAP_MS;
+    const isRepeat =
+      text === lastScan.current.text && Date.now() - lastScan.current.seenAt < RESCAN_GAP_MS;
     if (isPaused && !isRepeat) return;
     lastScan.current = { text, seenAt: Date.now() };
     if (!isRepeat) onScan(text);
@@ -40,7 +41,13 @@ export function PassCamera(props: PassCameraProps): ReactElement {
   return (
     <View accessible role="img" aria-label="Camera view" style={styles.frame}>
       {isFocused && (
-        <CameraView facing="back" barcodeScannerSettings={{ barcodeTypes: ['qr'] }} onBarcodeScanned={handleScan} onMountError={props.onFailure} style={StyleSheet.absoluteFill} />
+        <CameraView
+          facing="back"
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={handleScan}
+          onMountError={props.onFailure}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View style={styles.target} />
     </View>
@@ -48,6 +55,20 @@ export function PassCamera(props: PassCameraProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  frame: { height: CAMERA_HEIGHT, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.courtBackground },
-  target: { width: TARGET_SIZE, height: TARGET_SIZE, borderRadius: radius.sheet, borderWidth: 3, borderColor: colors.onCourt, boxShadow: `0 0 0 ${CAMERA_HEIGHT}px ${colors.scrim}` },
+  frame: {
+    height: CAMERA_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.courtBackground,
+  },
+  target: {
+    width: TARGET_SIZE,
+    height: TARGET_SIZE,
+    borderRadius: radius.sheet,
+    borderWidth: 3,
+    borderColor: colors.onCourt,
+    boxShadow: `0 0 0 ${CAMERA_HEIGHT}px ${colors.scrim}`,
+  },
 }));

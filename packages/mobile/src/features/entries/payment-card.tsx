@@ -5,7 +5,6 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { showToast } from '@/platform/toast';
 import { useReviewEntry } from './desk-queries';
 import { DuplicateNotices } from './duplicate-notices';
 import { PaymentSummary } from './payment-summary';
@@ -20,23 +19,29 @@ interface PaymentCardProps {
 export function PaymentCard({ tournament, entry, now, onReject }: PaymentCardProps): ReactElement {
   const { id, name, categoryId, categoryName, submittedAt } = entry;
   const review = useReviewEntry(tournament.id);
-  const isFull = tournament.categories.some((category) => category.id === categoryId && isCategoryFull(category));
-
-  function approveEntry(): void {
-    // A success removes this card, so the callbacks of `mutate` would not run.
-    review.mutateAsync({ id, review: { decision: 'approve' } }).then(
-      () => showToast(`${name} approved`),
-      () => undefined,
-    );
-  }
+  const isFull = tournament.categories.some(
+    (category) => category.id === categoryId && isCategoryFull(category),
+  );
 
   return (
     <Card>
       <PaymentSummary entry={entry} detail={formatTimeAgo(new Date(submittedAt ?? now), now)} />
       <DuplicateNotices entry={entry} />
-      {isFull && <Notice icon="block" text={`${categoryName} is full. Raise its cap to approve this${entry.feePaise > 0 ? ', or refund it on the Money tab' : ''}.`} />}
+      {isFull && (
+        <Notice
+          icon="block"
+          text={`${categoryName} is full. Raise its cap to approve this${entry.feePaise > 0 ? ', or refund it on the Money tab' : ''}.`}
+        />
+      )}
       <Row>
-        <Button variant="tonal" title="Reject" label={`Reject ${name}`} isCompact isFlexible onPress={onReject} />
+        <Button
+          variant="tonal"
+          title="Reject"
+          label={`Reject ${name}`}
+          isCompact
+          isFlexible
+          onPress={onReject}
+        />
         <Button
           icon="check"
           title="Approve"
@@ -46,7 +51,7 @@ export function PaymentCard({ tournament, entry, now, onReject }: PaymentCardPro
           isDisabled={isFull}
           // The list reuses this card for other entries.
           isLoading={review.isPending && review.variables.id === id}
-          onPress={approveEntry}
+          onPress={() => review.mutate({ id, review: { decision: 'approve' } })}
         />
       </Row>
     </Card>

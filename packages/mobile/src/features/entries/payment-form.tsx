@@ -8,7 +8,6 @@ import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { playSuccessHaptic } from '@/platform/haptics';
 import { showErrorToast } from '@/platform/toast';
 import { formatSlots } from './entry-labels';
 import { useSubmitScreenshot } from './entry-queries';
@@ -20,11 +19,19 @@ import { UpiCard } from './upi-card';
 const MISSING_SCREENSHOT_MESSAGE = 'Add the screenshot of your payment.';
 
 function describeFailure(error: Error): string {
-  return error instanceof NetworkError ? 'Needs connection. Do not pay again: your entry is saved.' : getErrorMessage(error);
+  return error instanceof NetworkError
+    ? 'Needs connection. Do not pay again: your entry is saved.'
+    : getErrorMessage(error);
 }
 
 /** The last step of entering, and the way to resubmit after a rejection. */
-export function PaymentForm({ entry, actions }: { entry: Entry; actions: ReactNode }): ReactElement {
+export function PaymentForm({
+  entry,
+  actions,
+}: {
+  entry: Entry;
+  actions: ReactNode;
+}): ReactElement {
   const { id, category, payment, upiId } = entry;
   const [screenshot, setScreenshot] = useState('');
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
@@ -39,15 +46,8 @@ export function PaymentForm({ entry, actions }: { entry: Entry; actions: ReactNo
 
   function submitPayment(): void {
     setHasTriedToSubmit(true);
-    if (screenshot === '') return showErrorToast(MISSING_SCREENSHOT_MESSAGE);
-    // A success replaces this screen, so the callbacks of `mutate` would not run.
-    submission.mutateAsync({ screenshot, txnRef }).then(
-      () => {
-        usePaymentDraftStore.setState({ reference: null });
-        playSuccessHaptic();
-      },
-      () => undefined,
-    );
+    if (screenshot === '') showErrorToast(MISSING_SCREENSHOT_MESSAGE);
+    else submission.mutate({ screenshot, txnRef });
   }
 
   const isRejected = entry.status === 'rejected';
@@ -60,21 +60,54 @@ export function PaymentForm({ entry, actions }: { entry: Entry; actions: ReactNo
       parentHref="/me/entries"
       width="form"
       actions={actions}
-      toolbar={!isRejected && <ProgressBar label="Entry progress" value={stepCount} max={stepCount} />}
+      toolbar={
+        !isRejected && <ProgressBar label="Entry progress" value={stepCount} max={stepCount} />
+      }
       footer={
         <>
-          {submission.error && <Notice tone="danger" icon="cloudOff" title="The screenshot was not sent" text={describeFailure(submission.error)} />}
-          <Button title={submission.error ? 'Retry' : submitTitle} isLoading={submission.isPending} onPress={submitPayment} />
+          {submission.error && (
+            <Notice
+              tone="danger"
+              icon="cloudOff"
+              title="The screenshot was not sent"
+              text={describeFailure(submission.error)}
+            />
+          )}
+          <Button
+            title={submission.error ? 'Retry' : submitTitle}
+            isLoading={submission.isPending}
+            onPress={submitPayment}
+          />
         </>
       }
     >
-      {isRejected && <Notice tone="danger" icon="error" title="The organiser rejected this payment" text={payment?.rejectReason ?? ''} />}
+      {isRejected && (
+        <Notice
+          tone="danger"
+          icon="error"
+          title="The organiser rejected this payment"
+          text={payment?.rejectReason ?? ''}
+        />
+      )}
       {upiId !== null && <UpiCard entry={entry} upiId={upiId} />}
       {isCategoryFull(category) && (
-        <Notice tone="warning" icon="alert" title={`${category.name} is full, so do not pay`} text="If you have paid already, send the screenshot and the organiser will see that a refund is due." />
+        <Notice
+          tone="warning"
+          icon="alert"
+          title={`${category.name} is full, so do not pay`}
+          text="If you have paid already, send the screenshot and the organiser will see that a refund is due."
+        />
       )}
-      <Section title={upiId && !isRejected ? 'Then add your payment screenshot' : 'Add your payment screenshot'}>
-        <ScreenshotField value={screenshot} onChange={setScreenshot} error={hasTriedToSubmit ? MISSING_SCREENSHOT_MESSAGE : undefined} />
+      <Section
+        title={
+          upiId && !isRejected ? 'Then add your payment screenshot' : 'Add your payment screenshot'
+        }
+      >
+        <ScreenshotField
+          value={screenshot}
+          onChange={setScreenshot}
+          error={hasTriedToSubmit ? MISSING_SCREENSHOT_MESSAGE : undefined}
+        />
       </Section>
       <TextField
         label="Transaction reference (optional)"

@@ -8,21 +8,39 @@ import { formatPaymentClaim, formatTxnRef } from './entry-labels';
 import { ScreenshotThumbnail } from './screenshot-thumbnail';
 
 /** Who paid how much, with the screenshot. `detail` follows the category's name. */
-export function PaymentSummary({ entry, detail }: { entry: DeskEntry; detail: string }): ReactElement {
+export function PaymentSummary({
+  entry,
+  detail,
+}: {
+  entry: DeskEntry;
+  detail: string;
+}): ReactElement {
   const { name, feePaise, txnRef, screenshotUrl } = entry;
   return (
     <Row gap="md">
       {screenshotUrl ? (
-        <ScreenshotThumbnail path={screenshotUrl} title={name} subtitle={formatPaymentClaim(feePaise, txnRef)} />
+        <ScreenshotThumbnail
+          path={screenshotUrl}
+          title={name}
+          subtitle={formatPaymentClaim(feePaise, txnRef)}
+        />
       ) : (
         <IconCircle icon={feePaise === 0 ? 'ticket' : 'cash'} size={56} />
       )}
       <Column gap="none" isFlexible>
         <Text variant="cardTitle">{name}</Text>
-        <Text variant="caption" color="textSecondary">{entry.categoryName} · {detail}</Text>
-        {screenshotUrl !== null && <Text variant="caption" color="textSecondary" selectable>{formatTxnRef(txnRef)}</Text>}
+        <Text variant="caption" color="textSecondary">
+          {entry.categoryName} · {detail}
+        </Text>
+        {screenshotUrl !== null && (
+          <Text variant="caption" color="textSecondary" selectable>
+            {formatTxnRef(txnRef)}
+          </Text>
+        )}
       </Column>
-      <Text variant="heading" isTabular>{formatFee(feePaise)}</Text>
+      <Text variant="heading" isTabular>
+        {formatFee(feePaise)}
+      </Text>
     </Row>
   );
 }

@@ -28,10 +28,17 @@ interface PlaceholderSheetProps {
 }
 
 /** Links a player who was entered by name to an account, or corrects the name. */
-export function PlaceholderSheet({ tournamentId, placeholder, onClose }: PlaceholderSheetProps): ReactElement {
+export function PlaceholderSheet({
+  tournamentId,
+  placeholder,
+  onClose,
+}: PlaceholderSheetProps): ReactElement {
   const link = useLinkPlaceholder(tournamentId, placeholder.id);
   const rename = useRenamePlaceholder(tournamentId, placeholder.id);
-  const form = useForm({ resolver: zodResolver(placeholderFormSchema), defaultValues: { name: placeholder.name, username: '' } });
+  const form = useForm({
+    resolver: zodResolver(placeholderFormSchema),
+    defaultValues: { name: placeholder.name, username: '' },
+  });
   const savePlayer = createSubmitHandler(form, async ({ name, username }) => {
     if (name !== placeholder.name) await rename.mutateAsync(name);
     if (username !== '') await link.mutateAsync(username);
@@ -43,9 +50,21 @@ export function PlaceholderSheet({ tournamentId, placeholder, onClose }: Placeho
       title={placeholder.name}
       subtitle="Applies to all of this player’s entries."
       onClose={onClose}
-      footer={<Button title="Save player" isLoading={link.isPending || rename.isPending} onPress={savePlayer} />}
+      footer={
+        <Button
+          title="Save player"
+          isLoading={link.isPending || rename.isPending}
+          onPress={savePlayer}
+        />
+      }
     >
-      <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormTextField
         control={form.control}
         name="username"

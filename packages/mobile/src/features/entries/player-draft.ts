@@ -1,4 +1,9 @@
-import { normaliseSearchText, normaliseUsername, USERNAME_HINT, USERNAME_PATTERN } from '@shuttle-adda/domain';
+import {
+  normaliseSearchText,
+  normaliseUsername,
+  USERNAME_HINT,
+  USERNAME_PATTERN,
+} from '@shuttle-adda/domain';
 import { z } from 'zod';
 import type { DeskEntry, PlayerChoice } from '@/api/schema';
 
@@ -25,11 +30,16 @@ export function isDraftEmpty(draft: PlayerDraft): boolean {
 }
 
 const validDraftSchema = draftSchema.refine(
-  (draft) => draft.kind === 'typed' || isDraftEmpty(draft) || USERNAME_PATTERN.test(normaliseUsername(draft.text)),
+  (draft) =>
+    draft.kind === 'typed' ||
+    isDraftEmpty(draft) ||
+    USERNAME_PATTERN.test(normaliseUsername(draft.text)),
   `That is not a username. ${USERNAME_HINT}`,
 );
 
-export const optionalPlayerSchema = validDraftSchema.transform((draft) => (isDraftEmpty(draft) ? undefined : toPlayerChoice(draft)));
+export const optionalPlayerSchema = validDraftSchema.transform((draft) =>
+  isDraftEmpty(draft) ? undefined : toPlayerChoice(draft),
+);
 
 export const requiredPlayerSchema = validDraftSchema
   .refine((draft) => !isDraftEmpty(draft), 'Enter a name or a username.')

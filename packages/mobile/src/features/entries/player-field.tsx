@@ -28,14 +28,23 @@ interface PlayerFieldProps {
 }
 
 /** A form field whose value is a `PlayerDraft`. */
-export function PlayerField<Values extends FieldValues, Output>({ control, name, subject, deskEntries = [] }: ControlProps<Values, Output> & PlayerFieldProps): ReactElement {
+export function PlayerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  subject,
+  deskEntries = [],
+}: ControlProps<Values, Output> & PlayerFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { kind, text, placeholderId }: PlayerDraft = field.value;
   const isAccount = kind === 'account';
   const suggestions = isAccount || placeholderId ? [] : suggestPlaceholders(deskEntries, text);
   return (
     <Column>
-      <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={(kind) => field.onChange({ kind, text })} />
+      <SegmentedControl
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(kind) => field.onChange({ kind, text })}
+      />
       <TextField
         ref={field.ref}
         label={`${subject}’s ${isAccount ? 'username' : 'name'}`}
@@ -56,7 +65,13 @@ export function PlayerField<Values extends FieldValues, Output>({ control, name,
               kind="button"
               icon="history"
               title={`${suggestion.name} · ${suggestion.categoryName}`}
-              onPress={() => field.onChange({ kind, text: suggestion.name, placeholderId: suggestion.placeholderId })}
+              onPress={() =>
+                field.onChange({
+                  kind,
+                  text: suggestion.name,
+                  placeholderId: suggestion.placeholderId,
+                })
+              }
             />
           ))}
         </Row>

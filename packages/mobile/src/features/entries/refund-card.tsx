@@ -32,7 +32,13 @@ function confirmOverCapWithdrawal({ name, feePaise }: DeskEntry): Promise<boolea
   });
 }
 
-export function RefundCard({ tournamentId, entry }: { tournamentId: string; entry: DeskEntry }): ReactElement {
+export function RefundCard({
+  tournamentId,
+  entry,
+}: {
+  tournamentId: string;
+  entry: DeskEntry;
+}): ReactElement {
   const { id, name, refundReason, refundOutcome } = entry;
   const { mutate, isPending, variables } = useSetRefundOutcome(tournamentId);
 
@@ -41,7 +47,9 @@ export function RefundCard({ tournamentId, entry }: { tournamentId: string; entr
     mutate({ id, outcome });
   }
 
-  const getButtonProps = (outcome: RefundOutcome | null): { isLoading: boolean; onPress: () => void } => ({
+  const getButtonProps = (
+    outcome: RefundOutcome | null,
+  ): { isLoading: boolean; onPress: () => void } => ({
     isLoading: isPending && variables.id === id && variables.outcome === outcome,
     onPress: () => saveOutcome(outcome),
   });
@@ -52,15 +60,37 @@ export function RefundCard({ tournamentId, entry }: { tournamentId: string; entr
       {refundOutcome ? (
         <Row justify="space-between">
           <Tag {...OUTCOME_TAGS[refundOutcome]} />
-          <Button variant="text" icon="undo" title="Undo" label={`Undo for ${name}`} isCompact {...getButtonProps(null)} />
+          <Button
+            variant="text"
+            icon="undo"
+            title="Undo"
+            label={`Undo for ${name}`}
+            isCompact
+            {...getButtonProps(null)}
+          />
         </Row>
       ) : (
         <>
           <DuplicateNotices entry={entry} />
-          {!entry.paymentMethod && <Notice text="You have not confirmed this payment. Check that it arrived before you refund it." />}
+          {!entry.paymentMethod && (
+            <Notice text="You have not confirmed this payment. Check that it arrived before you refund it." />
+          )}
           <Row>
-            <Button variant="tonal" title="Nothing owed" label={`Nothing owed to ${name}`} isCompact isFlexible {...getButtonProps('declined')} />
-            <Button title="Mark refunded" label={`Mark refunded: ${name}`} isCompact isFlexible {...getButtonProps('refunded')} />
+            <Button
+              variant="tonal"
+              title="Nothing owed"
+              label={`Nothing owed to ${name}`}
+              isCompact
+              isFlexible
+              {...getButtonProps('declined')}
+            />
+            <Button
+              title="Mark refunded"
+              label={`Mark refunded: ${name}`}
+              isCompact
+              isFlexible
+              {...getButtonProps('refunded')}
+            />
           </Row>
         </>
       )}

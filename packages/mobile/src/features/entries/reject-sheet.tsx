@@ -11,10 +11,14 @@ import { createSubmitHandler } from '@/components/form/submit-handler';
 import { FormTextField } from '@/components/form/text-field';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
-import { showToast } from '@/platform/toast';
 import { useReviewEntry } from './desk-queries';
 
-const COMMON_REASONS = ['Payment not received', 'Wrong amount', 'Screenshot is unclear', 'Already used for another entry'];
+const COMMON_REASONS = [
+  'Payment not received',
+  'Wrong amount',
+  'Screenshot is unclear',
+  'Already used for another entry',
+];
 
 const rejectionSchema = z.object({
   reason: createTextSchema(MAX_REASON_LENGTH).min(1, 'Tell the player what to fix.'),
@@ -31,7 +35,6 @@ export function RejectSheet({ tournamentId, entry, onClose }: RejectSheetProps):
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
   const rejectEntry = createSubmitHandler(form, async ({ reason }) => {
     await review.mutateAsync({ id: entry.id, review: { decision: 'reject', reason } });
-    showToast(`${entry.name} rejected`);
     onClose();
   });
   return (
@@ -39,16 +42,35 @@ export function RejectSheet({ tournamentId, entry, onClose }: RejectSheetProps):
       title="Reject this entry"
       subtitle={`${entry.name} · ${entry.categoryName}`}
       onClose={onClose}
-      footer={<Button variant="danger" title="Reject entry" isLoading={review.isPending} onPress={rejectEntry} />}
+      footer={
+        <Button
+          variant="danger"
+          title="Reject entry"
+          isLoading={review.isPending}
+          onPress={rejectEntry}
+        />
+      }
     >
       {entry.feePaise > 0 && (
         <Row isWrapping>
           {COMMON_REASONS.map((reason) => (
-            <Chip key={reason} kind="button" title={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
+            <Chip
+              key={reason}
+              kind="button"
+              title={reason}
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            />
           ))}
         </Row>
       )}
-      <FormTextField control={form.control} name="reason" label="Reason" hint="The player sees this, and can resubmit." multiline maxLength={MAX_REASON_LENGTH} />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="The player sees this, and can resubmit."
+        multiline
+        maxLength={MAX_REASON_LENGTH}
+      />
     </Sheet>
   );
 }

@@ -11,7 +11,13 @@ import { Text } from '@/components/text';
 import { canCheckIn } from './check-in-filters';
 import { useSetCheckedIn } from './desk-queries';
 
-function ScannedEntry({ tournamentId, result }: { tournamentId: string; result: PassScanResult }): ReactElement {
+function ScannedEntry({
+  tournamentId,
+  result,
+}: {
+  tournamentId: string;
+  result: PassScanResult;
+}): ReactElement {
   const { entry, wasCheckedIn } = result;
   const checkIn = useSetCheckedIn(tournamentId);
   const relatedEntries = result.relatedEntries.filter(canCheckIn);
@@ -21,16 +27,22 @@ function ScannedEntry({ tournamentId, result }: { tournamentId: string; result: 
       <Row gap="md" role="alert">
         <IconCircle icon={wasCheckedIn ? 'history' : 'check'} tone={tone} size={52} />
         <Column gap="none" isFlexible>
-          <Text variant="overline" color={tone}>{wasCheckedIn ? 'Already checked in' : 'Checked in'}</Text>
+          <Text variant="overline" color={tone}>
+            {wasCheckedIn ? 'Already checked in' : 'Checked in'}
+          </Text>
           <Text variant="heading">{entry.name}</Text>
-          <Text variant="caption" color="textSecondary">#{entry.number} · {entry.categoryName}</Text>
+          <Text variant="caption" color="textSecondary">
+            #{entry.number} · {entry.categoryName}
+          </Text>
         </Column>
       </Row>
       {relatedEntries.length > 0 && (
         <>
           <Divider />
           {relatedEntries.map(({ id, name, categoryName }) => (
-            <Text key={id} color="textSecondary">Also in {categoryName}: {name}</Text>
+            <Text key={id} color="textSecondary">
+              Also in {categoryName}: {name}
+            </Text>
           ))}
           {checkIn.isSuccess ? (
             <Notice tone="success" icon="check" text="Checked in too." />
@@ -39,7 +51,9 @@ function ScannedEntry({ tournamentId, result }: { tournamentId: string; result: 
               title={relatedEntries.length === 1 ? 'Check in this too' : 'Check in these too'}
               isCompact
               isLoading={checkIn.isPending}
-              onPress={() => checkIn.mutate({ entryIds: relatedEntries.map(({ id }) => id), checkedIn: true })}
+              onPress={() =>
+                checkIn.mutate({ entryIds: relatedEntries.map(({ id }) => id), checkedIn: true })
+              }
             />
           )}
         </>
@@ -55,10 +69,30 @@ interface ScanOutcomeProps {
 }
 
 export function ScanOutcome({ tournamentId, scan, onRetry }: ScanOutcomeProps): ReactElement {
-  if (scan.isSuccess) return <ScannedEntry key={scan.data.entry.id} tournamentId={tournamentId} result={scan.data} />;
+  if (scan.isSuccess)
+    return <ScannedEntry key={scan.data.entry.id} tournamentId={tournamentId} result={scan.data} />;
   if (scan.isError) {
-    const retryButton = scan.error instanceof NetworkError && <Button variant="text" title="Retry" isCompact onPress={() => onRetry(scan.variables)} />;
-    return <Notice tone="danger" icon="error" title="Not checked in" text={getErrorMessage(scan.error)} action={retryButton} />;
+    const retryButton = scan.error instanceof NetworkError && (
+      <Button variant="text" title="Retry" isCompact onPress={() => onRetry(scan.variables)} />
+    );
+    return (
+      <Notice
+        tone="danger"
+        icon="error"
+        title="Not checked in"
+        text={getErrorMessage(scan.error)}
+        action={retryButton}
+      />
+    );
   }
-  return <Notice icon={scan.isPending ? 'clock' : 'scan'} text={scan.isPending ? 'Checking the pass…' : 'Point the camera at a player’s pass. It is on their entry, under Me.'} />;
+  return (
+    <Notice
+      icon={scan.isPending ? 'clock' : 'scan'}
+      text={
+        scan.isPending
+          ? 'Checking the pass…'
+          : 'Point the camera at a player’s pass. It is on their entry, under Me.'
+      }
+    />
+  );
 }

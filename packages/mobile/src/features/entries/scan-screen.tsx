@@ -21,7 +21,12 @@ function PassScanner({ tournament }: { tournament: Tournament }): ReactElement {
   const scan = useScanPass(tournament.id);
   const listHref = `/tournaments/${tournament.id}/desk?tab=check-in` as const;
   const listAction = { title: 'Use the check-in list', onPress: () => router.dismissTo(listHref) };
-  const frame = { title: TITLE, subtitle: tournament.name, parentHref: listHref, width: 'form' } as const;
+  const frame = {
+    title: TITLE,
+    subtitle: tournament.name,
+    parentHref: listHref,
+    width: 'form',
+  } as const;
   const sendPass = (text: string): void => scan.mutate(text, { onSuccess: playSuccessHaptic });
 
   if (hasCameraFailed || permission?.granted === false) {
@@ -34,14 +39,24 @@ function PassScanner({ tournament }: { tournament: Tournament }): ReactElement {
           message="You can check everyone in from the list, by name or entry number."
           action={listAction}
         />
-        {!hasCameraFailed && Platform.OS !== 'web' && <Button variant="text" title="Allow the camera in Settings" onPress={() => void Linking.openSettings()} />}
+        {!hasCameraFailed && Platform.OS !== 'web' && (
+          <Button
+            variant="text"
+            title="Allow the camera in Settings"
+            onPress={() => void Linking.openSettings()}
+          />
+        )}
       </Screen>
     );
   }
   return (
     <Screen {...frame} footer={<Button variant="outline" icon="list" {...listAction} />}>
       {permission ? (
-        <PassCamera isPaused={scan.isPending} onScan={sendPass} onFailure={() => setHasCameraFailed(true)} />
+        <PassCamera
+          isPaused={scan.isPending}
+          onScan={sendPass}
+          onFailure={() => setHasCameraFailed(true)}
+        />
       ) : (
         <Skeleton>
           <SkeletonBlock height={CAMERA_HEIGHT} shape="card" />

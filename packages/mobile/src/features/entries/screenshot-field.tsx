@@ -29,7 +29,12 @@ export function ScreenshotField({ value, onChange, error }: ScreenshotFieldProps
   if (value === '') {
     return (
       <Column gap="xs">
-        <DashedTile icon="imageAdd" title="Add screenshot" subtitle={PRIVACY_HINT} onPress={chooseScreenshot} />
+        <DashedTile
+          icon="imageAdd"
+          title="Add screenshot"
+          subtitle={PRIVACY_HINT}
+          onPress={chooseScreenshot}
+        />
         <FieldMessage error={error} />
       </Column>
     );
@@ -37,12 +42,25 @@ export function ScreenshotField({ value, onChange, error }: ScreenshotFieldProps
   return (
     <Card>
       <Row gap="md">
-        <Image source={{ uri: value }} accessibilityLabel="Your payment screenshot" contentPosition="top" style={styles.thumbnail} />
+        <Image
+          source={{ uri: value }}
+          accessibilityLabel="Your payment screenshot"
+          contentPosition="top"
+          style={styles.thumbnail}
+        />
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong">Screenshot added</Text>
-          <Text variant="caption" color="textSecondary">{PRIVACY_HINT}</Text>
+          <Text variant="caption" color="textSecondary">
+            {PRIVACY_HINT}
+          </Text>
         </Column>
-        <Button variant="text" title="Change" label="Change screenshot" isCompact onPress={chooseScreenshot} />
+        <Button
+          variant="text"
+          title="Change"
+          label="Change screenshot"
+          isCompact
+          onPress={chooseScreenshot}
+        />
       </Row>
     </Card>
   );

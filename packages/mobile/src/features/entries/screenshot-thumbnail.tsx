@@ -18,15 +18,28 @@ interface ScreenshotProps {
   subtitle: string;
 }
 
-function ScreenshotViewer({ path, title, subtitle, onClose }: ScreenshotProps & { onClose: () => void }): ReactElement {
+function ScreenshotViewer({
+  path,
+  title,
+  subtitle,
+  onClose,
+}: ScreenshotProps & { onClose: () => void }): ReactElement {
   const styles = useThumbnailStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom + spacing.sm }]}>
         <Row style={styles.viewerHeader}>
           <Column gap="none" isFlexible>
-            <Text variant="screenTitle" color="onCourt" role="heading" numberOfLines={2}>{title}</Text>
+            <Text variant="screenTitle" color="onCourt" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
             <Text color="onCourtSecondary">{subtitle}</Text>
           </Column>
           <IconButton icon="close" label="Close screenshot" color="onCourt" onPress={onClose} />
@@ -38,13 +51,26 @@ function ScreenshotViewer({ path, title, subtitle, onClose }: ScreenshotProps & 
 }
 
 /** A small payment screenshot that opens full screen. */
-export function ScreenshotThumbnail({ style, ...screenshot }: ScreenshotProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function ScreenshotThumbnail({
+  style,
+  ...screenshot
+}: ScreenshotProps & { style?: StyleProp<ViewStyle> }): ReactElement {
   const styles = useThumbnailStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable label={`View the screenshot of ${screenshot.title}`} onPress={() => setIsOpen(true)} style={[styles.thumbnail, style]}>
-        <RemoteImage path={screenshot.path} label="" size="thumbnail" contentPosition="top" style={StyleSheet.absoluteFill} />
+      <Touchable
+        label={`View the screenshot of ${screenshot.title}`}
+        onPress={() => setIsOpen(true)}
+        style={[styles.thumbnail, style]}
+      >
+        <RemoteImage
+          path={screenshot.path}
+          label=""
+          size="thumbnail"
+          contentPosition="top"
+          style={StyleSheet.absoluteFill}
+        />
         <View style={styles.zoomBadge}>
           <Icon name="zoom" size={16} color="onCourt" />
         </View>
@@ -55,8 +81,23 @@ export function ScreenshotThumbnail({ style, ...screenshot }: ScreenshotProps & 
 }
 
 export const useThumbnailStyles = createStyles((colors) => ({
-  thumbnail: { width: 56, height: 76, overflow: 'hidden', borderRadius: radius.field, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceVariant },
-  zoomBadge: { position: 'absolute', right: spacing.xs, bottom: spacing.xs, padding: 3, borderRadius: radius.full, backgroundColor: colors.scrim },
+  thumbnail: {
+    width: 56,
+    height: 76,
+    overflow: 'hidden',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceVariant,
+  },
+  zoomBadge: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    padding: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.scrim,
+  },
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colors.courtBackground },
   viewerHeader: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
 }));

@@ -20,7 +20,9 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
   const partnerName = getPartnerName(entry);
 
   function openUpiApp(): void {
-    Linking.openURL(link).catch(() => showErrorToast('No UPI app opened. Copy the UPI ID and pay in your app.'));
+    Linking.openURL(link).catch(() =>
+      showErrorToast('No UPI app opened. Copy the UPI ID and pay in your app.'),
+    );
   }
 
   function copyUpiId(): void {
@@ -36,15 +38,21 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
         <Text variant="caption" color="textSecondary" align="center">
           {partnerName ? `${tournament.name} · you and ${partnerName}` : tournament.name}
         </Text>
-        <Text variant="display" isTabular>{formatRupees(feePaise)}</Text>
+        <Text variant="display" isTabular>
+          {formatRupees(feePaise)}
+        </Text>
       </Column>
       <Button icon="openExternal" title="Pay with a UPI app" onPress={openUpiApp} />
       <Divider />
       <Row>
         <QrCode value={link} label="UPI payment QR code" size={QR_CODE_SIZE} />
         <Column gap="none" align="flex-start" isFlexible>
-          <Text variant="caption" color="textSecondary">Or scan, or pay to this UPI ID</Text>
-          <Text variant="button" selectable style={{ maxWidth: '100%' }}>{upiId}</Text>
+          <Text variant="caption" color="textSecondary">
+            Or scan, or pay to this UPI ID
+          </Text>
+          <Text variant="button" selectable style={{ maxWidth: '100%' }}>
+            {upiId}
+          </Text>
           <Button variant="text" icon="copy" title="Copy UPI ID" isCompact onPress={copyUpiId} />
         </Column>
       </Row>

@@ -31,39 +31,85 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
       message: `This approves the entry of ${name}.`,
       confirmTitle: 'Approve entry',
     });
-    if (isConfirmed) sendCommand({ id, command: 'cash-payment' }, { onSuccess: () => showToast(`${name} approved`) });
+    if (isConfirmed)
+      sendCommand(
+        { id, command: 'cash-payment' },
+        { onSuccess: () => showToast(`${name} approved`) },
+      );
   }
 
   async function withdrawEntry(entry: DeskEntry): Promise<void> {
     if (!(await confirmWithdrawal(entry))) return;
-    sendCommand({ id: entry.id, command: 'withdraw' }, { onSuccess: () => showToast(`${entry.name} withdrawn`) });
+    sendCommand(
+      { id: entry.id, command: 'withdraw' },
+      { onSuccess: () => showToast(`${entry.name} withdrawn`) },
+    );
   }
 
   function listItems(entry: DeskEntry): (MenuItem | false)[] {
     const { id, status, actions } = entry;
-    const placeholderItems = entry.members.map(({ placeholderId, player }): MenuItem | false =>
-      placeholderId !== null && {
-        title: `Link or rename ${player.name}`,
-        subtitle: 'An account earns ranking points',
-        icon: 'link',
-        onPress: () => setPlaceholder({ id: placeholderId, name: player.name }),
-      },
+    const placeholderItems = entry.members.map(
+      ({ placeholderId, player }): MenuItem | false =>
+        placeholderId !== null && {
+          title: `Link or rename ${player.name}`,
+          subtitle: 'An account earns ranking points',
+          icon: 'link',
+          onPress: () => setPlaceholder({ id: placeholderId, name: player.name }),
+        },
     );
     return [
-      entry.checkedIn && { title: 'Undo check-in', icon: 'undo', onPress: () => setCheckedIn({ entryIds: [id], checkedIn: false }) },
-      status !== 'approved' && entry.feePaise > 0 && { title: 'Paid in cash', icon: 'cash', onPress: () => takeCash(entry) },
-      actions.includes('setPartner') && { title: getPartnerActionTitle(entry), icon: 'accountAdd', onPress: () => setEntryToPartner(entry) },
+      entry.checkedIn && {
+        title: 'Undo check-in',
+        icon: 'undo',
+        onPress: () => setCheckedIn({ entryIds: [id], checkedIn: false }),
+      },
+      status !== 'approved' &&
+        entry.feePaise > 0 && {
+          title: 'Paid in cash',
+          icon: 'cash',
+          onPress: () => takeCash(entry),
+        },
+      actions.includes('setPartner') && {
+        title: getPartnerActionTitle(entry),
+        icon: 'accountAdd',
+        onPress: () => setEntryToPartner(entry),
+      },
       ...placeholderItems,
       { title: 'View entry', icon: 'ticket', onPress: () => router.push(`/entries/${id}`) },
-      actions.includes('withdraw') && { title: 'Withdraw entry', icon: 'closeCircle', isDestructive: true, onPress: () => withdrawEntry(entry) },
+      actions.includes('withdraw') && {
+        title: 'Withdraw entry',
+        icon: 'closeCircle',
+        isDestructive: true,
+        onPress: () => withdrawEntry(entry),
+      },
     ];
   }
 
   const sheets = (
     <>
-      {menuEntry && <MenuSheet title={menuEntry.name} subtitle={`#${menuEntry.number} · ${menuEntry.categoryName}`} items={listItems(menuEntry)} onClose={() => setMenuEntry(null)} />}
-      {entryToPartner && <PartnerSheet tournamentId={tournamentId} entry={entryToPartner} deskEntries={entries} onClose={() => setEntryToPartner(null)} />}
-      {placeholder && <PlaceholderSheet tournamentId={tournamentId} placeholder={placeholder} onClose={() => setPlaceholder(null)} />}
+      {menuEntry && (
+        <MenuSheet
+          title={menuEntry.name}
+          subtitle={`#${menuEntry.number} · ${menuEntry.categoryName}`}
+          items={listItems(menuEntry)}
+          onClose={() => setMenuEntry(null)}
+        />
+      )}
+      {entryToPartner && (
+        <PartnerSheet
+          tournamentId={tournamentId}
+          entry={entryToPartner}
+          deskEntries={entries}
+          onClose={() => setEntryToPartner(null)}
+        />
+      )}
+      {placeholder && (
+        <PlaceholderSheet
+          tournamentId={tournamentId}
+          placeholder={placeholder}
+          onClose={() => setPlaceholder(null)}
+        />
+      )}
     </>
   );
   return { openMenu: setMenuEntry, sheets };

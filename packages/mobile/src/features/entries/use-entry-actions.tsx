@@ -35,13 +35,34 @@ export function useEntryActions(entry: Entry): EntryActions {
   }
 
   const items: (MenuItem | false)[] = [
-    actions.includes('setPartner') && { title: getPartnerActionTitle(entry), icon: 'accountAdd', onPress: () => setIsPartnerSheetOpen(true) },
-    actions.includes('leave') && entry.viewerRole === 'partner' && { title: 'Leave this pair', icon: 'signOut', isDestructive: true, onPress: leaveEntry },
-    actions.includes('withdraw') && { title: 'Withdraw entry', icon: 'closeCircle', isDestructive: true, onPress: withdrawEntry },
+    actions.includes('setPartner') && {
+      title: getPartnerActionTitle(entry),
+      icon: 'accountAdd',
+      onPress: () => setIsPartnerSheetOpen(true),
+    },
+    actions.includes('leave') &&
+      entry.viewerRole === 'partner' && {
+        title: 'Leave this pair',
+        icon: 'signOut',
+        isDestructive: true,
+        onPress: leaveEntry,
+      },
+    actions.includes('withdraw') && {
+      title: 'Withdraw entry',
+      icon: 'closeCircle',
+      isDestructive: true,
+      onPress: withdrawEntry,
+    },
   ];
   return {
     items: items.filter((item) => item !== false),
     leaveEntry,
-    sheet: isPartnerSheetOpen && <PartnerSheet tournamentId={tournament.id} entry={entry} onClose={() => setIsPartnerSheetOpen(false)} />,
+    sheet: isPartnerSheetOpen && (
+      <PartnerSheet
+        tournamentId={tournament.id}
+        entry={entry}
+        onClose={() => setIsPartnerSheetOpen(false)}
+      />
+    ),
   };
 }

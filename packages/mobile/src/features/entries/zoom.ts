@@ -20,7 +20,9 @@ export interface TouchSample {
   spread: number;
 }
 
-export function measureTouches(touches: readonly { pageX: number; pageY: number }[]): TouchSample | null {
+export function measureTouches(
+  touches: readonly { pageX: number; pageY: number }[],
+): TouchSample | null {
   const [first, second = first] = touches;
   if (!first || !second) return null;
   return {
@@ -36,7 +38,11 @@ function clampValue(value: number, min: number, max: number): number {
 }
 
 /** Zooms about the centre of `frame`, and keeps the content covering it. */
-export function applyZoomChange(zoom: Zoom, { factor, dx, dy }: ZoomChange, frame: { width: number; height: number }): Zoom {
+export function applyZoomChange(
+  zoom: Zoom,
+  { factor, dx, dy }: ZoomChange,
+  frame: { width: number; height: number },
+): Zoom {
   const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const moveAxis = (offset: number, delta: number, size: number): number => {
     const maxOffset = (size * (scale - 1)) / 2;

@@ -26,7 +26,11 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
     const previous = previousSample.current;
     previousSample.current = sample;
     if (!sample || sample.touchCount !== previous?.touchCount) return;
-    changeZoom({ factor: sample.spread / previous.spread, dx: sample.x - previous.x, dy: sample.y - previous.y });
+    changeZoom({
+      factor: sample.spread / previous.spread,
+      dx: sample.x - previous.x,
+      dy: sample.y - previous.y,
+    });
   }
 
   return (
@@ -38,13 +42,25 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
         onResponderGrant={() => void (previousSample.current = null)}
         onResponderMove={followTouches}
       >
-        <Animated.View style={[styles.content, { transform: [...offset.getTranslateTransform(), { scale }] }]}>
+        <Animated.View
+          style={[styles.content, { transform: [...offset.getTranslateTransform(), { scale }] }]}
+        >
           <RemoteImage path={path} label={label} contentFit="contain" style={styles.content} />
         </Animated.View>
       </View>
       <Row gap="xxl" justify="center">
-        <IconButton icon="minus" label="Zoom out" color="onCourt" onPress={() => changeZoom({ factor: 1 / BUTTON_ZOOM_FACTOR, dx: 0, dy: 0 })} />
-        <IconButton icon="add" label="Zoom in" color="onCourt" onPress={() => changeZoom({ factor: BUTTON_ZOOM_FACTOR, dx: 0, dy: 0 })} />
+        <IconButton
+          icon="minus"
+          label="Zoom out"
+          color="onCourt"
+          onPress={() => changeZoom({ factor: 1 / BUTTON_ZOOM_FACTOR, dx: 0, dy: 0 })}
+        />
+        <IconButton
+          icon="add"
+          label="Zoom in"
+          color="onCourt"
+          onPress={() => changeZoom({ factor: BUTTON_ZOOM_FACTOR, dx: 0, dy: 0 })}
+        />
       </Row>
     </>
   );
