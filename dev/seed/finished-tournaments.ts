@@ -33,7 +33,7 @@ function listPastTournaments(users: SeedUsers): PastTournament[] {
       daysAgo: 345,
       venue: buildVenue('Banyan Sports Club', 'Gachibowli'),
       fields: [
-        [buildCategory('Open', 'singles'), [...select(0, 2, 9, 3, 1, 4), player, ...select(5)]],
+        [buildCategory('Open', 'singles'), [...select(0, 2, 27, 3, 1, 4), player, ...select(5)]],
         [buildCategory('Advanced', 'doubles'), select(17, 18, 24, 25, 26, 28, 22, 23)],
       ],
     },
@@ -42,7 +42,7 @@ function listPastTournaments(users: SeedUsers): PastTournament[] {
       daysAgo: 200,
       venue: buildVenue('Northside Indoor Courts', 'Kondapur'),
       fields: [
-        [buildCategory('Open', 'singles'), [...select(1, 0, 3, 4, 2, 9, 10, 7, 11), player]],
+        [buildCategory('Open', 'singles'), [...select(1, 0, 3, 4, 2, 9, 27, 10, 7), player]],
         [buildCategory('Elite', 'singles'), select(16, 12, 19, 20, 13, 15)],
       ],
     },
@@ -62,9 +62,9 @@ function listPastTournaments(users: SeedUsers): PastTournament[] {
       fields: [
         [
           buildCategory('Open', 'singles', { format: 'groupsKnockout', poolSize: 3 }),
-          [...select(0, 1, 4), player, ...select(2, 9)],
+          [...select(0, 1, 4), player, ...select(2, 27)],
         ],
-        [buildCategory('Elite', 'doubles'), select(12, 19, 16, 20, 11, 14, 15, 27)],
+        [buildCategory('Elite', 'doubles'), select(12, 19, 16, 20, 11, 14, 15, 13)],
       ],
     },
   ];

@@ -5,6 +5,7 @@ import {
   assignMatch,
   changeCourt,
 } from '../../packages/server/src/modules/schedule/assignments.service';
+import { callMatch } from '../../packages/server/src/modules/schedule/queue-controls.service';
 import {
   addScorer,
   findStaffId,
@@ -30,7 +31,7 @@ import type { SeedUsers } from './users';
 
 const ELAPSED_MINUTES = 240;
 
-/** Starts the category's next match so that it has reached `games` by now. */
+/** Calls and starts the category's next match so that it has reached `games` by now. */
 async function startNextMatch(
   context: Context,
   category: DrawnCategory,
@@ -40,7 +41,10 @@ async function startNextMatch(
   const match = getItemAt(await listReadyMatches(context, category), 0);
   const rallies = buildRalliesForScore(...games);
   const startContext = shiftClock(context, -Math.round(rallies.length / 3));
-  await startMatch(startContext, category.tournament, match, { courtIndex, rallies });
+  const { tournament } = category;
+  const call = { courtId: getItemAt(tournament.courts, courtIndex).id, overridesRest: true };
+  await callMatch(startContext, tournament.organiserId, match.id, call);
+  await startMatch(startContext, tournament, match, rallies);
 }
 
 /** Complete pools and a knockout in which the player's quarterfinal is still to come. */
@@ -143,7 +147,7 @@ export async function seedLiveTournament(context: Context, users: SeedUsers): Pr
   const openSingles = await playOpenSingles(startContext, tournament, users);
   const eliteDoubles = await playEliteDoubles(shiftClock(startContext, 60), tournament, users);
   const advancedSingles = await playAdvancedSingles(
-    shiftClock(startContext, 120),
+    shiftClock(startContext, 110),
     tournament,
     users,
   );

@@ -86,17 +86,14 @@ async function sendEvents(
   });
 }
 
-/** Puts `match` on a court and records `rallies`. */
-export async function startMatch(
+export function startMatch(
   context: Context,
   tournament: SeedTournament,
   match: ReadyMatch,
-  { courtIndex, rallies }: { courtIndex: number; rallies: Side[] },
+  rallies: Side[],
 ): Promise<void> {
-  const courtId = getItemAt(tournament.courts, courtIndex).id;
-  await assignMatch(context, tournament.organiserId, match.id, { courtId });
   const events = rallies.map((side): PlayEvent => ({ type: 'rally', side }));
-  await sendEvents(context, tournament, match, { firstSequence: 1, events });
+  return sendEvents(context, tournament, match, { firstSequence: 1, events });
 }
 
 /** Plays and confirms `match`, and returns its duration in minutes. */
@@ -110,7 +107,9 @@ async function playMatch(
   const key = [tournament.name, entryIds.length, match.round, seedA, seedB].join();
   const rallies = generateRallies(match.scoring, seedA < seedB ? 'A' : 'B', key);
   const durationMinutes = Math.round(rallies.length * RALLY_MINUTES);
-  await startMatch(context, tournament, match, { courtIndex, rallies });
+  const courtId = getItemAt(tournament.courts, courtIndex).id;
+  await assignMatch(context, tournament.organiserId, match.id, { courtId });
+  await startMatch(context, tournament, match, rallies);
   await sendEvents(shiftClock(context, durationMinutes), tournament, match, {
     firstSequence: rallies.length + 1,
     events: [{ type: 'confirm' }],

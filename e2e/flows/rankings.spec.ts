@@ -26,7 +26,7 @@ test('a finished tournament puts its players in the rankings', async ({ server, 
   await expect(getText(ownPage, 'No Open rankings in Aizawl yet')).toBeVisible();
   await requireSuccess(organiser.post(`/tournaments/${tournament.id}/finish`));
   await ownPage.reload();
-  await expect(ownPage.getByLabel(/^Rank 2, You, 70 points, 30 behind/)).toBeVisible();
+  await expect(ownPage.getByLabel(/^Rank 2, You, 70 points, 30 points behind/)).toBeVisible();
 
   const guestPage = await openApp('/rankings');
   await pressButton(guestPage, 'Choose a city');

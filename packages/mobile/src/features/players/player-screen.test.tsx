@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
 import { buildPage, buildPlayer } from '@/tests/builders';
 import { mockApi, refuse } from '@/tests/mock-api';
-import { renderScreen } from '@/tests/render-screen';
+import { renderScreen, signIn } from '@/tests/render-screen';
 import { PlayerScreen } from './player-screen';
 
 const PAGE_ROUTE = 'GET /players/user-sameer';
@@ -116,6 +116,13 @@ describe('PlayerScreen', () => {
     await renderPlayer();
     fireEvent.press(screen.getByRole('tab', { name }));
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('tells a private player who can open their own page', async () => {
+    signIn({ visibility: 'private' });
+    mockApi({ [PAGE_ROUTE]: { ...page, player: { ...page.player, isViewer: true } } });
+    await renderPlayer();
+    expect(screen.getByText('Who sees this page')).toBeOnTheScreen();
   });
 
   it('removes a cached profile once it is hidden', async () => {

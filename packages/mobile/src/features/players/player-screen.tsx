@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { isAccessRefusal } from '@/api/errors';
+import { hasUsableData } from '@/api/query-view';
 import { createOptions } from '@/components/option';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { CardsSkeleton } from '@/components/skeleton';
 import { ShareButton } from '@/features/sharing/share-button';
+import { AudienceNotice } from './audience-notice';
 import { AwardList } from './award-list';
 import { useAwards, usePlayerPage } from './player-queries';
 import { PlayerRanks } from './player-ranks';
@@ -20,7 +21,7 @@ export function PlayerScreen({ id }: { id: string }): ReactElement {
   const pageQuery = usePlayerPage(id);
   const awardsQuery = useAwards(id);
   // A profile that has become hidden must leave the header too.
-  const player = isAccessRefusal(pageQuery.error) ? undefined : pageQuery.data?.player;
+  const player = hasUsableData(pageQuery) ? pageQuery.data.player : undefined;
 
   return (
     <Screen
@@ -33,6 +34,7 @@ export function PlayerScreen({ id }: { id: string }): ReactElement {
       <QueryState query={pageQuery} skeleton={<CardsSkeleton heroHeight={120} />}>
         {(page) => (
           <>
+            {page.player.isViewer && <AudienceNotice />}
             <PlayerSummary page={page} />
             <PlayerRanks page={page} />
             <SegmentedControl options={createOptions(TABS)} value={tab} onChange={setTab} />

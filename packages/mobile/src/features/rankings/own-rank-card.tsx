@@ -1,4 +1,4 @@
-import { formatCount, type RankingBoard } from '@shuttle-adda/domain';
+import type { RankingBoard } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { OwnRank } from '@/api/schema';
@@ -11,9 +11,8 @@ import { formatBoardArea } from './ranking-labels';
 
 function describeStanding({ standing }: OwnRank, board: RankingBoard): string {
   if (!standing) return `No ${board.level} points in ${formatBoardArea(board)} yet`;
-  const countText = formatCount(standing.tournamentCount, 'tournament');
-  if (standing.pointsBehind === null) return `Top of ${formatBoardArea(board)} · ${countText}`;
-  return `${standing.pointsBehind} behind the next rank · ${countText}`;
+  if (standing.pointsBehind === null) return `Top of ${formatBoardArea(board)}`;
+  return `${standing.pointsBehind} points behind the next rank`;
 }
 
 export function OwnRankCard({

@@ -49,7 +49,7 @@ export function RankRow({ player, rank, points, detail }: RankRowProps): ReactEl
 
 interface RankingListRowProps {
   row: RankingRow;
-  /** A board that spans several cities names each player's. */
+  /** A board that spans several cities names each player's instead of their tournament count. */
   showsCity: boolean;
   isFirst: boolean;
   isLast: boolean;
@@ -61,7 +61,7 @@ export function RankingListRow(props: RankingListRowProps): ReactElement {
   const { player, rank, points, tournamentCount } = row;
   const styles = useStyles();
   const countText = tournamentCount === null ? null : formatCount(tournamentCount, 'tournament');
-  const detail = showsCity && player.city ? `${player.city} · ${countText}` : countText;
+  const detail = showsCity && player.city ? player.city : countText;
   return (
     <View
       style={[

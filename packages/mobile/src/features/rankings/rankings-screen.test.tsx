@@ -145,7 +145,9 @@ describe("the viewer's own rank", () => {
   it('reads "You" with the gap to the next rank', async () => {
     signIn();
     await renderRankings();
-    expect(await screen.findByLabelText(/^Rank 27, You, 80 points, 15 behind/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Rank 27, You, 80 points, 15 points behind/),
+    ).toBeOnTheScreen();
   });
 
   it('says when the viewer has no points', async () => {
