@@ -4,6 +4,9 @@ export type CourtSurface = (typeof COURT_SURFACES)[number];
 export const BOOKING_SOURCES = ['app', 'walkin', 'weekly', 'block'] as const;
 export type BookingSource = (typeof BOOKING_SOURCES)[number];
 
+export const MAX_VENUE_NAME_LENGTH = 80;
+export const MAX_VENUE_ADDRESS_LENGTH = 200;
+export const MAX_VENUE_AREA_LENGTH = 60;
 export const MAX_VENUE_COURTS = 40;
 export const MAX_VENUE_COURT_NAME_LENGTH = 30;
 export const MAX_PERIODS_PER_DAY = 3;

@@ -1,11 +1,16 @@
+import {
+  MAX_VENUE_ADDRESS_LENGTH,
+  MAX_VENUE_AREA_LENGTH,
+  MAX_VENUE_NAME_LENGTH,
+} from '@shuttle-adda/domain';
 import { z } from 'zod';
 import { createTextSchema, idSchema, stateSchema } from '../../http/schemas';
 import { cityNameSchema } from '../cities/cities.schemas';
 
 export const venueAddressSchema = z.object({
-  name: createTextSchema(80).min(1, 'Enter the name of the venue.'),
-  address: createTextSchema(200).default(''),
-  area: createTextSchema(60).default(''),
+  name: createTextSchema(MAX_VENUE_NAME_LENGTH).min(1, 'Enter the name of the venue.'),
+  address: createTextSchema(MAX_VENUE_ADDRESS_LENGTH).default(''),
+  area: createTextSchema(MAX_VENUE_AREA_LENGTH).default(''),
   city: cityNameSchema,
   state: stateSchema,
 });

@@ -1,4 +1,4 @@
-import { COURT_SURFACES } from '@shuttle-adda/domain';
+import { COURT_SURFACES, MAX_VENUE_AREA_LENGTH, MAX_VENUE_NAME_LENGTH } from '@shuttle-adda/domain';
 import { z } from 'zod';
 import { createCursorSchema, limitSchema } from '../../http/pagination';
 import { createTextSchema, idSchema, stateSchema } from '../../http/schemas';
@@ -18,7 +18,7 @@ export const nearSchema = z
   })
   .refine((near) => Math.abs(near.latitude) <= 90 && Math.abs(near.longitude) <= 180, NEAR_MESSAGE);
 
-const venueNameSchema = createTextSchema(80);
+const venueNameSchema = createTextSchema(MAX_VENUE_NAME_LENGTH);
 
 // A cursor holds the id of the last venue, from which the query reads its sort key.
 export const venueListQuerySchema = z.object({
@@ -26,7 +26,9 @@ export const venueListQuerySchema = z.object({
   city: cityNameSchema.optional().describe('Without `near`, this city comes first.'),
   state: stateSchema.optional(),
   onlyCity: z.stringbool().optional().describe('Leaves out the venues of other cities.'),
-  area: createTextSchema(60).optional().describe('With `onlyCity`, keeps this area alone.'),
+  area: createTextSchema(MAX_VENUE_AREA_LENGTH)
+    .optional()
+    .describe('With `onlyCity`, keeps this area alone.'),
   cursor: createCursorSchema(idSchema),
   limit: limitSchema,
 });
