@@ -8,7 +8,7 @@ import type { QueueItem, QueuePlan, QueueState } from './types';
 /** Orders the waiting matches and estimates their starts, for play from `playStartsAt` on. */
 export function planQueue(state: QueueState, playStartsAt = state.now): QueuePlan {
   const activity = new PlayerActivity(state);
-  const waitingMatches = sortByPriority(state);
+  const waitingMatches = sortByPriority(state, activity);
   const { placements, endTime } = forecastPlay({
     state,
     activity,
@@ -50,10 +50,11 @@ export function proposeCalls(state: QueueState): { matchId: string; courtId: str
   );
   if (state.courts.every((court) => court.isClosed || occupiedCourtIds.has(court.id))) return [];
   const now = state.now.getTime();
+  const activity = new PlayerActivity(state);
   const { placements } = forecastPlay({
     state,
-    activity: new PlayerActivity(state),
-    waitingMatches: sortByPriority(state).filter((match) => match.entryA && match.entryB),
+    activity,
+    waitingMatches: sortByPriority(state, activity).filter((match) => match.entryA && match.entryB),
     startTime: now,
     horizonTime: now,
   });

@@ -2,6 +2,8 @@ import { getMatchEntryIds, getMatchOrder } from '../draw';
 import { linkKnockoutMatches } from './bracket-links';
 import { estimateMatchMinutes } from './durations';
 import { isMatchWaiting } from './match-state';
+import type { PlayerActivity } from './players';
+import { createOverlapBonus } from './shared-players';
 import type { QueueMatch, QueueState } from './types';
 
 /**
@@ -36,21 +38,26 @@ function computeCriticalPaths({ matches, minRestMinutes }: QueueState): Map<stri
   return minutesByMatch;
 }
 
-/** The waiting matches: pinned ones, then those assigned to a court, then by critical path. */
-export function sortByPriority(state: QueueState): QueueMatch[] {
+/** The waiting matches: pinned ones, then those assigned to a court, then those that hold up the most play. */
+export function sortByPriority(state: QueueState, activity: PlayerActivity): QueueMatch[] {
   const criticalPaths = computeCriticalPaths(state);
+  const getOverlapBonus = createOverlapBonus(state.matches, activity, criticalPaths);
   const pinnedIndexes = new Map(state.pinnedMatchIds.map((matchId, index) => [matchId, index]));
-  const getPinnedIndex = ({ id }: QueueMatch): number =>
-    pinnedIndexes.get(id) ?? state.pinnedMatchIds.length;
-  const getCriticalPath = ({ id }: QueueMatch): number => criticalPaths.get(id) ?? 0;
   return state.matches
     .filter(isMatchWaiting)
+    .map((match) => ({
+      match,
+      pinnedIndex: pinnedIndexes.get(match.id) ?? state.pinnedMatchIds.length,
+      isAssigned: match.courtId !== null,
+      heldUpMinutes: (criticalPaths.get(match.id) ?? 0) + getOverlapBonus(match),
+    }))
     .sort(
       (first, second) =>
-        getPinnedIndex(first) - getPinnedIndex(second) ||
-        Number(second.courtId !== null) - Number(first.courtId !== null) ||
-        getCriticalPath(second) - getCriticalPath(first),
-    );
+        first.pinnedIndex - second.pinnedIndex ||
+        Number(second.isAssigned) - Number(first.isAssigned) ||
+        second.heldUpMinutes - first.heldUpMinutes,
+    )
+    .map(({ match }) => match);
 }
 
 /** The `pinnedMatchIds` that put `matchId` at `index` of `queuedMatchIds` and keep what precedes it. */

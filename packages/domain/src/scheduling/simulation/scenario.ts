@@ -5,7 +5,7 @@ import type { RoundScoring } from '../../tournament';
 import { createSeededDraw } from '../tournament-length';
 import type { QueueEntry } from '../types';
 
-export const PLAYER_COUNT = 140;
+const PLAYER_COUNT = 140;
 /** 188 player slots, so 48 of the 140 players enter two categories. */
 const CATEGORIES = [
   { entryCount: 32, playersPerEntry: 1 },
