@@ -37,11 +37,16 @@ describe('proposeCalls', () => {
   });
 
   it('never proposes one player twice', () => {
-    expect(listProposedIds(createState([createMatch('a-b'), createMatch('ac-de')]))).toHaveLength(1);
+    expect(listProposedIds(createState([createMatch('a-b'), createMatch('ac-de')]))).toHaveLength(
+      1,
+    );
   });
 
   it('skips a player who is on another court', () => {
-    const matches = [createMatch('a-b', { courtId: 'court1', calledAt: NOW }), createMatch('ac-de')];
+    const matches = [
+      createMatch('a-b', { courtId: 'court1', calledAt: NOW }),
+      createMatch('ac-de'),
+    ];
     expect(listProposedIds(createState(matches))).toEqual([]);
   });
 
@@ -49,7 +54,9 @@ describe('proposeCalls', () => {
     [9, []],
     [10, ['a-c']],
   ])('after %i minutes of rest proposes %j', (minutesAgo, expectedIds) => {
-    expect(listProposedIds(createState([createResult('a-b', minutesAgo), createMatch('a-c')]))).toEqual(expectedIds);
+    expect(
+      listProposedIds(createState([createResult('a-b', minutesAgo), createMatch('a-c')])),
+    ).toEqual(expectedIds);
   });
 
   it('gives no rest after a walkover', () => {
@@ -67,11 +74,16 @@ describe('proposeCalls', () => {
   });
 
   it('puts a pinned match first', () => {
-    expect(listProposedIds(createState(semifinals, 1, { pinnedMatchIds: ['c-d'] }))).toEqual(['c-d']);
+    expect(listProposedIds(createState(semifinals, 1, { pinnedMatchIds: ['c-d'] }))).toEqual([
+      'c-d',
+    ]);
   });
 
   it('keeps a match for its assigned court', () => {
-    const matches = [createMatch('a-b', { courtId: 'court1', calledAt: NOW }), createMatch('c-d', { courtId: 'court1' })];
+    const matches = [
+      createMatch('a-b', { courtId: 'court1', calledAt: NOW }),
+      createMatch('c-d', { courtId: 'court1' }),
+    ];
     expect(listProposedIds(createState(matches))).toEqual([]);
   });
 
@@ -80,11 +92,15 @@ describe('proposeCalls', () => {
       { id: 'court1', isClosed: true },
       { id: 'court2', isClosed: false },
     ];
-    expect(proposeCalls(createState([createMatch('a-b', { courtId: 'court1' })], 2, { courts }))).toEqual([{ matchId: 'a-b', courtId: 'court2' }]);
+    expect(
+      proposeCalls(createState([createMatch('a-b', { courtId: 'court1' })], 2, { courts })),
+    ).toEqual([{ matchId: 'a-b', courtId: 'court2' }]);
   });
 
   it('counts a match that started without a court against the free courts', () => {
-    expect(listProposedIds(createState([createMatch('x-y', { status: 'live' }), ...semifinals]))).toEqual(['a-b']);
+    expect(
+      listProposedIds(createState([createMatch('x-y', { status: 'live' }), ...semifinals])),
+    ).toEqual(['a-b']);
   });
 });
 
@@ -94,12 +110,19 @@ describe('planQueue', () => {
   });
 
   it('starts the knockout after the pools', () => {
-    const matches = [createMatch('a-b', { categoryId: 'open', round: 'groups' }), createMatch('?-?', { categoryId: 'open' })];
+    const matches = [
+      createMatch('a-b', { categoryId: 'open', round: 'groups' }),
+      createMatch('?-?', { categoryId: 'open' }),
+    ];
     expect(getWaitMinutes(createState(matches), '?-?')).toBe(27);
   });
 
   it('uses the score of the match on court', () => {
-    const liveMatch = createMatch('a-b', { status: 'live', courtId: 'court1', games: [{ a: 18, b: 9 }] });
+    const liveMatch = createMatch('a-b', {
+      status: 'live',
+      courtId: 'court1',
+      games: [{ a: 18, b: 9 }],
+    });
     expect(getWaitMinutes(createState([liveMatch, createMatch('c-d')], 1), 'c-d')).toBe(2);
   });
 
@@ -114,13 +137,18 @@ describe('planQueue', () => {
   });
 
   it('has no estimates while every court is closed', () => {
-    expect(planQueue(createState([createMatch('a-b')], 0))).toMatchObject({ items: [{ startsAt: null }], endsAt: null });
+    expect(planQueue(createState([createMatch('a-b')], 0))).toMatchObject({
+      items: [{ startsAt: null }],
+      endsAt: null,
+    });
   });
 });
 
 describe('pinMatchAt', () => {
   it('pins the matches that stay ahead', () => {
-    expect(pinMatchAt({ queuedMatchIds: ['a', 'b', 'c', 'd'], pinnedMatchIds: [] }, 'a', 1)).toEqual(['b', 'a']);
+    expect(
+      pinMatchAt({ queuedMatchIds: ['a', 'b', 'c', 'd'], pinnedMatchIds: [] }, 'a', 1),
+    ).toEqual(['b', 'a']);
   });
 });
 
@@ -128,15 +156,24 @@ describe('the start of play', () => {
   const idleState = createState([createMatch('a-b')]);
 
   it('is the announced time on the first day', () => {
-    expect(findPlayStart(idleState, { startDate: '2027-01-16', dailyStartTime: '09:00' })).toEqual(new Date('2027-01-16T03:30:00Z'));
+    expect(findPlayStart(idleState, { startDate: '2027-01-16', dailyStartTime: '09:00' })).toEqual(
+      new Date('2027-01-16T03:30:00Z'),
+    );
   });
 
   it('is now when the start is late', () => {
-    expect(findPlayStart(idleState, { startDate: '2027-01-10', dailyStartTime: '09:00' })).toEqual(NOW);
+    expect(findPlayStart(idleState, { startDate: '2027-01-10', dailyStartTime: '09:00' })).toEqual(
+      NOW,
+    );
   });
 
   it('is unknown in a break of over an hour', () => {
-    expect(findPlayStart(createState([createResult('a-b', 61)]), { startDate: '2027-01-10', dailyStartTime: '08:00' })).toBeNull();
+    expect(
+      findPlayStart(createState([createResult('a-b', 61)]), {
+        startDate: '2027-01-10',
+        dailyStartTime: '08:00',
+      }),
+    ).toBeNull();
   });
 
   it('is not due before the first day', () => {
@@ -145,7 +182,12 @@ describe('the start of play', () => {
 });
 
 describe('estimateTournamentMinutes', () => {
-  const category = { cap: 4, format: 'knockout' as const, poolSize: 4, roundScoring: [{ round: 'final', bestOf: 1, points: 21 } as const] };
+  const category = {
+    cap: 4,
+    format: 'knockout' as const,
+    poolSize: 4,
+    roundScoring: [{ round: 'final', bestOf: 1, points: 21 } as const],
+  };
 
   it.each([
     [1, 61],

@@ -11,7 +11,11 @@ const OTHER_PLAY_WEIGHT = 0.25;
 /** For each player, the minutes of their longest remaining critical path in each of their categories. */
 type PathsByPlayer = Map<string, Map<string, number>>;
 
-function collectPaths(matches: readonly QueueMatch[], activity: PlayerActivity, criticalPaths: Map<string, number>): PathsByPlayer {
+function collectPaths(
+  matches: readonly QueueMatch[],
+  activity: PlayerActivity,
+  criticalPaths: Map<string, number>,
+): PathsByPlayer {
   const pathsByPlayer: PathsByPlayer = new Map();
   for (const match of matches) {
     const minutes = isMatchResolved(match) ? 0 : (criticalPaths.get(match.id) ?? 0);
@@ -39,7 +43,8 @@ function assignTiers(pathsByPlayer: PathsByPlayer): Map<string, number> {
 
   const tiers = new Map<string, number>();
   const leastOverlappingFirst = [...overlapsByCategory].sort(
-    ([firstId, first], [secondId, second]) => first.length - second.length || (firstId < secondId ? -1 : 1),
+    ([firstId, first], [secondId, second]) =>
+      first.length - second.length || (firstId < secondId ? -1 : 1),
   );
   for (const [categoryId, overlaps] of leastOverlappingFirst) {
     const takenTiers = new Set(overlaps.map((otherId) => tiers.get(otherId)));
@@ -59,9 +64,16 @@ export function createOverlapBonus(
   const pathsByPlayer = collectPaths(matches, activity, criticalPaths);
   const tiers = assignTiers(pathsByPlayer);
   return (match) => {
-    const otherPlayMinutes = activity.getPlayerIds(match).map((playerId) =>
-      sumBy([...(pathsByPlayer.get(playerId) ?? [])], ([categoryId, minutes]) => (categoryId === match.categoryId ? 0 : minutes)),
+    const otherPlayMinutes = activity
+      .getPlayerIds(match)
+      .map((playerId) =>
+        sumBy([...(pathsByPlayer.get(playerId) ?? [])], ([categoryId, minutes]) =>
+          categoryId === match.categoryId ? 0 : minutes,
+        ),
+      );
+    return (
+      STAGGER_MINUTES * (tiers.get(match.categoryId) ?? 0) +
+      OTHER_PLAY_WEIGHT * Math.max(0, ...otherPlayMinutes)
     );
-    return STAGGER_MINUTES * (tiers.get(match.categoryId) ?? 0) + OTHER_PLAY_WEIGHT * Math.max(0, ...otherPlayMinutes);
   };
 }

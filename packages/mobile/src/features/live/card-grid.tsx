@@ -6,7 +6,10 @@ const MIN_CARD_WIDTH = 340;
 
 /** One column on a phone, and as many as fit beside the side rail in a wide window. */
 export function CardGrid({ children }: { children: ReactNode }): ReactElement {
-  const contentWidth = Math.min(useWindowDimensions().width - layout.railWidth, layout.wideContentWidth);
+  const contentWidth = Math.min(
+    useWindowDimensions().width - layout.railWidth,
+    layout.wideContentWidth,
+  );
   const columnCount = useIsWide() ? Math.floor(contentWidth / MIN_CARD_WIDTH) : 1;
   return (
     <View style={styles.grid}>

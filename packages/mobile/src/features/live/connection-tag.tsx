@@ -6,5 +6,11 @@ import { useIsLiveConnected } from '@/features/live-updates/live-subscriptions';
 export function ConnectionTag({ tournamentId }: { tournamentId: string }): ReactElement {
   const isConnected = useIsLiveConnected(tournamentId);
   if (!useIsOnline()) return <Tag text="Offline" icon="cloudOff" />;
-  return <Tag text={isConnected ? 'Connected' : 'Connecting'} tone={isConnected ? 'success' : 'warning'} hasDot />;
+  return (
+    <Tag
+      text={isConnected ? 'Connected' : 'Connecting'}
+      tone={isConnected ? 'success' : 'warning'}
+      hasDot
+    />
+  );
 }

@@ -17,11 +17,25 @@ interface CourtCardProps extends CourtSlot {
 }
 
 /** Reads its own match, so an event re-renders this card alone. */
-export const CourtCard = memo(function CourtCard({ tournamentId, court, matchId, nextMatch, categories, entries }: CourtCardProps): ReactElement {
+export const CourtCard = memo(function CourtCard({
+  tournamentId,
+  court,
+  matchId,
+  nextMatch,
+  categories,
+  entries,
+}: CourtCardProps): ReactElement {
   const match = useScoredMatch(tournamentId, matchId);
   const action: CardAction = match
     ? {
-        label: [court?.name, describeMatch(match, entries), getCourtTag(court, match).text, nextMatch && `Up next: ${formatPairing(nextMatch, entries)}`].filter(Boolean).join(', '),
+        label: [
+          court?.name,
+          describeMatch(match, entries),
+          getCourtTag(court, match).text,
+          nextMatch && `Up next: ${formatPairing(nextMatch, entries)}`,
+        ]
+          .filter(Boolean)
+          .join(', '),
         onPress: () => router.push(`/matches/${match.id}`),
       }
     : {};
@@ -39,4 +53,6 @@ export const CourtCard = memo(function CourtCard({ tournamentId, court, matchId,
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: spacing.sm + 2, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm + 2, paddingVertical: spacing.md },
+});

@@ -1,4 +1,10 @@
-import { groupBy, indexById, isMatchOnCourt, isMatchStarted, isMatchWaiting } from '@shuttle-adda/domain';
+import {
+  groupBy,
+  indexById,
+  isMatchOnCourt,
+  isMatchStarted,
+  isMatchWaiting,
+} from '@shuttle-adda/domain';
 import type { TournamentCourt } from '@/api/schema';
 import type { Fixture, TournamentDay } from '@/features/schedule/tournament-day';
 
@@ -20,14 +26,19 @@ export function listCourtSlots({ tournament, fixtures, schedule }: TournamentDay
     id: court.id,
     court,
     matchId: matchesByCourt.get(court.id)?.[0]?.id,
-    nextMatch: waitingById.get(schedule.queue.find((item) => item.upNextCourtId === court.id)?.matchId ?? ''),
+    nextMatch: waitingById.get(
+      schedule.queue.find((item) => item.upNextCourtId === court.id)?.matchId ?? '',
+    ),
   }));
-  const otherMatches = currentMatches.filter(({ id }) => !courtSlots.some(({ matchId }) => matchId === id));
+  const otherMatches = currentMatches.filter(
+    ({ id }) => !courtSlots.some(({ matchId }) => matchId === id),
+  );
   return [...courtSlots, ...otherMatches.map(({ id }) => ({ id, matchId: id }))];
 }
 
 /** Where the organiser scores without using courts, "Free" would be untrue, so the courts are left out. */
 export function listPublicCourtSlots(day: TournamentDay): CourtSlot[] {
-  const isIgnoringCourts = day.fixtures.some(isMatchStarted) && day.fixtures.every((fixture) => fixture.courtId === null);
+  const isIgnoringCourts =
+    day.fixtures.some(isMatchStarted) && day.fixtures.every((fixture) => fixture.courtId === null);
   return listCourtSlots(day).filter(({ court }) => !(court && isIgnoringCourts));
 }

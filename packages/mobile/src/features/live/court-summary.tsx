@@ -21,9 +21,15 @@ interface CourtSummaryProps {
   action?: ReactNode;
 }
 
-export function getCourtTag(court: TournamentCourt | undefined, match: Match | undefined): TagProps {
+export function getCourtTag(
+  court: TournamentCourt | undefined,
+  match: Match | undefined,
+): TagProps {
   const matchTag = match && getMatchTag(match);
-  return matchTag ?? (court?.isClosed ? { text: 'Closed' } : { text: 'Free', tone: 'success', hasDot: true });
+  return (
+    matchTag ??
+    (court?.isClosed ? { text: 'Closed' } : { text: 'Free', tone: 'success', hasDot: true })
+  );
 }
 
 function UpNext({ match, entries }: { match: Fixture; entries: EntriesById }): ReactElement {
@@ -48,7 +54,15 @@ function UpNext({ match, entries }: { match: Fixture; entries: EntriesById }): R
 }
 
 /** The content of a court's card, in Live and at the desk. */
-export function CourtSummary({ court, match, nextMatch, categories, entries, idleText, action }: CourtSummaryProps): ReactElement {
+export function CourtSummary({
+  court,
+  match,
+  nextMatch,
+  categories,
+  entries,
+  idleText,
+  action,
+}: CourtSummaryProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -85,5 +99,13 @@ export function CourtSummary({ court, match, nextMatch, categories, entries, idl
 const useStyles = createStyles((colors) => ({
   title: { rowGap: 0 },
   fixedWidth: { flexShrink: 0 },
-  idle: { flexGrow: 1, justifyContent: 'center', padding: spacing.md, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong, borderRadius: radius.field },
+  idle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radius.field,
+  },
 }));

@@ -5,7 +5,11 @@ import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
 import { MatchCard } from '@/features/schedule/match-card';
 import { NextMatchCard } from '@/features/schedule/next-match-card';
-import { listAnnouncedMatches, listResults, type TournamentDay } from '@/features/schedule/tournament-day';
+import {
+  listAnnouncedMatches,
+  listResults,
+  type TournamentDay,
+} from '@/features/schedule/tournament-day';
 import { CardGrid } from './card-grid';
 import { CourtCard } from './court-card';
 import { listPublicCourtSlots } from './court-slots';
@@ -26,21 +30,45 @@ export function LiveBoard({ day }: { day: TournamentDay }): ReactElement {
   return (
     <>
       <NextMatchCard tournamentId={tournament.id} />
-      {idleMessage ? (<StateMessage {...idleMessage} action={{ title: idleMessage.link.title, onPress: () => openTab(idleMessage.link.tab) }} />) : (
+      {idleMessage ? (
+        <StateMessage
+          {...idleMessage}
+          action={{ title: idleMessage.link.title, onPress: () => openTab(idleMessage.link.tab) }}
+        />
+      ) : (
         <CardGrid>
           {slots.map((slot) => (
-            <CourtCard key={slot.id} {...slot} tournamentId={tournament.id} categories={tournament.categories} entries={entries} />
+            <CourtCard
+              key={slot.id}
+              {...slot}
+              tournamentId={tournament.id}
+              categories={tournament.categories}
+              entries={entries}
+            />
           ))}
         </CardGrid>
       )}
       {laterMatches.length > 0 && (
         <Section
           title="Coming up"
-          action={<Button variant="text" isCompact title="Full schedule" onPress={() => openTab('schedule')} />}
+          action={
+            <Button
+              variant="text"
+              isCompact
+              title="Full schedule"
+              onPress={() => openTab('schedule')}
+            />
+          }
         >
           <CardGrid>
             {laterMatches.map(({ fixture, queued }) => (
-              <MatchCard key={fixture.id} tournament={tournament} matchId={fixture.id} entries={entries} queued={queued} />
+              <MatchCard
+                key={fixture.id}
+                tournament={tournament}
+                matchId={fixture.id}
+                entries={entries}
+                queued={queued}
+              />
             ))}
           </CardGrid>
         </Section>
@@ -48,7 +76,9 @@ export function LiveBoard({ day }: { day: TournamentDay }): ReactElement {
       {results.length > 0 && (
         <Section
           title="Latest results"
-          action={<Button variant="text" isCompact title="See the draw" onPress={() => openTab('draw')} />}
+          action={
+            <Button variant="text" isCompact title="See the draw" onPress={() => openTab('draw')} />
+          }
         >
           <CardGrid>
             {results.map(({ id }) => (

@@ -19,7 +19,8 @@ export function LiveScreen({ tournamentId }: { tournamentId?: string }): ReactEl
   const suggestedId = (ownTournament ?? onlyTournament)?.id;
   // The first suggestion stays, so that the board does not vanish when another tournament starts.
   const [defaultId, setDefaultId] = useState(suggestedId);
-  if (suggestedId && (!defaultId || (ownTournament && defaultId !== suggestedId))) setDefaultId(suggestedId);
+  if (suggestedId && (!defaultId || (ownTournament && defaultId !== suggestedId)))
+    setDefaultId(suggestedId);
 
   const shownId = tournamentId === ALL_TOURNAMENTS ? undefined : (tournamentId ?? defaultId);
   if (shownId) {
@@ -44,7 +45,10 @@ export function LiveScreen({ tournamentId }: { tournamentId?: string }): ReactEl
             icon="live"
             title="No tournament is on right now"
             message="Scores appear here court by court as soon as play starts."
-            action={{ title: 'See upcoming tournaments', onPress: () => router.navigate('/tournaments') }}
+            action={{
+              title: 'See upcoming tournaments',
+              onPress: () => router.navigate('/tournaments'),
+            }}
           />
         }
       />

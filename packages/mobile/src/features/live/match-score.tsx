@@ -1,4 +1,12 @@
-import { getCurrentGame, getOpposingSide, getSidePoints, isMatchResolved, SIDES, type GameScore, type Side } from '@shuttle-adda/domain';
+import {
+  getCurrentGame,
+  getOpposingSide,
+  getSidePoints,
+  isMatchResolved,
+  SIDES,
+  type GameScore,
+  type Side,
+} from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Match } from '@/api/schema';
@@ -55,20 +63,36 @@ function SideRow({ side, ...props }: MatchScoreProps & { side: Side }): ReactEle
   return (
     <Row gap="xs">
       <Row isFlexible>
-        <Text variant={isServing || isWinner ? 'cardTitle' : 'bodyLarge'} color={getNameColor(props, entryId)} numberOfLines={2}>
+        <Text
+          variant={isServing || isWinner ? 'cardTitle' : 'bodyLarge'}
+          color={getNameColor(props, entryId)}
+          numberOfLines={2}
+        >
           {formatSideName(entryId, props.entries)}
         </Text>
         {isServing && <Icon name="shuttle" size={16} color="primary" />}
       </Row>
       {earlierGames.map(({ points, isLeading }, index) => (
-        <Text key={index} variant={isLeading ? 'bodyStrong' : 'body'} color={isLeading ? 'text' : 'textSecondary'} align="center" isTabular style={styles.earlierGame}>
+        <Text
+          key={index}
+          variant={isLeading ? 'bodyStrong' : 'body'}
+          color={isLeading ? 'text' : 'textSecondary'}
+          align="center"
+          isTabular
+          style={styles.earlierGame}
+        >
           {points}
         </Text>
       ))}
       {currentGame && (
         <Pulse value={currentGame.points}>
           <View style={[styles.currentGame, currentGame.isLeading && styles.leading]}>
-            <Text variant="heading" color={currentGame.isLeading ? 'primary' : 'neutral'} align="center" isTabular>
+            <Text
+              variant="heading"
+              color={currentGame.isLeading ? 'primary' : 'neutral'}
+              align="center"
+              isTabular
+            >
               {currentGame.points}
             </Text>
           </View>
@@ -91,6 +115,13 @@ export function MatchScore(props: MatchScoreProps): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   earlierGame: { minWidth: 28 },
-  currentGame: { minWidth: 44, marginLeft: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 2, borderRadius: radius.field, backgroundColor: colors.neutralContainer },
+  currentGame: {
+    minWidth: 44,
+    marginLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radius.field,
+    backgroundColor: colors.neutralContainer,
+  },
   leading: { backgroundColor: colors.primaryContainer },
 }));

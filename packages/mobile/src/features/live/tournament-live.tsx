@@ -25,11 +25,18 @@ interface TournamentLiveProps {
   onBrowse: () => void;
 }
 
-export function TournamentLive({ tournamentId, runningTournaments, onSelect, onBrowse }: TournamentLiveProps): ReactElement {
+export function TournamentLive({
+  tournamentId,
+  runningTournaments,
+  onSelect,
+  onBrowse,
+}: TournamentLiveProps): ReactElement {
   const query = useTournamentDay(tournamentId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = query.data?.tournament.name ?? 'Choose a tournament';
-  const otherTournaments = runningTournaments.filter(({ id }) => id !== tournamentId).slice(0, MENU_TOURNAMENT_COUNT);
+  const otherTournaments = runningTournaments
+    .filter(({ id }) => id !== tournamentId)
+    .slice(0, MENU_TOURNAMENT_COUNT);
 
   return (
     <Screen
@@ -40,12 +47,20 @@ export function TournamentLive({ tournamentId, runningTournaments, onSelect, onB
         query.data && (
           <>
             <ConnectionTag tournamentId={tournamentId} />
-            <IconButton icon="television" label="Open the hall display" onPress={() => router.push(`/tournaments/${tournamentId}/display`)} />
+            <IconButton
+              icon="television"
+              label="Open the hall display"
+              onPress={() => router.push(`/tournaments/${tournamentId}/display`)}
+            />
           </>
         )
       }
       toolbar={
-        <Touchable label={`${name}, change tournament`} onPress={() => setIsMenuOpen(true)} style={styles.selector}>
+        <Touchable
+          label={`${name}, change tournament`}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.selector}
+        >
           <Text variant="cardTitle" color="primary" numberOfLines={1}>
             {name}
           </Text>
@@ -66,7 +81,12 @@ export function TournamentLive({ tournamentId, runningTournaments, onSelect, onB
               icon: 'bracket',
               onPress: () => router.push(`/tournaments/${tournamentId}?tab=draw`),
             },
-            ...otherTournaments.map(({ id, name, venue }) => ({ title: name, subtitle: formatLocality(venue), icon: 'live' as const, onPress: () => onSelect(id) })),
+            ...otherTournaments.map(({ id, name, venue }) => ({
+              title: name,
+              subtitle: formatLocality(venue),
+              icon: 'live' as const,
+              onPress: () => onSelect(id),
+            })),
             { title: 'All live tournaments', icon: 'list', onPress: onBrowse },
           ]}
         />

@@ -13,7 +13,13 @@ import { TopLayer } from '@/platform/top-layer';
 import { createStyles, layout, radius, shadows, spacing } from '@/theme';
 import { useNextMatches, useNextMatchUpdates } from './next-match-queries';
 
-function Banner({ tournamentId, match }: { tournamentId: string; match: NextMatch }): ReactElement | null {
+function Banner({
+  tournamentId,
+  match,
+}: {
+  tournamentId: string;
+  match: NextMatch;
+}): ReactElement | null {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.sm;
   const [isDismissed, setIsDismissed] = useState(false);
@@ -47,7 +53,12 @@ function Banner({ tournamentId, match }: { tournamentId: string; match: NextMatc
               </Text>
             </Column>
           </Touchable>
-          <IconButton icon="close" label="Dismiss the call" color="ink" onPress={() => setIsDismissed(true)} />
+          <IconButton
+            icon="close"
+            label="Dismiss the call"
+            color="ink"
+            onPress={() => setIsDismissed(true)}
+          />
         </View>
       </View>
     </TopLayer>
@@ -59,7 +70,9 @@ function CallListener({ tournament }: { tournament: PlayerTournament }): ReactEl
   useNextMatchUpdates(id);
   if (nextMatch?.state !== 'called') return null;
   // Each call has its own key, so a dismissed banner returns when the match moves to another court.
-  return <Banner key={`${nextMatch.id} ${nextMatch.calledAt}`} tournamentId={id} match={nextMatch} />;
+  return (
+    <Banner key={`${nextMatch.id} ${nextMatch.calledAt}`} tournamentId={id} match={nextMatch} />
+  );
 }
 
 /** Listens to the user's running tournaments on every screen, and announces a call. */
@@ -77,7 +90,13 @@ export function CallBanner(): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  layer: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center', pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   banner: {
     width: '100%',
     maxWidth: layout.formWidth,
@@ -88,5 +107,11 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.gold,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
 }));

@@ -4,7 +4,11 @@ import type { DeskMenuProps } from './desk-menus';
 import { useChangeCourt } from './schedule-queries';
 import { ScorerMenu } from './scorer-menu';
 
-export function CourtMenu({ day: { tournament }, menu, onChange }: DeskMenuProps): ReactElement | null {
+export function CourtMenu({
+  day: { tournament },
+  menu,
+  onChange,
+}: DeskMenuProps): ReactElement | null {
   const { mutate: changeCourt } = useChangeCourt(tournament.id, menu.id);
   const court = tournament.courts.find(({ id }) => id === menu.id);
   const close = (): void => onChange(null);
@@ -27,10 +31,23 @@ export function CourtMenu({ day: { tournament }, menu, onChange }: DeskMenuProps
       title={court.name}
       onClose={close}
       items={[
-        { title: 'Choose a scorer', icon: 'whistle', onPress: () => onChange({ ...menu, type: 'courtScorer' }) },
+        {
+          title: 'Choose a scorer',
+          icon: 'whistle',
+          onPress: () => onChange({ ...menu, type: 'courtScorer' }),
+        },
         court.isClosed
-          ? { title: 'Reopen the court', icon: 'play', onPress: () => changeCourt({ isClosed: false }) }
-          : { title: 'Close the court', subtitle: 'A match that is on it plays to the end.', icon: 'block', onPress: () => changeCourt({ isClosed: true }) },
+          ? {
+              title: 'Reopen the court',
+              icon: 'play',
+              onPress: () => changeCourt({ isClosed: false }),
+            }
+          : {
+              title: 'Close the court',
+              subtitle: 'A match that is on it plays to the end.',
+              icon: 'block',
+              onPress: () => changeCourt({ isClosed: true }),
+            },
       ]}
     />
   );

@@ -25,12 +25,18 @@ interface DeskCourtCardProps {
 
 export function getBlockerTag(queued: QueuedMatch | undefined): TagProps | null {
   if (queued?.isHeld) return { text: 'On hold', tone: 'danger', icon: 'pause' };
-  if (queued?.restEndsAt) return { text: `Resting until ${formatTime(new Date(queued.restEndsAt))}`, tone: 'blue' };
+  if (queued?.restEndsAt)
+    return { text: `Resting until ${formatTime(new Date(queued.restEndsAt))}`, tone: 'blue' };
   if (queued?.blocker === 'playing') return { text: 'A player is on court' };
   return queued?.blocker === 'notCheckedIn' ? { text: 'Not checked in', tone: 'warning' } : null;
 }
 
-export function DeskCourtCard({ day, slot, scorerName, onOpenMenu }: DeskCourtCardProps): ReactElement {
+export function DeskCourtCard({
+  day,
+  slot,
+  scorerName,
+  onOpenMenu,
+}: DeskCourtCardProps): ReactElement {
   const { tournament, entries, schedule } = day;
   const { court, nextMatch } = slot;
   const match = useScoredMatch(tournament.id, slot.matchId);
@@ -50,7 +56,11 @@ export function DeskCourtCard({ day, slot, scorerName, onOpenMenu }: DeskCourtCa
         action={
           court && (
             <Row style={styles.menuButton}>
-              <IconButton icon="moreVertical" label={`Options for ${court.name}`} onPress={() => onOpenMenu({ type: 'court', id: court.id })} />
+              <IconButton
+                icon="moreVertical"
+                label={`Options for ${court.name}`}
+                onPress={() => onOpenMenu({ type: 'court', id: court.id })}
+              />
             </Row>
           )
         }
@@ -63,8 +73,23 @@ export function DeskCourtCard({ day, slot, scorerName, onOpenMenu }: DeskCourtCa
       )}
       {match && (
         <Row>
-          <Button isCompact isFlexible variant="tonal" title="Change" label={`Change ${formatPairing(match, entries)}`} onPress={() => onOpenMenu({ type: 'match', id: match.id })} />
-          <Button isCompact isFlexible variant="outline" icon="scoreboard" title="Score" label={`Score ${formatPairing(match, entries)}`} onPress={() => router.push(`/matches/${match.id}/court`)} />
+          <Button
+            isCompact
+            isFlexible
+            variant="tonal"
+            title="Change"
+            label={`Change ${formatPairing(match, entries)}`}
+            onPress={() => onOpenMenu({ type: 'match', id: match.id })}
+          />
+          <Button
+            isCompact
+            isFlexible
+            variant="outline"
+            icon="scoreboard"
+            title="Score"
+            label={`Score ${formatPairing(match, entries)}`}
+            onPress={() => router.push(`/matches/${match.id}/court`)}
+          />
         </Row>
       )}
       {!match && court && nextMatch && (

@@ -20,7 +20,13 @@ import { QueueSettings } from './queue-settings';
 import { useResetQueueOrder } from './schedule-queries';
 import { listWaitingMatches, type TournamentDay } from './tournament-day';
 
-function CourtsAndQueue({ day, onRefresh }: { day: TournamentDay; onRefresh: () => Promise<unknown> }): ReactElement {
+function CourtsAndQueue({
+  day,
+  onRefresh,
+}: {
+  day: TournamentDay;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
   const { tournament, schedule } = day;
   const [menu, setMenu] = useState<DeskMenu | null>(null);
   const resetOrder = useResetQueueOrder(tournament.id);
@@ -38,7 +44,13 @@ function CourtsAndQueue({ day, onRefresh }: { day: TournamentDay; onRefresh: () 
         items={listWaitingMatches(day)}
         getKey={({ fixture }) => fixture.id}
         renderItem={(item, index) => (
-          <QueueRow {...item} day={day} index={index} scorerName={findScorerName(item.fixture.staffId)} onPress={() => setMenu({ type: 'match', id: item.fixture.id })} />
+          <QueueRow
+            {...item}
+            day={day}
+            index={index}
+            scorerName={findScorerName(item.fixture.staffId)}
+            onPress={() => setMenu({ type: 'match', id: item.fixture.id })}
+          />
         )}
         onRefresh={onRefresh}
         header={
@@ -46,17 +58,46 @@ function CourtsAndQueue({ day, onRefresh }: { day: TournamentDay; onRefresh: () 
             <QueueSettings schedule={schedule} />
             <CardGrid>
               {listCourtSlots(day).map((slot) => (
-                <DeskCourtCard key={slot.id} day={day} slot={slot} scorerName={findScorerName(slot.court?.staffId)} onOpenMenu={setMenu} />
+                <DeskCourtCard
+                  key={slot.id}
+                  day={day}
+                  slot={slot}
+                  scorerName={findScorerName(slot.court?.staffId)}
+                  onOpenMenu={setMenu}
+                />
               ))}
             </CardGrid>
             <Section
               title="Queue"
-              action={hasOwnOrder && <Button variant="text" isCompact title="Use the automatic order" isLoading={resetOrder.isPending} onPress={() => resetOrder.mutate()} />}
+              action={
+                hasOwnOrder && (
+                  <Button
+                    variant="text"
+                    isCompact
+                    title="Use the automatic order"
+                    isLoading={resetOrder.isPending}
+                    onPress={() => resetOrder.mutate()}
+                  />
+                )
+              }
             />
           </>
         }
-        empty={<StateMessage icon="checkCircleOutline" title="No match is waiting" message="Once the last result is in, finish the tournament from the desk’s menu." />}
-        footer={<Button variant="outline" icon="television" title="Open the hall display" onPress={() => router.push(`/tournaments/${tournament.id}/display`)} />}
+        empty={
+          <StateMessage
+            icon="checkCircleOutline"
+            title="No match is waiting"
+            message="Once the last result is in, finish the tournament from the desk’s menu."
+          />
+        }
+        footer={
+          <Button
+            variant="outline"
+            icon="television"
+            title="Open the hall display"
+            onPress={() => router.push(`/tournaments/${tournament.id}/display`)}
+          />
+        }
       />
       {menu && <Menu day={day} menu={menu} onChange={setMenu} />}
     </>
@@ -71,7 +112,10 @@ export function DeskCourtsTab({ tournament }: { tournament: Tournament }): React
           icon="flag"
           title="Play is over"
           message={`This tournament is ${tournament.status}, so there are no matches to call.`}
-          action={{ title: 'See the results', onPress: () => router.push(`/tournaments/${tournament.id}?tab=schedule`) }}
+          action={{
+            title: 'See the results',
+            onPress: () => router.push(`/tournaments/${tournament.id}?tab=schedule`),
+          }}
         />
       </ScrollBody>
     );

@@ -9,7 +9,13 @@ import { Text } from '@/components/text';
 import { MatchScore } from '@/features/live/match-score';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
 import { spacing } from '@/theme';
-import { describeMatch, findCourtName, formatQueuedMatch, formatStage, getMatchTag } from './match-labels';
+import {
+  describeMatch,
+  findCourtName,
+  formatQueuedMatch,
+  formatStage,
+  getMatchTag,
+} from './match-labels';
 import { useScoredMatch } from './tournament-day';
 
 interface MatchCardProps {
@@ -25,17 +31,26 @@ function getQueueTag(queued: QueuedMatch | undefined, tournament: Tournament): T
 }
 
 /** One match in a list, with its score, or with its court and time while it waits. */
-export const MatchCard = memo(function MatchCard({ tournament, matchId, entries, queued }: MatchCardProps): ReactElement | null {
+export const MatchCard = memo(function MatchCard({
+  tournament,
+  matchId,
+  entries,
+  queued,
+}: MatchCardProps): ReactElement | null {
   const match = useScoredMatch(tournament.id, matchId);
   if (!match) return null;
   const tag = getMatchTag(match) ?? getQueueTag(queued, tournament);
   const courtName = queued?.upNextCourtId ? undefined : findCourtName(match.courtId, tournament);
-  const caption = [courtName, formatStage(match, tournament.categories)].filter(Boolean).join(' · ');
+  const caption = [courtName, formatStage(match, tournament.categories)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card
       label={[describeMatch(match, entries), caption, tag?.text].filter(Boolean).join(', ')}
       onPress={() => router.push(`/matches/${match.id}`)}
-      isHighlighted={[match.entryA, match.entryB].some((entryId) => entryId && entries.get(entryId)?.isMine)}
+      isHighlighted={[match.entryA, match.entryB].some(
+        (entryId) => entryId && entries.get(entryId)?.isMine,
+      )}
       style={styles.card}
     >
       <Row justify="space-between" isWrapping>

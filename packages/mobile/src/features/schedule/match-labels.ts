@@ -30,7 +30,9 @@ export function describeMatch(match: Match, entries: EntriesById): string {
 
 /** `Open Singles · Quarterfinal` */
 export function formatStage({ categoryId, round }: Fixture, categories: Category[]): string {
-  return [categories.find(({ id }) => id === categoryId)?.name, formatRound(round)].filter(Boolean).join(' · ');
+  return [categories.find(({ id }) => id === categoryId)?.name, formatRound(round)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** `about 11:40 am`, or `Tomorrow, about 9:00 am` on another day. */
@@ -43,24 +45,40 @@ export function formatEstimate(timestamp: string): string {
 }
 
 /** `Court 2 · about 11:40 am`, `About 11:40 am`, or an empty string if neither is known. */
-export function formatCourtAndTime(courtName: string | null | undefined, estimatedStartAt: string | null | undefined): string {
-  const text = [courtName, estimatedStartAt && formatEstimate(estimatedStartAt)].filter(Boolean).join(' · ');
+export function formatCourtAndTime(
+  courtName: string | null | undefined,
+  estimatedStartAt: string | null | undefined,
+): string {
+  const text = [courtName, estimatedStartAt && formatEstimate(estimatedStartAt)]
+    .filter(Boolean)
+    .join(' · ');
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function findCourtName(courtId: string | null | undefined, { courts }: Pick<Tournament, 'courts'>): string | undefined {
+export function findCourtName(
+  courtId: string | null | undefined,
+  { courts }: Pick<Tournament, 'courts'>,
+): string | undefined {
   return courts.find(({ id }) => id === courtId)?.name;
 }
 
-export function formatQueuedMatch(queued: QueuedMatch, tournament: Pick<Tournament, 'courts'>): string {
-  return queued.isHeld ? 'On hold' : formatCourtAndTime(findCourtName(queued.upNextCourtId, tournament), queued.estimatedStartAt);
+export function formatQueuedMatch(
+  queued: QueuedMatch,
+  tournament: Pick<Tournament, 'courts'>,
+): string {
+  return queued.isHeld
+    ? 'On hold'
+    : formatCourtAndTime(findCourtName(queued.upNextCourtId, tournament), queued.estimatedStartAt);
 }
 
 function getLiveTag({ scoring, games }: Match): TagProps {
   const decidingPoints = SIDES.map((side) => getDecidingPoint(scoring, games, side));
-  if (decidingPoints.includes('matchPoint')) return { text: formatDecidingPoint('matchPoint'), tone: 'danger' };
-  if (decidingPoints.includes('gamePoint')) return { text: formatDecidingPoint('gamePoint'), tone: 'warning' };
-  const text = scoring.bestOf === 1 ? 'In play' : `Game ${getCurrentGame(scoring, games).index + 1}`;
+  if (decidingPoints.includes('matchPoint'))
+    return { text: formatDecidingPoint('matchPoint'), tone: 'danger' };
+  if (decidingPoints.includes('gamePoint'))
+    return { text: formatDecidingPoint('gamePoint'), tone: 'warning' };
+  const text =
+    scoring.bestOf === 1 ? 'In play' : `Game ${getCurrentGame(scoring, games).index + 1}`;
   return { text, tone: 'warning', hasDot: true };
 }
 

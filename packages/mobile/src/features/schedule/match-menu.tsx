@@ -21,7 +21,9 @@ export function MatchMenu({ day, menu, onChange }: DeskMenuProps): ReactElement 
   const close = (): void => onChange(null);
   const pairing = formatPairing(match, entries);
   const isWaiting = isMatchWaiting(match);
-  const freeCourts = listCourtSlots(day).flatMap(({ court, matchId }) => (court && !court.isClosed && !matchId ? court : []));
+  const freeCourts = listCourtSlots(day).flatMap(({ court, matchId }) =>
+    court && !court.isClosed && !matchId ? court : [],
+  );
 
   if (menu.type === 'matchScorer') {
     return (
@@ -36,14 +38,29 @@ export function MatchMenu({ day, menu, onChange }: DeskMenuProps): ReactElement 
     );
   }
   if (menu.type === 'matchCourt') {
-    const courtItems = (isWaiting ? tournament.courts : freeCourts).map(({ id, name }): MenuItem => ({
-      title: name,
-      icon: 'court',
-      isSelected: id === match.courtId,
-      onPress: () => assignMatch({ courtId: id }),
-    }));
-    const anyCourtItem: MenuItem = { title: 'Any court', icon: 'shuffle', isSelected: !match.courtId, onPress: () => assignMatch({ courtId: null }) };
-    return <MenuSheet key={menu.type} title="Choose a court" subtitle={pairing} onClose={close} items={[isWaiting && anyCourtItem, ...courtItems]} />;
+    const courtItems = (isWaiting ? tournament.courts : freeCourts).map(
+      ({ id, name }): MenuItem => ({
+        title: name,
+        icon: 'court',
+        isSelected: id === match.courtId,
+        onPress: () => assignMatch({ courtId: id }),
+      }),
+    );
+    const anyCourtItem: MenuItem = {
+      title: 'Any court',
+      icon: 'shuffle',
+      isSelected: !match.courtId,
+      onPress: () => assignMatch({ courtId: null }),
+    };
+    return (
+      <MenuSheet
+        key={menu.type}
+        title="Choose a court"
+        subtitle={pairing}
+        onClose={close}
+        items={[isWaiting && anyCourtItem, ...courtItems]}
+      />
+    );
   }
 
   const hasBothSides = match.entryA !== null && match.entryB !== null;
@@ -62,16 +79,55 @@ export function MatchMenu({ day, menu, onChange }: DeskMenuProps): ReactElement 
       onClose={close}
       items={[
         ...callItems,
-        index > 0 && { title: 'Play next', subtitle: 'As soon as a court and its players are free.', icon: 'pin', onPress: () => moveToIndex(0) },
+        index > 0 && {
+          title: 'Play next',
+          subtitle: 'As soon as a court and its players are free.',
+          icon: 'pin',
+          onPress: () => moveToIndex(0),
+        },
         index > 1 && { title: 'Move up', icon: 'arrowUp', onPress: () => moveToIndex(index - 1) },
-        index >= 0 && index < movableIds.length - 1 && { title: 'Move down', icon: 'arrowDown', onPress: () => moveToIndex(index + 1) },
-        isWaiting && !isHeld && { title: 'Hold', subtitle: 'It is not called until you release it.', icon: 'pause', onPress: () => setHeld(true) },
+        index >= 0 &&
+          index < movableIds.length - 1 && {
+            title: 'Move down',
+            icon: 'arrowDown',
+            onPress: () => moveToIndex(index + 1),
+          },
+        isWaiting &&
+          !isHeld && {
+            title: 'Hold',
+            subtitle: 'It is not called until you release it.',
+            icon: 'pause',
+            onPress: () => setHeld(true),
+          },
         isHeld && { title: 'Release', icon: 'play', onPress: () => setHeld(false) },
-        isMatchCalled(match) && { title: 'Take back the call', subtitle: 'The match goes on hold.', icon: 'undo', onPress: () => setHeld(true) },
-        isWaiting && { title: 'Assign a court', icon: 'court', onPress: () => onChange({ ...menu, type: 'matchCourt' }) },
-        isMatchOnCourt(match) && freeCourts.length > 0 && { title: 'Move to a free court', icon: 'court', onPress: () => onChange({ ...menu, type: 'matchCourt' }) },
-        { title: 'Choose a scorer', icon: 'whistle', onPress: () => onChange({ ...menu, type: 'matchScorer' }) },
-        isWaiting && hasBothSides && { title: 'Score without calling', icon: 'scoreboard', onPress: () => router.push(`/matches/${match.id}/court`) },
+        isMatchCalled(match) && {
+          title: 'Take back the call',
+          subtitle: 'The match goes on hold.',
+          icon: 'undo',
+          onPress: () => setHeld(true),
+        },
+        isWaiting && {
+          title: 'Assign a court',
+          icon: 'court',
+          onPress: () => onChange({ ...menu, type: 'matchCourt' }),
+        },
+        isMatchOnCourt(match) &&
+          freeCourts.length > 0 && {
+            title: 'Move to a free court',
+            icon: 'court',
+            onPress: () => onChange({ ...menu, type: 'matchCourt' }),
+          },
+        {
+          title: 'Choose a scorer',
+          icon: 'whistle',
+          onPress: () => onChange({ ...menu, type: 'matchScorer' }),
+        },
+        isWaiting &&
+          hasBothSides && {
+            title: 'Score without calling',
+            icon: 'scoreboard',
+            onPress: () => router.push(`/matches/${match.id}/court`),
+          },
       ]}
     />
   );

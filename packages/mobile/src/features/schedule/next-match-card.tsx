@@ -16,16 +16,28 @@ function formatHeadline({ state, courtName, estimatedStartAt }: NextMatch): stri
   return formatCourtAndTime(courtName, estimatedStartAt) || 'Time to be announced';
 }
 
-function formatDetails({ opponentName, categoryName, poolName, round, matchesAheadCount }: NextMatch): string {
-  const details = [opponentName ? `vs ${opponentName}` : 'Opponent to be decided', `${categoryName}, ${poolName ?? formatRound(round).toLowerCase()}`];
+function formatDetails({
+  opponentName,
+  categoryName,
+  poolName,
+  round,
+  matchesAheadCount,
+}: NextMatch): string {
+  const details = [
+    opponentName ? `vs ${opponentName}` : 'Opponent to be decided',
+    `${categoryName}, ${poolName ?? formatRound(round).toLowerCase()}`,
+  ];
   if (matchesAheadCount === 0) details.push('You are next');
-  else if (matchesAheadCount !== null) details.push(`${formatCount(matchesAheadCount, 'match', 'matches')} ahead`);
+  else if (matchesAheadCount !== null)
+    details.push(`${formatCount(matchesAheadCount, 'match', 'matches')} ahead`);
   return details.join(' · ');
 }
 
 /** The viewer's next match in one tournament, or without `tournamentId` in the nearest that has one. */
 export function NextMatchCard({ tournamentId }: { tournamentId?: string }): ReactElement | null {
-  const tournament = useNextMatches().data?.find(({ id, nextMatch }) => nextMatch && id === (tournamentId ?? id));
+  const tournament = useNextMatches().data?.find(
+    ({ id, nextMatch }) => nextMatch && id === (tournamentId ?? id),
+  );
   const match = tournament?.nextMatch;
   if (!match) return null;
 
@@ -35,7 +47,9 @@ export function NextMatchCard({ tournamentId }: { tournamentId?: string }): Reac
   return (
     <HeroCard
       label={`${title}: ${headline}, ${details}${match.needsCheckIn ? '. Check in at the desk' : ''}`}
-      onPress={() => router.push(tournamentId ? `/matches/${match.id}` : `/live?tournamentId=${tournament.id}`)}
+      onPress={() =>
+        router.push(tournamentId ? `/matches/${match.id}` : `/live?tournamentId=${tournament.id}`)
+      }
     >
       <Text variant="overline" color="onHeroSecondary" numberOfLines={1}>
         {tournamentId ? title : `${title} · ${tournament.name}`}

@@ -4,7 +4,11 @@ import { api, unwrap } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent, Match, PlayerTournament } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
-import { refetchFromNow, useIsLiveConnected, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import {
+  refetchFromNow,
+  useIsLiveConnected,
+  useLiveEvents,
+} from '@/features/live-updates/live-subscriptions';
 
 const NEXT_MATCHES_KEY = ['next-matches'];
 /** Finds a tournament that has no socket yet: an entry approved at the desk, or a new day. */
@@ -23,11 +27,17 @@ export function useNextMatches(): UseQueryResult<PlayerTournament[]> {
 /** The first rally of a called match does not change the schedule. */
 function hasOwnCallStarted(match: Match): boolean {
   const tournaments = queryClient.getQueryData<PlayerTournament[]>(NEXT_MATCHES_KEY) ?? [];
-  return match.status !== 'scheduled' && tournaments.some(({ nextMatch }) => nextMatch?.id === match.id && nextMatch.state === 'called');
+  return (
+    match.status !== 'scheduled' &&
+    tournaments.some(({ nextMatch }) => nextMatch?.id === match.id && nextMatch.state === 'called')
+  );
 }
 
 function applyNextMatchEvent(event: LiveEvent): void {
-  const isRelevant = event.type === 'match.updated' ? hasOwnCallStarted(event.record) : ['schedule.updated', 'tournament.updated'].includes(event.type);
+  const isRelevant =
+    event.type === 'match.updated'
+      ? hasOwnCallStarted(event.record)
+      : ['schedule.updated', 'tournament.updated'].includes(event.type);
   if (isRelevant) void refetchFromNow(NEXT_MATCHES_KEY);
 }
 

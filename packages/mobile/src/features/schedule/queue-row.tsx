@@ -16,15 +16,37 @@ interface QueueRowProps extends WaitingMatch {
   onPress: () => void;
 }
 
-export function QueueRow({ day, fixture, queued, index, scorerName, onPress }: QueueRowProps): ReactElement {
+export function QueueRow({
+  day,
+  fixture,
+  queued,
+  index,
+  scorerName,
+  onPress,
+}: QueueRowProps): ReactElement {
   const styles = useStyles();
   const pairing = formatPairing(fixture, day.entries);
   const stage = formatStage(fixture, day.tournament.categories);
-  const courtAndTime = formatCourtAndTime(findCourtName(queued?.upNextCourtId ?? fixture.courtId, day.tournament), queued?.estimatedStartAt);
+  const courtAndTime = formatCourtAndTime(
+    findCourtName(queued?.upNextCourtId ?? fixture.courtId, day.tournament),
+    queued?.estimatedStartAt,
+  );
   const blockerTag = getBlockerTag(queued);
   return (
-    <Card label={[`${index + 1}. ${pairing}`, stage, courtAndTime, blockerTag?.text].filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
-      <Text variant="bodyStrong" color="textSecondary" align="center" isTabular style={styles.number}>
+    <Card
+      label={[`${index + 1}. ${pairing}`, stage, courtAndTime, blockerTag?.text]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Text
+        variant="bodyStrong"
+        color="textSecondary"
+        align="center"
+        isTabular
+        style={styles.number}
+      >
         {index + 1}
       </Text>
       <Column gap="xs" isFlexible>
@@ -33,7 +55,13 @@ export function QueueRow({ day, fixture, queued, index, scorerName, onPress }: Q
           {stage}
         </Text>
         <Row isWrapping gap="xs">
-          {courtAndTime !== '' && <Tag text={courtAndTime} tone={queued?.upNextCourtId ? 'primary' : 'neutral'} icon={queued?.isPinned ? 'pin' : undefined} />}
+          {courtAndTime !== '' && (
+            <Tag
+              text={courtAndTime}
+              tone={queued?.upNextCourtId ? 'primary' : 'neutral'}
+              icon={queued?.isPinned ? 'pin' : undefined}
+            />
+          )}
           {blockerTag && <Tag {...blockerTag} />}
           {scorerName !== undefined && <Tag icon="whistle" text={scorerName} />}
         </Row>

@@ -16,11 +16,19 @@ import { useChangeScheduleSettings } from './schedule-queries';
 const REST_STEP_MINUTES = 5;
 
 function formatTimings({ minRestMinutes, dailyStartTime }: ScheduleSettings): string {
-  const start = dailyStartTime ? `Starts at ${formatMinuteOfDay(parseClockTime(dailyStartTime))}` : 'No start time';
+  const start = dailyStartTime
+    ? `Starts at ${formatMinuteOfDay(parseClockTime(dailyStartTime))}`
+    : 'No start time';
   return `${start} · ${minRestMinutes} min rest`;
 }
 
-function TimingsSheet({ schedule, onClose }: { schedule: Schedule; onClose: () => void }): ReactElement {
+function TimingsSheet({
+  schedule,
+  onClose,
+}: {
+  schedule: Schedule;
+  onClose: () => void;
+}): ReactElement {
   const [minRestMinutes, setMinRestMinutes] = useState(schedule.settings.minRestMinutes);
   const [dailyStartTime, setDailyStartTime] = useState(schedule.settings.dailyStartTime);
   const { mutate, isPending } = useChangeScheduleSettings(schedule.tournamentId);
@@ -28,7 +36,13 @@ function TimingsSheet({ schedule, onClose }: { schedule: Schedule; onClose: () =
     <Sheet
       title="Start time and rest"
       onClose={onClose}
-      footer={<Button title="Save" isLoading={isPending} onPress={() => mutate({ minRestMinutes, dailyStartTime }, { onSuccess: onClose })} />}
+      footer={
+        <Button
+          title="Save"
+          isLoading={isPending}
+          onPress={() => mutate({ minRestMinutes, dailyStartTime }, { onSuccess: onClose })}
+        />
+      }
     >
       <TimeField
         label="First match of each day"
@@ -37,7 +51,14 @@ function TimingsSheet({ schedule, onClose }: { schedule: Schedule; onClose: () =
         onChange={setDailyStartTime}
         minuteInterval={15}
       />
-      {dailyStartTime !== null && <Button variant="text" isCompact title="Remove the start time" onPress={() => setDailyStartTime(null)} />}
+      {dailyStartTime !== null && (
+        <Button
+          variant="text"
+          isCompact
+          title="Remove the start time"
+          onPress={() => setDailyStartTime(null)}
+        />
+      )}
       <StepperField
         label="Minimum rest"
         hint="Between two matches of one player."
@@ -78,4 +99,6 @@ export function QueueSettings({ schedule }: { schedule: Schedule }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ switchRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  switchRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,7 +1,18 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
 import { queryClient } from '@/api/query-client';
-import type { CourtChange, LiveEvent, MatchAssignment, Schedule, ScheduleSettingsChange } from '@/api/schema';
+import type {
+  CourtChange,
+  LiveEvent,
+  MatchAssignment,
+  Schedule,
+  ScheduleSettingsChange,
+} from '@/api/schema';
 import { getTournamentKey, useLiveEvents } from '@/features/live-updates/live-subscriptions';
 
 type Mutation<Variables> = UseMutationResult<unknown, Error, Variables>;
@@ -24,14 +35,20 @@ function keepNewerSchedule(schedule: Schedule): Schedule {
 
 function applyScheduleEvent(event: LiveEvent): void {
   if (event.type !== 'schedule.updated') return;
-  queryClient.setQueryData(getScheduleKey(event.record.tournamentId), keepNewerSchedule(event.record));
+  queryClient.setQueryData(
+    getScheduleKey(event.record.tournamentId),
+    keepNewerSchedule(event.record),
+  );
 }
 
 export function useSchedule(id: string): UseQueryResult<Schedule> {
   useLiveEvents(id, applyScheduleEvent);
   return useQuery({
     queryKey: getScheduleKey(id),
-    queryFn: () => unwrap(api.GET('/tournaments/{id}/schedule', { params: { path: { id } } })).then(keepNewerSchedule),
+    queryFn: () =>
+      unwrap(api.GET('/tournaments/{id}/schedule', { params: { path: { id } } })).then(
+        keepNewerSchedule,
+      ),
   });
 }
 
@@ -41,35 +58,57 @@ function useDeskMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<unknown>,
   showsOwnError = false,
 ): Mutation<Variables> {
-  return useMutation({ mutationFn, meta: { invalidates: [getTournamentKey(tournamentId)], showsOwnError } });
+  return useMutation({
+    mutationFn,
+    meta: { invalidates: [getTournamentKey(tournamentId)], showsOwnError },
+  });
 }
 
 export function useCallMatch(tournamentId: string): Mutation<MatchCall> {
   const sendCall = ({ matchId, courtId, overridesRest = false }: MatchCall): Promise<unknown> =>
-    unwrap(api.POST('/matches/{id}/call', { params: { path: { id: matchId } }, body: { courtId, overridesRest } }));
+    unwrap(
+      api.POST('/matches/{id}/call', {
+        params: { path: { id: matchId } },
+        body: { courtId, overridesRest },
+      }),
+    );
   return useDeskMutation(tournamentId, sendCall, true);
 }
 
 export function useHoldMatch(tournamentId: string, id: string): Mutation<boolean> {
-  return useDeskMutation(tournamentId, (isHeld) => unwrap(api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } })));
+  return useDeskMutation(tournamentId, (isHeld) =>
+    unwrap(api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } })),
+  );
 }
 
 export function useMoveMatch(tournamentId: string, id: string): Mutation<number> {
-  return useDeskMutation(tournamentId, (index) => unwrap(api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } })));
+  return useDeskMutation(tournamentId, (index) =>
+    unwrap(api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } })),
+  );
 }
 
 export function useAssignMatch(tournamentId: string, id: string): Mutation<MatchAssignment> {
-  return useDeskMutation(tournamentId, (body) => unwrap(api.PATCH('/matches/{id}/assignment', { params: { path: { id } }, body })));
+  return useDeskMutation(tournamentId, (body) =>
+    unwrap(api.PATCH('/matches/{id}/assignment', { params: { path: { id } }, body })),
+  );
 }
 
 export function useChangeCourt(id: string, courtId: string): Mutation<CourtChange> {
-  return useDeskMutation(id, (body) => unwrap(api.PATCH('/tournaments/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body })));
+  return useDeskMutation(id, (body) =>
+    unwrap(
+      api.PATCH('/tournaments/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body }),
+    ),
+  );
 }
 
 export function useChangeScheduleSettings(id: string): Mutation<ScheduleSettingsChange> {
-  return useDeskMutation(id, (body) => unwrap(api.PATCH('/tournaments/{id}/schedule', { params: { path: { id } }, body })));
+  return useDeskMutation(id, (body) =>
+    unwrap(api.PATCH('/tournaments/{id}/schedule', { params: { path: { id } }, body })),
+  );
 }
 
 export function useResetQueueOrder(id: string): Mutation<void> {
-  return useDeskMutation(id, () => unwrap(api.DELETE('/tournaments/{id}/schedule/order', { params: { path: { id } } })));
+  return useDeskMutation(id, () =>
+    unwrap(api.DELETE('/tournaments/{id}/schedule/order', { params: { path: { id } } })),
+  );
 }

@@ -10,7 +10,13 @@ import { DayState } from './day-state';
 import { MatchCard } from './match-card';
 import { formatEstimate } from './match-labels';
 import { NextMatchCard } from './next-match-card';
-import { listResults, listWaitingMatches, type Fixture, type TournamentDay, type WaitingMatch } from './tournament-day';
+import {
+  listResults,
+  listWaitingMatches,
+  type Fixture,
+  type TournamentDay,
+  type WaitingMatch,
+} from './tournament-day';
 
 const PERIODS = [
   { value: 'upcoming', label: 'Order of play' },
@@ -29,14 +35,22 @@ function listMatches(day: TournamentDay, period: Period): WaitingMatch[] {
   return [...day.fixtures.filter(isMatchOnCourt).map(toItem), ...listWaitingMatches(day)];
 }
 
-function MatchList({ day, onRefresh }: { day: TournamentDay; onRefresh: () => Promise<unknown> }): ReactElement {
+function MatchList({
+  day,
+  onRefresh,
+}: {
+  day: TournamentDay;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
   const { tournament, entries, schedule } = day;
   const hasEnded = hasTournamentEnded(tournament.status);
   const [period, setPeriod] = useState<Period>(hasEnded ? 'results' : 'upcoming');
   const [filterId, setFilterId] = useState('all');
 
-  const isMine = (fixture: Fixture): boolean => getMatchEntryIds(fixture).some((entryId) => entries.get(entryId)?.isMine);
-  const isIncluded = ({ fixture }: WaitingMatch): boolean => (filterId === 'mine' ? isMine(fixture) : ['all', fixture.categoryId].includes(filterId));
+  const isMine = (fixture: Fixture): boolean =>
+    getMatchEntryIds(fixture).some((entryId) => entries.get(entryId)?.isMine);
+  const isIncluded = ({ fixture }: WaitingMatch): boolean =>
+    filterId === 'mine' ? isMine(fixture) : ['all', fixture.categoryId].includes(filterId);
   const drawnCategories = tournament.categories.filter((category) => category.isDrawn);
   const filters = [
     { id: 'all', name: 'All' },
@@ -48,7 +62,9 @@ function MatchList({ day, onRefresh }: { day: TournamentDay; onRefresh: () => Pr
     <List
       items={listMatches(day, period).filter(isIncluded)}
       getKey={({ fixture }) => fixture.id}
-      renderItem={({ fixture, queued }) => <MatchCard tournament={tournament} matchId={fixture.id} entries={entries} queued={queued} />}
+      renderItem={({ fixture, queued }) => (
+        <MatchCard tournament={tournament} matchId={fixture.id} entries={entries} queued={queued} />
+      )}
       onRefresh={onRefresh}
       header={
         <>
@@ -56,13 +72,21 @@ function MatchList({ day, onRefresh }: { day: TournamentDay; onRefresh: () => Pr
           {filters.length > 1 && (
             <ChipRow>
               {filters.map(({ id, name }) => (
-                <Chip key={id} title={name} isSelected={id === filterId} onPress={() => setFilterId(id)} />
+                <Chip
+                  key={id}
+                  title={name}
+                  isSelected={id === filterId}
+                  onPress={() => setFilterId(id)}
+                />
               ))}
             </ChipRow>
           )}
           <SegmentedControl options={PERIODS} value={period} onChange={setPeriod} />
           {period === 'upcoming' && !hasEnded && schedule.estimatedEndAt !== null && (
-            <Notice icon="clock" text={`Expected finish: ${formatEstimate(schedule.estimatedEndAt)}. Times move with the pace of play, so stay close.`} />
+            <Notice
+              icon="clock"
+              text={`Expected finish: ${formatEstimate(schedule.estimatedEndAt)}. Times move with the pace of play, so stay close.`}
+            />
           )}
         </>
       }
@@ -75,7 +99,13 @@ export function ScheduleTab({ tournament }: { tournament: Tournament }): ReactEl
   return (
     <DayState
       tournament={tournament}
-      empty={<StateMessage icon="calendar" title="No schedule yet" message="The order of play appears once the organiser makes the draw." />}
+      empty={
+        <StateMessage
+          icon="calendar"
+          title="No schedule yet"
+          message="The order of play appears once the organiser makes the draw."
+        />
+      }
     >
       {(day, refetch) => <MatchList day={day} onRefresh={refetch} />}
     </DayState>

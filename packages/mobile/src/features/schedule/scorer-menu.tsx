@@ -13,7 +13,14 @@ interface ScorerMenuProps {
   onClose: () => void;
 }
 
-export function ScorerMenu({ tournamentId, subtitle, staffId, noScorerTitle, onSelect, onClose }: ScorerMenuProps): ReactElement {
+export function ScorerMenu({
+  tournamentId,
+  subtitle,
+  staffId,
+  noScorerTitle,
+  onSelect,
+  onClose,
+}: ScorerMenuProps): ReactElement {
   const staff = useStaff(tournamentId).data ?? [];
   return (
     <MenuSheet
@@ -21,9 +28,23 @@ export function ScorerMenu({ tournamentId, subtitle, staffId, noScorerTitle, onS
       subtitle={subtitle}
       onClose={onClose}
       items={[
-        ...staff.map((member) => ({ title: formatStaffName(member), icon: 'whistle' as const, isSelected: member.id === staffId, onPress: () => onSelect(member.id) })),
-        { title: noScorerTitle, icon: 'accountOff', isSelected: staffId === null, onPress: () => onSelect(null) },
-        { title: 'Add a scorer', icon: 'accountAdd', onPress: () => router.setParams({ tab: 'staff' }) },
+        ...staff.map((member) => ({
+          title: formatStaffName(member),
+          icon: 'whistle' as const,
+          isSelected: member.id === staffId,
+          onPress: () => onSelect(member.id),
+        })),
+        {
+          title: noScorerTitle,
+          icon: 'accountOff',
+          isSelected: staffId === null,
+          onPress: () => onSelect(null),
+        },
+        {
+          title: 'Add a scorer',
+          icon: 'accountAdd',
+          onPress: () => router.setParams({ tab: 'staff' }),
+        },
       ]}
     />
   );

@@ -1,4 +1,10 @@
-import { hasTournamentEnded, indexById, isMatchResolved, isMatchWaiting, ROUNDS } from '@shuttle-adda/domain';
+import {
+  hasTournamentEnded,
+  indexById,
+  isMatchResolved,
+  isMatchWaiting,
+  ROUNDS,
+} from '@shuttle-adda/domain';
 import { useCallback } from 'react';
 import { combineQueries, type QueryView } from '@/api/query-view';
 import type { Match, QueuedMatch, Schedule, Tournament } from '@/api/schema';
@@ -28,7 +34,10 @@ function selectFixtures(matches: Match[]): Fixture[] {
   return matches.map(({ games, servingSide, version, ...fixture }) => fixture);
 }
 
-export function useTournamentDay(tournamentId: string, audience?: 'guest'): QueryView<TournamentDay> {
+export function useTournamentDay(
+  tournamentId: string,
+  audience?: 'guest',
+): QueryView<TournamentDay> {
   return combineQueries({
     tournament: useTournament(tournamentId),
     fixtures: useMatches(tournamentId, selectFixtures),
@@ -37,13 +46,23 @@ export function useTournamentDay(tournamentId: string, audience?: 'guest'): Quer
   });
 }
 
-export function useScoredMatch(tournamentId: string, matchId: string | undefined): Match | undefined {
-  const selectMatch = useCallback((matches: Match[]) => matches.find(({ id }) => id === matchId), [matchId]);
+export function useScoredMatch(
+  tournamentId: string,
+  matchId: string | undefined,
+): Match | undefined {
+  const selectMatch = useCallback(
+    (matches: Match[]) => matches.find(({ id }) => id === matchId),
+    [matchId],
+  );
   return useMatches(tournamentId, selectMatch).data;
 }
 
 /** In the expected order of play. */
-export function listWaitingMatches({ tournament, fixtures, schedule }: TournamentDay): WaitingMatch[] {
+export function listWaitingMatches({
+  tournament,
+  fixtures,
+  schedule,
+}: TournamentDay): WaitingMatch[] {
   const unqueuedById = indexById(fixtures.filter(isMatchWaiting));
   const queue = hasTournamentEnded(tournament.status) ? [] : schedule.queue;
   const queuedMatches = queue.flatMap((queued) => {
@@ -51,17 +70,24 @@ export function listWaitingMatches({ tournament, fixtures, schedule }: Tournamen
     unqueuedById.delete(queued.matchId);
     return fixture ? { fixture, queued } : [];
   });
-  const laterFixtures = [...unqueuedById.values()].sort((first, second) => ROUNDS.indexOf(second.round) - ROUNDS.indexOf(first.round));
+  const laterFixtures = [...unqueuedById.values()].sort(
+    (first, second) => ROUNDS.indexOf(second.round) - ROUNDS.indexOf(first.round),
+  );
   return [...queuedMatches, ...laterFixtures.map((fixture) => ({ fixture, queued: undefined }))];
 }
 
 /** The waiting matches that a hall can announce: both sides are known, and nothing holds them. */
 export function listAnnouncedMatches(day: TournamentDay): WaitingMatch[] {
-  return listWaitingMatches(day).filter(({ fixture, queued }) => fixture.entryA && fixture.entryB && queued && !queued.isHeld);
+  return listWaitingMatches(day).filter(
+    ({ fixture, queued }) => fixture.entryA && fixture.entryB && queued && !queued.isHeld,
+  );
 }
 
 /** Latest first, with walkovers last. */
 export function listResults({ fixtures }: TournamentDay): Fixture[] {
-  const getFinishTime = ({ finishedAt }: Fixture): number => (finishedAt ? Date.parse(finishedAt) : 0);
-  return fixtures.filter(isMatchResolved).sort((first, second) => getFinishTime(second) - getFinishTime(first));
+  const getFinishTime = ({ finishedAt }: Fixture): number =>
+    finishedAt ? Date.parse(finishedAt) : 0;
+  return fixtures
+    .filter(isMatchResolved)
+    .sort((first, second) => getFinishTime(second) - getFinishTime(first));
 }

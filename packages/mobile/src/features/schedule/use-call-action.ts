@@ -18,8 +18,14 @@ export function useCallAction(tournamentId: string): CallAction {
       await mutateAsync(call);
       playLightHaptic();
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'player_resting')) return showErrorToast(getErrorMessage(error));
-      const isConfirmed = await confirmAction({ title: 'Call before the rest is over?', message: error.message, confirmTitle: 'Call now', cancelTitle: 'Let them rest' });
+      if (!(error instanceof ApiError && error.code === 'player_resting'))
+        return showErrorToast(getErrorMessage(error));
+      const isConfirmed = await confirmAction({
+        title: 'Call before the rest is over?',
+        message: error.message,
+        confirmTitle: 'Call now',
+        cancelTitle: 'Let them rest',
+      });
       if (isConfirmed) await sendCall({ ...call, overridesRest: true });
     }
   }

@@ -21,7 +21,13 @@ import { DisplayText } from './display-text';
 const PAGE_DURATION_MS = 10_000;
 const BRAND_MARK_SIZE = 32;
 
-export function DisplayBoard({ day, onClose }: { day: TournamentDay; onClose: () => void }): ReactElement {
+export function DisplayBoard({
+  day,
+  onClose,
+}: {
+  day: TournamentDay;
+  onClose: () => void;
+}): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -31,14 +37,22 @@ export function DisplayBoard({ day, onClose }: { day: TournamentDay; onClose: ()
 
   const idleMessage = findIdleMessage(day);
   const slots = idleMessage ? [] : listPublicCourtSlots(day);
-  const layout = computeDisplayLayout({ width: width - left - right, height: height - top - bottom }, slots.length);
+  const layout = computeDisplayLayout(
+    { width: width - left - right, height: height - top - bottom },
+    slots.length,
+  );
   const { scale, columnCount, rowCount, pageCount } = layout;
   const pageIndex = Math.floor(now.getTime() / PAGE_DURATION_MS) % pageCount;
   const pageSize = columnCount * rowCount;
   const gap = spacing.md * scale;
 
   return (
-    <View style={[styles.board, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
+    <View
+      style={[
+        styles.board,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
       <StatusBar hidden />
       <Column isFlexible style={{ gap, padding: gap }}>
         <Row style={{ gap }}>
@@ -56,12 +70,24 @@ export function DisplayBoard({ day, onClose }: { day: TournamentDay; onClose: ()
           <DisplayText variant={layout.isLandscape ? 'title' : 'cardTitle'} scale={scale} isTabular>
             {formatTime(now)}
           </DisplayText>
-          <IconButton icon="close" label="Close the hall display" color="onCourtSecondary" onPress={onClose} />
+          <IconButton
+            icon="close"
+            label="Close the hall display"
+            color="onCourtSecondary"
+            onPress={onClose}
+          />
         </Row>
         <Column isFlexible style={[{ gap }, layout.isLandscape && styles.row]}>
           <View style={[styles.grid, { margin: -gap / 3 }, slots.length === 0 && styles.centered]}>
             {slots.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize).map((slot) => (
-              <View key={slot.id} style={{ width: `${100 / columnCount}%`, height: `${100 / rowCount}%`, padding: gap / 3 }}>
+              <View
+                key={slot.id}
+                style={{
+                  width: `${100 / columnCount}%`,
+                  height: `${100 / rowCount}%`,
+                  padding: gap / 3,
+                }}
+              >
                 <DisplayCourt day={day} slot={slot} scale={layout.tileScale} />
               </View>
             ))}

@@ -24,7 +24,12 @@ interface DisplayCourtProps {
   scale: number;
 }
 
-function SideLine({ day, scale, match, side }: Omit<DisplayCourtProps, 'slot'> & { match: Match; side: Side }): ReactElement {
+function SideLine({
+  day,
+  scale,
+  match,
+  side,
+}: Omit<DisplayCourtProps, 'slot'> & { match: Match; side: Side }): ReactElement {
   const colors = useColors();
   const { entryId, isServing, earlierGames, currentGame } = getSideScore(match, side);
   const name = formatSideName(entryId, day.entries);
@@ -33,13 +38,23 @@ function SideLine({ day, scale, match, side }: Omit<DisplayCourtProps, 'slot'> &
   return (
     <Row style={gap}>
       <Row isFlexible style={gap}>
-        <DisplayText variant={isLong ? 'button' : 'heading'} scale={scale} numberOfLines={isLong ? 2 : 1}>
+        <DisplayText
+          variant={isLong ? 'button' : 'heading'}
+          scale={scale}
+          numberOfLines={isLong ? 2 : 1}
+        >
           {name}
         </DisplayText>
         {isServing && <Icon name="shuttle" size={SERVE_ICON_SIZE * scale} color="gold" />}
       </Row>
       {earlierGames.map(({ points, isLeading }, index) => (
-        <DisplayText key={index} variant={isLeading ? 'cardTitle' : 'bodyLarge'} scale={scale} color="onCourtSecondary" isTabular>
+        <DisplayText
+          key={index}
+          variant={isLeading ? 'cardTitle' : 'bodyLarge'}
+          scale={scale}
+          color="onCourtSecondary"
+          isTabular
+        >
           {points}
         </DisplayText>
       ))}
@@ -63,7 +78,11 @@ function SideLine({ day, scale, match, side }: Omit<DisplayCourtProps, 'slot'> &
   );
 }
 
-export function DisplayCourt({ day, slot: { court, matchId, nextMatch }, scale }: DisplayCourtProps): ReactElement {
+export function DisplayCourt({
+  day,
+  slot: { court, matchId, nextMatch },
+  scale,
+}: DisplayCourtProps): ReactElement {
   const colors = useColors();
   const match = useScoredMatch(day.tournament.id, matchId);
   const isCalled = match !== undefined && isMatchCalled(match);

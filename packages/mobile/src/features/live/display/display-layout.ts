@@ -17,7 +17,10 @@ export interface DisplayLayout {
 }
 
 /** Fits the courts to a window that never scrolls. Those that do not fit go on further pages. */
-export function computeDisplayLayout({ width, height }: { width: number; height: number }, courtCount: number): DisplayLayout {
+export function computeDisplayLayout(
+  { width, height }: { width: number; height: number },
+  courtCount: number,
+): DisplayLayout {
   const isLandscape = width > height;
   const base = isLandscape ? BASE_LANDSCAPE : BASE_PORTRAIT;
   const scale = Math.min(width / base.width, height / base.height);
@@ -28,6 +31,9 @@ export function computeDisplayLayout({ width, height }: { width: number; height:
 
   const gridWidth = width - scale * (BASE_MARGIN_WIDTH + (isLandscape ? BASE_PANEL.width : 0));
   const gridHeight = height - scale * (BASE_MARGIN_HEIGHT + (isLandscape ? 0 : BASE_PANEL.height));
-  const tileScale = Math.min(gridWidth / columnCount / BASE_TILE.width, gridHeight / rowCount / BASE_TILE.height);
+  const tileScale = Math.min(
+    gridWidth / columnCount / BASE_TILE.width,
+    gridHeight / rowCount / BASE_TILE.height,
+  );
   return { isLandscape, scale, tileScale, columnCount, rowCount, pageCount };
 }

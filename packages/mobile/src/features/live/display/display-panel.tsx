@@ -12,13 +12,27 @@ const QR_CODE_SIZE = 84;
 const MATCH_COUNTS = { landscape: 5, portrait: 2 };
 
 /** The upcoming matches and the QR code to Live. */
-export function DisplayPanel({ day, layout: { isLandscape, scale } }: { day: TournamentDay; layout: DisplayLayout }): ReactElement {
+export function DisplayPanel({
+  day,
+  layout: { isLandscape, scale },
+}: {
+  day: TournamentDay;
+  layout: DisplayLayout;
+}): ReactElement {
   const { tournament, entries } = day;
   const liveUrl = usePublicLink(`/live?tournamentId=${tournament.id}`);
-  const upcomingMatches = listAnnouncedMatches(day).slice(0, MATCH_COUNTS[isLandscape ? 'landscape' : 'portrait']);
+  const upcomingMatches = listAnnouncedMatches(day).slice(
+    0,
+    MATCH_COUNTS[isLandscape ? 'landscape' : 'portrait'],
+  );
   const gap = { gap: spacing.sm * scale };
   return (
-    <Column style={[gap, isLandscape ? { width: BASE_PANEL.width * scale } : { height: BASE_PANEL.height * scale }]}>
+    <Column
+      style={[
+        gap,
+        isLandscape ? { width: BASE_PANEL.width * scale } : { height: BASE_PANEL.height * scale },
+      ]}
+    >
       <Column isFlexible style={[gap, { overflow: 'hidden' }]}>
         <DisplayText variant="cardTitle" scale={scale} color="gold">
           Coming up
@@ -29,7 +43,8 @@ export function DisplayPanel({ day, layout: { isLandscape, scale } }: { day: Tou
               {formatPairing(fixture, entries)}
             </DisplayText>
             <DisplayText variant="label" scale={scale} color="onCourtSecondary">
-              {(queued && formatQueuedMatch(queued, tournament)) || formatStage(fixture, tournament.categories)}
+              {(queued && formatQueuedMatch(queued, tournament)) ||
+                formatStage(fixture, tournament.categories)}
             </DisplayText>
           </Column>
         ))}

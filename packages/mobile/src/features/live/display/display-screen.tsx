@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { hasUsableData, MissingDataState } from '@/components/query-state';
+import { hasUsableData } from '@/api/query-view';
+import { MissingDataState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useTournamentDay } from '@/features/schedule/tournament-day';
 import { goBack } from '@/platform/navigation';
@@ -11,7 +12,8 @@ export function DisplayScreen({ tournamentId }: { tournamentId: string }): React
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const query = useTournamentDay(tournamentId, 'guest');
   const parentHref = `/live?tournamentId=${tournamentId}` as const;
-  if (hasUsableData(query)) return <DisplayBoard day={query.data} onClose={() => goBack(parentHref)} />;
+  if (hasUsableData(query))
+    return <DisplayBoard day={query.data} onClose={() => goBack(parentHref)} />;
   return (
     <Screen title="Hall display" parentHref={parentHref}>
       <MissingDataState query={query} />

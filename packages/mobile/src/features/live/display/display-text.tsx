@@ -14,7 +14,20 @@ interface DisplayTextProps {
 }
 
 /** Text that grows with the screen instead of the system's text size, since the display cannot scroll. */
-export function DisplayText({ scale, color = 'onCourt', numberOfLines = 1, ...props }: DisplayTextProps): ReactElement {
+export function DisplayText({
+  scale,
+  color = 'onCourt',
+  numberOfLines = 1,
+  ...props
+}: DisplayTextProps): ReactElement {
   const fontSize = typography[props.variant].fontSize * scale;
-  return <Text {...props} color={color} numberOfLines={numberOfLines} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }} />;
+  return (
+    <Text
+      {...props}
+      color={color}
+      numberOfLines={numberOfLines}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+    />
+  );
 }
