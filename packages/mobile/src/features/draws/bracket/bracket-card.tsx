@@ -1,0 +1,64 @@
+import { isMatchResolved } from '@shuttle-adda/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { TournamentCourt } from '@/api/schema';
+import { Card } from '@/components/card';
+import type { EntriesById } from '@/features/tournaments/named-entry-queries';
+import { createStyles, radius, spacing } from '@/theme';
+import { describeMatch, MatchSummary, type SideSummary } from '../match-summary';
+import type { BracketNode, BracketSide } from './bracket-nodes';
+
+interface BracketCardProps {
+  node: BracketNode;
+  entries: EntriesById;
+  courts: readonly TournamentCourt[];
+  hasLabels: boolean;
+}
+
+/** Fills its parent. The viewer's next match is highlighted. */
+export const BracketCard = memo(function BracketCard({
+  node,
+  entries,
+  courts,
+  hasLabels,
+}: BracketCardProps): ReactElement {
+  const styles = useStyles();
+  const { match } = node;
+  const toSummary = (side: BracketSide | null): SideSummary => ({
+    entry: entries.get(side?.entryId ?? ''),
+    placeholder: side?.placeholder ?? 'Bye',
+    label: hasLabels ? (side?.label ?? '') : undefined,
+  });
+  const summary = { match, courts, sides: { A: toSummary(node.sideA), B: toSummary(node.sideB) } };
+
+  if (!match) {
+    return (
+      <View style={[styles.card, styles.bye]}>
+        <MatchSummary {...summary} />
+      </View>
+    );
+  }
+  const isMine = Object.values(summary.sides).some((side) => side.entry?.isMine);
+  return (
+    <Card
+      isFlush
+      isHighlighted={isMine && !isMatchResolved(match)}
+      label={describeMatch(summary)}
+      onPress={() => router.push(`/matches/${match.id}`)}
+      style={styles.card}
+    >
+      <MatchSummary {...summary} />
+    </Card>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.button,
+  },
+  bye: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+}));

@@ -1,0 +1,53 @@
+import { isMatchResolved, type KnockoutRound } from '@shuttle-adda/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/chip';
+import { spacing } from '@/theme';
+import { formatRoundHeading } from '../draw-labels';
+import { BracketCanvas, type StageProps } from './bracket-canvas';
+import { buildBracketRounds, type BracketRound } from './bracket-nodes';
+
+// The last three rounds fit the height of a phone, so they are always drawn together.
+const ALWAYS_DRAWN_ROUND_COUNT = 3;
+
+function isRoundInPlay({ nodes }: BracketRound): boolean {
+  return nodes.some(({ match }) => match && !isMatchResolved(match));
+}
+
+/** The knockout. A large one starts at a chosen round, which brings later matches close together. */
+export function Bracket(props: StageProps): ReactElement {
+  const { draw, matches } = props.view;
+  const rounds = useMemo(() => buildBracketRounds(draw.slots, matches), [draw.slots, matches]);
+  const startOptions = rounds.slice(0, Math.max(1, rounds.length - ALWAYS_DRAWN_ROUND_COUNT + 1));
+  const [startRound, setStartRound] = useState<KnockoutRound | undefined>(
+    () => (startOptions.find(isRoundInPlay) ?? startOptions.at(-1))?.round,
+  );
+  const startIndex = Math.max(
+    0,
+    startOptions.findIndex(({ round }) => round === startRound),
+  );
+
+  return (
+    <>
+      {startOptions.length > 1 && (
+        <View style={styles.rounds}>
+          <ChipRow>
+            {startOptions.map(({ round }, index) => (
+              <Chip
+                key={round}
+                title={formatRoundHeading(round)}
+                isSelected={index === startIndex}
+                onPress={() => setStartRound(round)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <BracketCanvas key={startIndex} rounds={rounds.slice(startIndex)} {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rounds: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,155 @@
+import type { Draw } from '@shuttle-adda/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { buildPage, buildPlayer } from '@/tests/builders';
+import { buildDraw, buildNamedEntries, mockDrawApi } from '@/tests/draw-builders';
+import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
+import { renderScreen, signIn } from '@/tests/render-screen';
+import { HistoryScreen } from '../history-screen';
+import { DrawEditorScreen } from './draw-editor-screen';
+
+const PREVIEW_ROUTE = 'POST /categories/category-1/draw/preview';
+const SAVE_ROUTE = 'PUT /categories/category-1/draw';
+
+async function openEditor(draw: Draw, entryCount = draw.entries.length) {
+  signIn();
+  mockDrawApi(draw, buildNamedEntries(entryCount), { viewerRole: 'organiser' });
+  renderScreen(<DrawEditorScreen categoryId="category-1" />);
+  await screen.findByLabelText('History');
+}
+
+async function pressInTurn(...labels: (string | RegExp)[]) {
+  for (const label of labels) fireEvent.press(await screen.findByRole('button', { name: label }));
+}
+
+async function dragEntry(entryNumber: number, distance: number) {
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId(`drag-handle-${entryNumber}`), [
+      { state: State.BEGAN, absoluteY: 0 },
+      { state: State.ACTIVE, absoluteY: distance },
+      { state: State.END, absoluteY: distance },
+    ]);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+function listSavedInputs() {
+  return mockApi({})
+    .filter(({ route }) => route === SAVE_ROUTE)
+    .map(({ body }) => body);
+}
+
+async function expectSavedEdit(edit: object) {
+  await waitFor(() => expect(listSavedInputs()).toEqual([{ version: 1, edit }]));
+}
+
+describe('DrawEditorScreen', () => {
+  it('asks a guest to sign in', async () => {
+    mockDrawApi(buildDraw(6));
+    renderScreen(<DrawEditorScreen categoryId="category-1" />);
+    expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
+  });
+
+  it('generates the draw with the chosen seeds', async () => {
+    await openEditor({ ...buildDraw(6), pools: [], slots: [], matches: [] });
+    await pressInTurn(
+      'Set seeds',
+      'Jai, not seeded',
+      'Rohit, not seeded',
+      'Preview draw',
+      'Save draw',
+    );
+    await expectSavedEdit({ type: 'generate', seededEntryIds: ['entry-4', 'entry-2'] });
+  });
+
+  it('previews a move from the menu without saving it', async () => {
+    await openEditor(buildDraw(6));
+    await pressInTurn('Options for Anil', 'Move to another pool', /^Pool B/);
+    expect(await screen.findByText('3 matches added')).toBeOnTheScreen();
+    expect(listSavedInputs()).toEqual([]);
+  });
+
+  it('moves an entry that is dragged to another pool', async () => {
+    await openEditor(buildDraw(6));
+    await dragEntry(5, 130);
+    await pressInTurn('Save move');
+    await expectSavedEdit({ type: 'moveEntry', entryId: 'entry-5', poolIndex: 1 });
+  });
+
+  it('ignores a drop within the same pool', async () => {
+    await openEditor(buildDraw(6));
+    await dragEntry(5, -50);
+    expect(screen.queryByText('Nothing changes until you save')).not.toBeOnTheScreen();
+  });
+
+  it('swaps the slots of a knockout by dragging', async () => {
+    await openEditor(buildDraw(4, 'knockout'));
+    await dragEntry(4, 152);
+    await pressInTurn('Save swap');
+    await expectSavedEdit({ type: 'swapSlots', firstSlotIndex: 1, secondSlotIndex: 3 });
+  });
+
+  it('adds a pool with a late entry', async () => {
+    const { entries } = buildDraw(7);
+    await openEditor({ ...buildDraw(6), entries });
+    await pressInTurn('Add a pool');
+    await pressInTurn(/^Omkar$/, 'Continue with 1 entry', 'Add pool');
+    await expectSavedEdit({ type: 'addPool', entryIds: ['entry-7'] });
+  });
+
+  it('previews the walkovers of a no-show', async () => {
+    await openEditor(buildDraw(6));
+    await pressInTurn('Options for Anil', 'Mark as no-show');
+    expect(await screen.findByText('2 walkovers')).toBeOnTheScreen();
+  });
+
+  it('shows why an edit is refused, with nothing to save', async () => {
+    await openEditor(buildDraw(6));
+    mockApi({ [PREVIEW_ROUTE]: refuse(409, 'Pool B is closed.') });
+    await dragEntry(5, 130);
+    expect(await screen.findByText('Pool B is closed.')).toBeOnTheScreen();
+    expect(screen.queryByText('Save move')).not.toBeOnTheScreen();
+  });
+
+  it('keeps the preview open when saving needs a connection', async () => {
+    await openEditor(buildDraw(6));
+    mockApi({ [SAVE_ROUTE]: failWithNetworkError });
+    await pressInTurn('Options for Anil', 'Withdraw', 'Withdraw entry');
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.getByText('Withdraw Anil')).toBeOnTheScreen();
+  });
+
+  it('locks the draw', async () => {
+    await openEditor(buildDraw(6));
+    await pressInTurn('Lock draw');
+    await expectSavedEdit({ type: 'lock' });
+  });
+
+  it('offers a no-show but no move in a locked draw', async () => {
+    await openEditor({ ...buildDraw(6), isLocked: true });
+    await pressInTurn('Options for Anil');
+    expect(screen.getByText('Mark as no-show')).toBeOnTheScreen();
+    expect(screen.queryByText('Move to another pool')).not.toBeOnTheScreen();
+  });
+});
+
+describe('HistoryScreen', () => {
+  it('says who changed what and when', async () => {
+    signIn();
+    mockDrawApi(buildDraw(3), undefined, { viewerRole: 'organiser' });
+    const item = {
+      id: 1,
+      kind: 'result',
+      summary: 'Corrected the result',
+      reason: 'Sides were swapped',
+      entryNames: ['Sameer', 'Rohit'],
+      actor: buildPlayer('Ravi Kumar'),
+      createdAt: '2027-01-10T04:00:00Z',
+    };
+    mockApi({ 'GET /categories/category-1/history': buildPage([item]) });
+    renderScreen(<HistoryScreen categoryId="category-1" />);
+    expect(await screen.findByText('Ravi Kumar · Today, 9:30 am')).toBeOnTheScreen();
+    expect(screen.getByText('Sameer vs Rohit')).toBeOnTheScreen();
+  });
+});
