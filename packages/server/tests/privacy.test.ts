@@ -1,0 +1,136 @@
+import { describe, expect, it, vi } from 'vitest';
+import openApiDocument from '../openapi.json';
+import { LIVE_EVENT_TYPES } from '../src/modules/live/live.schemas';
+import type { ApiClient } from './support/api-client';
+import { createPrivacyScenario } from './support/privacy-scenario';
+import { TEST_DEVICE_ID } from './support/scoring';
+import { useTestServer } from './support/use-test-server';
+
+const server = await useTestServer();
+const { viewers, secrets, ids, privatePlayerId, rejectedEntryId, liveViewers } =
+  await createPrivacyScenario(server);
+
+/**
+ * Every GET operation, with the query string that it needs. `{id}` is replaced by each of the
+ * scenario's records of that kind. A new route needs a line here, and data in the scenario.
+ */
+const REQUESTS = [
+  '/health',
+  '/client-config',
+  '/cities?q=hyd',
+  '/search?q=lakeview',
+  '/games',
+  '/games/{id}',
+  '/venues',
+  '/venues/{id}',
+  '/venues/{id}/photo',
+  '/venues/{id}/availability?date=2027-01-11',
+  '/venues/{id}/day-sheet?date=2027-01-11',
+  '/bookings/{id}',
+  '/tournaments',
+  '/tournaments/{id}',
+  '/tournaments/{id}/staff',
+  '/tournaments/{id}/entries',
+  '/tournaments/{id}/desk-entries',
+  '/tournaments/{id}/matches',
+  '/tournaments/{id}/schedule',
+  '/entries/{id}',
+  '/entries/{id}/screenshot',
+  '/categories/{id}/draw',
+  '/categories/{id}/standings',
+  '/categories/{id}/podium',
+  '/categories/{id}/history',
+  '/matches/{id}',
+  `/matches/{id}/scoresheet?deviceId=${TEST_DEVICE_ID}`,
+  '/rankings?level=Open',
+  '/players/{id}',
+  '/players/{id}/awards',
+  '/players/{id}/photo',
+  '/me',
+  '/me/games',
+  '/me/venues',
+  '/me/bookings',
+  '/me/tournaments',
+  '/me/entries',
+  `/me/scoresheets?deviceId=${TEST_DEVICE_ID}`,
+  '/me/next-matches',
+  '/me/rank?level=Open',
+  '/me/deletion-preview',
+  '/me/notifications',
+  '/me/notifications/unread-count',
+];
+
+function expandIds(request: string): string[] {
+  if (!request.includes('{id}')) return [request];
+  const resourceName = request.split('/')[1] as keyof typeof ids;
+  return ids[resourceName].map((id) => request.replace('{id}', id));
+}
+
+function fetchAll(viewer: ApiClient, request: string) {
+  return Promise.all(expandIds(request).map((path) => viewer.get(path)));
+}
+
+function findSecrets(content: unknown): string[] {
+  const text = JSON.stringify(content);
+  return Object.entries(secrets)
+    .filter(([, values]) => values.some((value) => text.includes(value)))
+    .map(([name]) => name);
+}
+
+describe('the list of requests', () => {
+  it('covers every GET operation', () => {
+    const paths = Object.entries(openApiDocument.paths)
+      .filter(([path, operations]) => 'get' in operations && path !== '/live')
+      .map(([path]) => path);
+    const coveredPaths = REQUESTS.map((request) => request.split('?')[0]);
+    expect(paths.filter((path) => !coveredPaths.includes(path))).toEqual([]);
+  });
+
+  it.each(REQUESTS)('gets an answer to %s for some viewer', async (request) => {
+    const responses = await Promise.all(
+      Object.values(viewers).map((viewer) => fetchAll(viewer, request)),
+    );
+    expect(responses.flat().map(({ status }) => status)).toContain(200);
+  });
+});
+
+describe('all GET operations together', () => {
+  it.each([
+    ['guest', []],
+    ['inviter', []],
+    ['applicant', []],
+    ['opponent', ['eventsProfile']],
+    ['gamePartner', ['eventsProfile']],
+    ['scorer', ['eventsProfile']],
+    ['venueOwner', ['bookingContact']],
+    ['organiser', ['eventsProfile', 'privateProfile', 'payment']],
+  ] as const)('reveal to the %s exactly %j', async (viewerName, expected) => {
+    const responses = await Promise.all(
+      REQUESTS.map((request) => fetchAll(viewers[viewerName], request)),
+    );
+    expect(findSecrets(responses.flat().map(({ body }) => body))).toEqual(expected);
+  });
+});
+
+describe('images', () => {
+  it.each([
+    ["a private player's photo", `/players/${privatePlayerId}/photo`],
+    ['a payment screenshot', `/entries/${rejectedEntryId}/screenshot`],
+  ])('serve %s to the organiser only', async (_description, path) => {
+    const servedViewerNames = [];
+    for (const [name, viewer] of Object.entries(viewers)) {
+      if ((await viewer.get(path)).status === 200) servedViewerNames.push(name);
+    }
+    expect(servedViewerNames).toEqual(['organiser']);
+  });
+});
+
+describe('WebSocket events', () => {
+  it('reveal nothing in any type of event', async () => {
+    const listEvents = () => liveViewers.flatMap(({ events }) => events);
+    await vi.waitFor(() =>
+      expect(new Set(listEvents().map(({ type }) => type))).toEqual(new Set(LIVE_EVENT_TYPES)),
+    );
+    expect(findSecrets(listEvents())).toEqual([]);
+  });
+});
