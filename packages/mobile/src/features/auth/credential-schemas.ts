@@ -5,16 +5,8 @@ import {
   MIN_PASSCODE_LENGTH,
   normaliseEmail,
   normaliseEmailCode,
-  normaliseUsername,
-  USERNAME_HINT,
-  USERNAME_PATTERN,
 } from '@shuttle-adda/domain';
 import { z } from 'zod';
-
-export const usernameSchema = z
-  .string()
-  .overwrite(normaliseUsername)
-  .regex(USERNAME_PATTERN, USERNAME_HINT);
 
 export const passcodeSchema = z
   .string()

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { PasscodeSignIn } from '@/api/schema';
 import { Button } from '@/components/button';
+import { usernameSchema } from '@/components/form/field-schemas';
 import { createSubmitHandler } from '@/components/form/submit-handler';
 import { FormTextField, IDENTIFIER_INPUT } from '@/components/form/text-field';
 import { Notice } from '@/components/notice';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/screen';
 import type { ScreenHeaderProps } from '@/components/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
 import { usePasscodeSignIn } from './auth-queries';
-import { passcodeSchema, usernameSchema } from './credential-schemas';
+import { passcodeSchema } from './credential-schemas';
 import { PasscodeField } from './passcode-field';
 import { SubmitError } from './submit-error';
 

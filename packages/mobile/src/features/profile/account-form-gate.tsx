@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useAccountQuery } from '@/api/account';
 import type { Account } from '@/api/schema';
-import { QueryState } from '@/components/query-state';
+import { MissingDataState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { ScreenHeaderProps } from '@/components/screen-header';
 import { SignInGate } from '@/components/sign-in-gate';
@@ -22,9 +22,7 @@ export function AccountFormGate({ header, children }: AccountFormGateProps): Rea
   return (
     <Screen {...header} width="form">
       <SignInGate message="Sign in to manage your account.">
-        <QueryState query={query} skeleton={<RowsSkeleton count={4} />}>
-          {() => null}
-        </QueryState>
+        <MissingDataState query={query} skeleton={<RowsSkeleton count={4} />} />
       </SignInGate>
     </Screen>
   );

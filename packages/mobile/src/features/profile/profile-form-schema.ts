@@ -2,8 +2,7 @@ import { INDIAN_STATES, MAX_NAME_LENGTH, PLAYER_LEVELS, VISIBILITIES } from '@sh
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 import type { Account } from '@/api/schema';
-import { createTextSchema } from '@/components/form/field-schemas';
-import { usernameSchema } from '@/features/auth/credential-schemas';
+import { createTextSchema, usernameSchema } from '@/components/form/field-schemas';
 
 export const profileFormSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter your name.'),
