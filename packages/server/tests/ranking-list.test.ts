@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { acceptInvitation } from './support/entries';
 import { awardPlacings } from './support/rankings';
 import { useTestServer } from './support/use-test-server';
 import { createUser } from './support/users';
@@ -9,14 +10,15 @@ const sameer = await createUser(server, { name: 'Sameer' });
 const priya = await createUser(server, { name: 'Priya', city: 'Bengaluru', state: 'Karnataka' });
 const rohit = await createUser(server, { name: 'Rohit', city: 'Warangal', visibility: 'events' });
 const sneha = await createUser(server, { name: 'Sneha', visibility: 'private' });
-await awardPlacings(server, organiser, [
+const { results } = await awardPlacings(server, organiser, [
   ['champion', sameer],
   ['semifinal', priya],
   ['semifinal', rohit],
   ['participation', sneha],
 ]);
-// Accepting is the entries module's flow; these tests need only its result.
-await server.context.db.query('UPDATE entry_players SET is_accepted = true');
+for (const [index, player] of [sameer, priya, rohit, sneha].entries()) {
+  await acceptInvitation(player, results[index].entryId);
+}
 
 async function listRows(viewer, query = '') {
   const { body } = await viewer.get(`/rankings?level=Open&${query}`);
@@ -98,6 +100,18 @@ describe('visibility in GET /rankings', () => {
 
   it('shows a private player their own row', async () => {
     expect((await listRows(sneha)).at(-1).player).toMatchObject({ name: 'Sneha', isViewer: true });
+  });
+
+  it("keeps a deleted player on their city's board without a name", async () => {
+    const player = await createUser(server);
+    await awardPlacings(server, organiser, [['champion', player]], { level: 'Advanced' });
+    await player.delete('/me');
+    const { body } = await server.guest.get(
+      '/rankings?level=Advanced&state=Telangana&city=Hyderabad',
+    );
+    expect(body.items).toMatchObject([
+      { points: 100, player: { name: 'Deleted player', id: null } },
+    ]);
   });
 
   it("omits a hidden player's tournament count", async () => {
