@@ -1,6 +1,121 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Chip, ChipRow } from '@/components/chip';
+import { SearchField } from '@/components/form/search-field';
 import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { openNewGame } from '@/features/games/game-list';
+import { InboxButton } from '@/features/inbox/inbox-button';
+import { useTileUrl } from '@/features/map/map-queries';
+import { shadows } from '@/theme';
+import { Courts } from './courts';
+import { GameFilterChips, type GameChipFilter } from './game-filter-chips';
+import { LocationChip } from './location-chip';
+import { OpenGames } from './open-games';
+import { usePlayLocation } from './play-location';
+import { SearchResults } from './search-results';
+import type { SearchedPlace } from './searched-place';
 
-export function PlayScreen(): ReactElement {
-  return <Screen title="Play">{null}</Screen>;
+const TABS = [
+  { value: 'games', label: 'Games' },
+  { value: 'courts', label: 'Courts' },
+] as const;
+
+type PlayTab = (typeof TABS)[number]['value'];
+
+function selectTab(tab: PlayTab): void {
+  router.setParams({ tab });
 }
+
+export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
+  const location = usePlayLocation();
+  const tileUrl = useTileUrl();
+  const [text, setText] = useState('');
+  const [place, setPlace] = useState<SearchedPlace | null>(null);
+  const [filter, setFilter] = useState<GameChipFilter>({});
+  const [isMapShown, setIsMapShown] = useState(false);
+  const searchText = text.trim();
+  const isSearching = searchText !== '';
+  const isGamesTab = tab === 'games';
+
+  function selectPlace(nextPlace: SearchedPlace): void {
+    const { venue } = nextPlace;
+    Keyboard.dismiss();
+    if (venue?.isListed && !isGamesTab) return router.push(`/venues/${venue.id}`);
+    // A typed venue has games, but no courts to book.
+    if (venue) selectTab('games');
+    setPlace(nextPlace);
+    setText('');
+  }
+
+  const placeTitle = isGamesTab ? place?.title : place?.area || place?.city;
+  const controls = (
+    <>
+      <SegmentedControl options={TABS} value={tab} onChange={selectTab} />
+      {Boolean(isGamesTab || tileUrl || place) && (
+        <ChipRow>
+          {placeTitle !== undefined && (
+            <Chip
+              kind="button"
+              icon="close"
+              isSelected
+              title={placeTitle}
+              label={`Stop showing only ${placeTitle}`}
+              onPress={() => setPlace(null)}
+            />
+          )}
+          {isGamesTab && <GameFilterChips filter={filter} onChange={setFilter} />}
+          {!isGamesTab && tileUrl !== null && (
+            <>
+              <Chip icon="list" title="List" isSelected={!isMapShown} onPress={() => setIsMapShown(false)} />
+              <Chip icon="map" title="Map" isSelected={isMapShown} onPress={() => setIsMapShown(true)} />
+            </>
+          )}
+        </ChipRow>
+      )}
+    </>
+  );
+
+  // A new key starts the list at its top, and the map on the new place.
+  const scopeKey = JSON.stringify([location.isNearby, location.city, place]);
+  const list = isGamesTab ? (
+    <OpenGames key={scopeKey} location={location} place={place} filter={filter} onClearFilter={() => setFilter({})} />
+  ) : (
+    <Courts key={scopeKey} location={location} place={place} tileUrl={isMapShown ? tileUrl : null} />
+  );
+
+  return (
+    <Screen
+      title="Play"
+      isScrollable={false}
+      actions={
+        <>
+          <LocationChip location={location} onChange={() => setPlace(null)} />
+          <InboxButton />
+        </>
+      }
+      toolbar={
+        <>
+          <SearchField label="Search venue, city or area" value={text} onChangeText={setText} />
+          {!isSearching && controls}
+        </>
+      }
+      floatingAction={
+        isGamesTab &&
+        !isSearching && (
+          <Button icon="add" title="Create game" style={styles.floating} onPress={() => openNewGame(place?.venue?.id)} />
+        )
+      }
+    >
+      {isSearching ? (
+        <SearchResults text={searchText} preferredCity={location.city?.city} onSelect={selectPlace} />
+      ) : (
+        list
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ floating: { boxShadow: shadows.floating } });

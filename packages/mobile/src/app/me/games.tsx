@@ -1,0 +1,1 @@
+export { MyGamesScreen as default } from '@/features/games/my-games-screen';

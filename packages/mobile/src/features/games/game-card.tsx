@@ -1,0 +1,79 @@
+import { formatGameCost } from '@shuttle-adda/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { GameSummary } from '@/api/schema';
+import { Avatar } from '@/components/avatar';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { LevelTag, Tag } from '@/components/tag';
+import { Text } from '@/components/text';
+import { createStyles, radius, spacing } from '@/theme';
+import { describeDistance, DistanceLine } from './distance-line';
+import { describeGameTime, getGameStatusTag, ROLE_LABELS } from './game-labels';
+
+function PlayerAvatars({ game }: { game: GameSummary }): ReactElement {
+  const styles = useStyles();
+  const otherPlayerCount = game.playerCount - game.players.length;
+  return (
+    <Row gap="none">
+      {game.players.map((player, index) => (
+        <View key={index} style={[styles.avatar, index > 0 && styles.overlapping]}>
+          <Avatar player={player} size={28} />
+        </View>
+      ))}
+      {otherPlayerCount > 0 && (
+        <Text variant="tag" color="textSecondary" isTabular>{` +${otherPlayerCount}`}</Text>
+      )}
+    </Row>
+  );
+}
+
+export function GameCard({ game, now }: { game: GameSummary; now: Date }): ReactElement {
+  const styles = useStyles();
+  const { venue, distanceKm, level } = game;
+  const time = describeGameTime(game, now);
+  const cost = formatGameCost(game.costPerPlayerPaise);
+  const costUnit = game.costPerPlayerPaise > 0 ? 'per player' : 'to play';
+  const statusTag = getGameStatusTag(game, now);
+  const role = ROLE_LABELS[game.viewerRole];
+  const place = `${venue.name}, ${describeDistance(venue, distanceKm)}`;
+  const label = [time, place, level, `${cost} ${costUnit}`, statusTag.text, role];
+  return (
+    <Card label={label.filter(Boolean).join(', ')} onPress={() => router.push(`/games/${game.id}`)}>
+      <Row align="flex-start">
+        <Column gap="none" isFlexible>
+          {role && (
+            <Text variant="overline" color="primary">
+              {role}
+            </Text>
+          )}
+          <Text variant="cardTitle">{time}</Text>
+          <Text numberOfLines={2}>{venue.name}</Text>
+          <DistanceLine venue={venue} distanceKm={distanceKm} />
+        </Column>
+        <Column gap="none" align="flex-end">
+          <Text variant="heading" isTabular>
+            {cost}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {costUnit}
+          </Text>
+        </Column>
+      </Row>
+      <Row isWrapping>
+        <PlayerAvatars game={game} />
+        <Row isWrapping style={styles.tags}>
+          <LevelTag level={level} />
+          <Tag {...statusTag} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  avatar: { borderWidth: 2, borderColor: colors.surface, borderRadius: radius.full },
+  overlapping: { marginLeft: -spacing.xs - 2 },
+  tags: { marginLeft: 'auto', flexShrink: 1 },
+}));

@@ -1,0 +1,34 @@
+import {
+  formatGameTime,
+  formatPlacesLeft,
+  getGameStatus,
+  type GameStatus,
+} from '@shuttle-adda/domain';
+import type { GameSummary } from '@/api/schema';
+import type { TagProps } from '@/components/tag';
+
+type GameFacts = Pick<GameSummary, 'status' | 'startsAt' | 'durationMin' | 'slots' | 'playerCount'>;
+
+export const ROLE_LABELS = { host: 'Hosting', player: 'Joined', viewer: null } as const;
+
+export function describeGameTime(game: GameFacts, now?: Date): string {
+  return formatGameTime({ ...game, startsAt: new Date(game.startsAt) }, now);
+}
+
+/** A cached game may have started since the server described it. */
+export function getCurrentStatus(game: GameFacts, now: Date): GameStatus {
+  if (game.status === 'done') return 'done';
+  const isCancelled = game.status === 'cancelled';
+  return getGameStatus({ ...game, isCancelled, startsAt: new Date(game.startsAt) }, now);
+}
+
+export function getGameStatusTag(game: GameFacts, now: Date): TagProps {
+  const isLastSlot = game.slots - game.playerCount === 1;
+  const tags: Record<GameStatus, TagProps> = {
+    open: { text: formatPlacesLeft(game), tone: isLastSlot ? 'warning' : 'success' },
+    full: { text: 'Full' },
+    cancelled: { text: 'Cancelled', tone: 'danger' },
+    done: { text: 'Done' },
+  };
+  return tags[getCurrentStatus(game, now)];
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { PagedQuery } from '@/api/paging';
+import type { GameSummary } from '@/api/schema';
+import { runIfSignedIn } from '@/api/sign-in-guard';
+import { PagedList } from '@/components/paged-list';
+import { useNow } from '@/platform/use-now';
+import { GameCard } from './game-card';
+
+interface GameListProps {
+  query: PagedQuery<GameSummary>;
+  empty: ReactElement;
+  header?: ReactElement | null;
+}
+
+export function openNewGame(venueId?: string): void {
+  runIfSignedIn(() => router.push({ pathname: '/games/new', params: venueId ? { venueId } : {} }));
+}
+
+export function GameList(props: GameListProps): ReactElement {
+  const now = useNow();
+  return (
+    <PagedList
+      getKey={(game) => game.id}
+      renderItem={(game) => <GameCard game={game} now={now} />}
+      {...props}
+    />
+  );
+}

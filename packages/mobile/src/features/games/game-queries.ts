@@ -1,0 +1,92 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { api, unwrap } from '@/api/client';
+import { useIdempotencyKey } from '@/api/idempotency';
+import { usePagedQuery, type PagedQuery } from '@/api/paging';
+import { queryClient } from '@/api/query-client';
+import type { Game, GameInput, GameSummary, operations } from '@/api/schema';
+import type { Period } from '@/components/period-list-screen';
+import { getNearParameter } from '@/features/play/device-position';
+import { playSuccessHaptic } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
+
+type GameFilter = NonNullable<operations['listGames']['parameters']['query']>;
+
+const DETAIL_REFETCH_INTERVAL_MS = 30_000;
+const ACTION_MESSAGES = {
+  join: 'You are in. See you on court.',
+  leave: 'You left the game',
+  cancel: 'Game cancelled',
+};
+
+export const gameKeys = {
+  all: ['games'],
+  lists: ['games', 'list'],
+  detail: (id: string) => ['games', 'detail', id],
+};
+
+export function useGames(
+  filter: GameFilter,
+  { isNearby, isReady }: { isNearby: boolean; isReady: boolean },
+): PagedQuery<GameSummary> {
+  return usePagedQuery({
+    queryKey: [...gameKeys.lists, { ...filter, isNearby }],
+    enabled: isReady,
+    async fetchPage(cursor) {
+      const near = isNearby ? await getNearParameter(cursor) : undefined;
+      return unwrap(api.GET('/games', { params: { query: { ...filter, near, cursor } } }));
+    },
+  });
+}
+
+export function useJoinedGames(period: Period, enabled = true): PagedQuery<GameSummary> {
+  return usePagedQuery({
+    queryKey: [...gameKeys.lists, 'joined', period],
+    enabled,
+    fetchPage: (cursor) => unwrap(api.GET('/me/games', { params: { query: { period, cursor } } })),
+  });
+}
+
+export function useGame(id: string): UseQueryResult<Game> {
+  return useQuery({
+    queryKey: gameKeys.detail(id),
+    queryFn: () => unwrap(api.GET('/games/{id}', { params: { path: { id } } })),
+    refetchInterval: DETAIL_REFETCH_INTERVAL_MS,
+  });
+}
+
+function cacheGame(game: Game): void {
+  queryClient.setQueryData(gameKeys.detail(game.id), game);
+}
+
+/** Creates a game if `id` is undefined, and otherwise replaces that game's details. */
+export function useSaveGame(id: string | undefined): UseMutationResult<Game, Error, GameInput> {
+  const { header } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (body) =>
+      id
+        ? unwrap(api.PUT('/games/{id}', { params: { path: { id } }, body }))
+        : unwrap(api.POST('/games', { params: { header }, body })),
+    onSuccess: cacheGame,
+    meta: { invalidates: [gameKeys.all] },
+  });
+}
+
+export function useGameAction(
+  id: string,
+  action: keyof typeof ACTION_MESSAGES,
+): UseMutationResult<Game, Error, void> {
+  return useMutation({
+    mutationFn: () => unwrap(api.POST(`/games/{id}/${action}`, { params: { path: { id } } })),
+    onSuccess(game) {
+      cacheGame(game);
+      playSuccessHaptic();
+      showToast(ACTION_MESSAGES[action]);
+    },
+    meta: { invalidates: [gameKeys.all] },
+  });
+}

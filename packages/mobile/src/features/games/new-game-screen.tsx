@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useAccount } from '@/api/account';
+import type { VenueSummary } from '@/api/schema';
+import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
+import { useVenue } from '@/features/venues/venue-queries';
+import { GameForm } from './game-form';
+import { getNewGameValues, type GamePreset } from './game-form-values';
+
+function NewGameForm(props: GamePreset & { venue: VenueSummary | null }): ReactElement {
+  const level = useAccount()?.level ?? 'Intermediate';
+  return <GameForm defaultValues={getNewGameValues({ ...props, level })} />;
+}
+
+/** A venue that does not load, or is no longer listed, leaves the field empty. */
+function VenueGameForm({ venueId, ...preset }: GamePreset & { venueId: string }): ReactElement {
+  const { data: venue, isLoading, isFetched } = useVenue(venueId);
+  if (isLoading && !isFetched) {
+    return (
+      <Screen title="Create game" parentHref="/">
+        <CardsSkeleton />
+      </Screen>
+    );
+  }
+  const listedVenue = venue?.status === 'published' ? { ...venue, isListed: true } : null;
+  return <NewGameForm {...preset} venue={listedVenue} />;
+}
+
+export function NewGameScreen({ venueId, ...preset }: GamePreset & { venueId?: string }): ReactElement {
+  return venueId ? (
+    <VenueGameForm {...preset} venueId={venueId} />
+  ) : (
+    <NewGameForm {...preset} venue={null} />
+  );
+}

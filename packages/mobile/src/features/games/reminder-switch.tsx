@@ -1,0 +1,23 @@
+import { formatDuration, GAME_REMINDER_LEAD_MINUTES } from '@shuttle-adda/domain';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/card';
+import { SwitchField } from '@/components/form/inline-fields';
+import { requestReminderPermission } from './reminder-notifications';
+import { useReminderStore } from './reminder-store';
+
+async function setRemindersEnabled(shouldEnable: boolean): Promise<void> {
+  useReminderStore.setState({ isEnabled: shouldEnable && (await requestReminderPermission()) });
+}
+
+export function ReminderSwitch(): ReactElement {
+  return (
+    <Card>
+      <SwitchField
+        label="Game reminders"
+        hint={`On this phone, ${formatDuration(GAME_REMINDER_LEAD_MINUTES)} before each of your games`}
+        value={useReminderStore((state) => state.isEnabled)}
+        onChange={setRemindersEnabled}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+/** The web has no reminders to switch on. */
+export function ReminderSwitch(): null {
+  return null;
+}

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { useAccountQuery } from '@/api/account';
+import { queryClient } from '@/api/query-client';
+import type { City } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session-store';
+import { useIsHydrated } from '@/platform/use-is-hydrated';
+import { positionQueryOptions, requestLocationPermission } from './device-position';
+
+export type PlayCity = Pick<City, 'city' | 'state'>;
+
+interface LocationSettings {
+  sharing: 'unanswered' | 'shared' | 'declined';
+  /** `profile` follows the account's city, and `all` is all of India. */
+  cityChoice: PlayCity | 'profile' | 'all';
+}
+
+export const useLocationStore = create<LocationSettings>()(
+  persist((): LocationSettings => ({ sharing: 'unanswered', cityChoice: 'profile' }), {
+    name: 'play-location',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export async function shareLocation(): Promise<void> {
+  const isGranted = await requestLocationPermission().catch(() => false);
+  if (isGranted) void queryClient.resetQueries({ queryKey: positionQueryOptions.queryKey });
+  useLocationStore.setState({ sharing: isGranted ? 'shared' : 'declined' });
+}
+
+export function declineLocation(): void {
+  useLocationStore.setState({ sharing: 'declined' });
+}
+
+/** A chosen city replaces the device's position. */
+export function chooseCity(cityChoice: LocationSettings['cityChoice']): void {
+  useLocationStore.setState({ cityChoice, sharing: 'declined' });
+}
+
+export interface PlayLocation {
+  /** False until the stored settings and the account have been read. */
+  isReady: boolean;
+  isUnanswered: boolean;
+  /** Whether lists go by distance: location is shared, and reading it has not failed. */
+  isNearby: boolean;
+  city: PlayCity | null;
+  profileCity: PlayCity | null;
+}
+
+export function usePlayLocation(): PlayLocation {
+  const { sharing, cityChoice } = useLocationStore();
+  const isHydrated = useIsHydrated(useLocationStore);
+  const isShared = sharing === 'shared';
+  const { data: position } = useQuery({ ...positionQueryOptions, enabled: isShared });
+
+  const { data: account, isLoading, failureCount } = useAccountQuery();
+  const profileCity =
+    useIsSignedIn() && account?.city && account.state
+      ? { city: account.city, state: account.state }
+      : null;
+  const isAwaitingAccount = isLoading && failureCount === 0;
+
+  return {
+    isReady: isHydrated && !isAwaitingAccount,
+    isUnanswered: isHydrated && sharing === 'unanswered',
+    isNearby: isShared && position !== null,
+    city: typeof cityChoice === 'object' ? cityChoice : { profile: profileCity, all: null }[cityChoice],
+    profileCity,
+  };
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { PickerField } from '@/components/form/field';
+import { Column } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { formatLocality } from '@/features/venues/venue-labels';
+import { getListedVenueId, type ChosenVenue } from './chosen-venue';
+import { TypedVenueSheet, useTypedVenueForm } from './typed-venue-sheet';
+import { VenueListSheet } from './venue-list-sheet';
+
+interface VenueChoiceFieldProps {
+  value: ChosenVenue | null;
+  onChange: (venue: ChosenVenue) => void;
+  error?: string;
+}
+
+/** Picks a listed venue for a game or tournament, or takes one that is typed in. */
+export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldProps): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'list' | 'typed' | null>(null);
+  // The form outlives its sheet, so that closing the sheet loses no typed text.
+  const typedVenueForm = useTypedVenueForm(value);
+  const listedVenueId = getListedVenueId(value);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function selectVenue(venue: ChosenVenue): void {
+    closeSheet();
+    onChange(venue);
+  }
+
+  function openTypedVenueSheet(searchText: string): void {
+    if (searchText) typedVenueForm.setValue('name', searchText);
+    setOpenSheet('typed');
+  }
+
+  return (
+    <Column gap="sm">
+      <PickerField
+        label="Venue"
+        placeholder="Choose a venue"
+        valueText={value && `${value.name}, ${formatLocality(value)}`}
+        error={error}
+        onPress={() => setOpenSheet('list')}
+      />
+      <Notice
+        text="Choosing a venue does not reserve a court."
+        action={
+          <Button
+            variant="text"
+            isCompact
+            title="Book"
+            label="Book a court"
+            onPress={() => router.push(listedVenueId ? `/venues/${listedVenueId}` : '/?tab=courts')}
+          />
+        }
+      />
+      {openSheet === 'list' && (
+        <VenueListSheet
+          onSelect={selectVenue}
+          onTypeVenue={openTypedVenueSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'typed' && (
+        <TypedVenueSheet form={typedVenueForm} onSelect={selectVenue} onClose={closeSheet} />
+      )}
+    </Column>
+  );
+}
