@@ -1,0 +1,112 @@
+import type { Page } from '../../packages/server/src/http/pagination';
+import type { GameSummary } from '../../packages/server/src/modules/games/games.schemas';
+import type { ApiClient } from '../../packages/server/tests/support/api-client';
+import { createUser } from '../../packages/server/tests/support/users';
+import { getField, getText, pressButton, selectOption, selectTab } from '../support/locators';
+import {
+  captureFetchStates,
+  captureScreen,
+  captureState,
+  signInAsSeedUser,
+  test,
+} from '../support/screenshots';
+
+const IN_MADHAPUR = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 17.44, longitude: 78.385 },
+};
+
+async function findGameId(user: ApiClient, isMatch: (game: GameSummary) => boolean) {
+  const { body } = await user.get<Page<GameSummary>>('/games?limit=100');
+  return body.items.find(isMatch)!.id;
+}
+
+test('Play', async ({ server, openApp }) => {
+  const page = await openApp('/', await signInAsSeedUser(server, 'ananya'), IN_MADHAPUR);
+  await getText(page, 'per player').waitFor();
+  await captureState(page, 'play-prompt');
+  await pressButton(page, 'Share location');
+  await getText(page, / km$/).waitFor();
+  await captureScreen(page, 'play');
+  await pressButton(page, 'Location: Near me');
+  await captureState(page, 'play-location');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Level: Any');
+  await captureState(page, 'play-level');
+  await pressButton(page, 'Close');
+  await getField(page, 'Search venue, city or area').fill('hydrabad');
+  await getText(page, 'Cities and areas').waitFor();
+  await captureState(page, 'play-search');
+  await pressButton(page, 'Clear search');
+  await captureFetchStates(page, 'play');
+});
+
+test('courts', async ({ server, openApp }) => {
+  const page = await openApp('/', await signInAsSeedUser(server, 'ananya'), IN_MADHAPUR);
+  await selectTab(page, 'Courts');
+  await getText(page, 'an hour').waitFor();
+  await captureState(page, 'courts-by-city');
+  await pressButton(page, 'Share location');
+  await getText(page, / km$/).waitFor();
+  await captureScreen(page, 'courts');
+  await selectOption(page, 'Map');
+  await page.locator('.leaflet-marker-icon').first().click();
+  await captureScreen(page, 'courts-map');
+});
+
+test('game', async ({ server, openApp }) => {
+  const player = await signInAsSeedUser(server, 'ananya');
+  const id = await findGameId(player, (game) => game.status === 'open' && game.playerCount === 3 && game.viewerRole === 'viewer');
+  const page = await openApp(`/games/${id}`, player);
+  await getText(page, 'Join game').waitFor();
+  await captureScreen(page, 'game');
+  await pressButton(page, 'Join game');
+  await pressButton(page, 'Leave game');
+  await captureState(page, 'game-leave');
+  await pressButton(page, 'Stay');
+  await captureFetchStates(page, 'game');
+
+  const guestPage = await openApp(`/games/${id}`);
+  await getText(guestPage, 'This game is full').waitFor();
+  await captureState(guestPage, 'game-full');
+});
+
+test('hosting', async ({ server, openApp }) => {
+  const host = await signInAsSeedUser(server, 'ananya');
+  const page = await openApp('/games/new', host);
+  await getField(page, 'Cost per player').waitFor();
+  await captureScreen(page, 'game-new');
+  await pressButton(page, 'Create game');
+  await captureState(page, 'game-new-invalid');
+  await pressButton(page, 'Venue: Choose a venue');
+  await getText(page, /, Hyderabad$/).waitFor();
+  await captureState(page, 'venue-choice');
+  await pressButton(page, /^Type in a venue/);
+  await captureState(page, 'venue-choice-typed');
+
+  const id = await findGameId(host, (game) => game.viewerRole === 'host');
+  const hostPage = await openApp(`/games/${id}`, host);
+  await getText(hostPage, 'Hosting').waitFor();
+  await captureState(hostPage, 'game-hosted');
+  await pressButton(hostPage, 'Edit game');
+  await getField(hostPage, 'Cost per player').waitFor();
+  await captureScreen(hostPage, 'game-edit');
+});
+
+test('my games', async ({ server, openApp }) => {
+  const page = await openApp('/me/games', await signInAsSeedUser(server, 'ananya'));
+  await getText(page, 'Hosting').waitFor();
+  await captureScreen(page, 'my-games');
+  await captureFetchStates(page, 'my-games');
+});
+
+test('empty lists', async ({ server, openApp }) => {
+  const newcomer = await createUser(server, { city: 'Shillong', state: 'Meghalaya' });
+  const page = await openApp('/', newcomer);
+  await pressButton(page, 'Not now');
+  await getText(page, 'No open games in Shillong').waitFor();
+  await captureState(page, 'play-empty');
+  await page.goto('/app/me/games');
+  await getText(page, 'No games coming up').waitFor();
+  await captureState(page, 'my-games-empty');
+});
