@@ -5,7 +5,10 @@ import { pressButton, selectTab } from '../support/locators';
 
 const MYSURU = { city: 'Mysuru', state: 'Karnataka' } as const;
 
-test("with location denied, Courts lists the profile city's venues", async ({ server, openApp }) => {
+test("with location denied, Courts lists the profile city's venues", async ({
+  server,
+  openApp,
+}) => {
   const owner = await createUser(server);
   await createPublishedVenue(owner, { name: 'Agra Indoor', city: 'Agra', state: 'Uttar Pradesh' });
   await createPublishedVenue(owner, { name: 'Palace Courts', ...MYSURU });
@@ -15,7 +18,9 @@ test("with location denied, Courts lists the profile city's venues", async ({ se
   await expect(page.getByRole('button', { name: 'Share location' })).toBeHidden();
   await selectTab(page, 'Courts');
 
-  await expect(page.getByRole('button', { name: /an hour$/ }).first()).toContainText('Palace Courts');
+  await expect(page.getByRole('button', { name: /an hour$/ }).first()).toContainText(
+    'Palace Courts',
+  );
   await expect(page.getByRole('button', { name: 'Location: Mysuru' })).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

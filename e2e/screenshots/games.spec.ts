@@ -56,7 +56,10 @@ test('courts', async ({ server, openApp }) => {
 
 test('game', async ({ server, openApp }) => {
   const player = await signInAsSeedUser(server, 'ananya');
-  const id = await findGameId(player, (game) => game.status === 'open' && game.playerCount === 3 && game.viewerRole === 'viewer');
+  const id = await findGameId(
+    player,
+    (game) => game.status === 'open' && game.playerCount === 3 && game.viewerRole === 'viewer',
+  );
   const page = await openApp(`/games/${id}`, player);
   await getText(page, 'Join game').waitFor();
   await captureScreen(page, 'game');

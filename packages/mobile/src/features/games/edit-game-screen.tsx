@@ -13,7 +13,8 @@ export function EditGameScreen({ id }: { id: string }): ReactElement {
   const game = gameQuery.data;
   // Once open, the form stays, so that an expired session does not discard the input.
   const [isFormOpen, setIsFormOpen] = useState(false);
-  if (!isFormOpen && game?.viewerRole === 'host' && isGameUpcoming(game.status)) setIsFormOpen(true);
+  if (!isFormOpen && game?.viewerRole === 'host' && isGameUpcoming(game.status))
+    setIsFormOpen(true);
 
   if (game && isFormOpen) return <GameForm game={game} defaultValues={getGameValues(game)} />;
   return (

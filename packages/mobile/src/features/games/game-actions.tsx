@@ -48,7 +48,9 @@ function LeaveAction({ game }: { game: Game }): ReactElement {
     });
     if (isConfirmed) leaveGame();
   }
-  return <Button variant="tonal" title="Leave game" isLoading={isPending} onPress={confirmLeaving} />;
+  return (
+    <Button variant="tonal" title="Leave game" isLoading={isPending} onPress={confirmLeaving} />
+  );
 }
 
 function HostActions({ game }: { game: Game }): ReactElement {

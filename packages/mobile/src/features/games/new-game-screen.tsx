@@ -26,7 +26,10 @@ function VenueGameForm({ venueId, ...preset }: GamePreset & { venueId: string })
   return <NewGameForm {...preset} venue={listedVenue} />;
 }
 
-export function NewGameScreen({ venueId, ...preset }: GamePreset & { venueId?: string }): ReactElement {
+export function NewGameScreen({
+  venueId,
+  ...preset
+}: GamePreset & { venueId?: string }): ReactElement {
   return venueId ? (
     <VenueGameForm {...preset} venueId={venueId} />
   ) : (

@@ -9,7 +9,9 @@ const IDENTIFIER_PREFIX = 'game:';
 
 /** The game that a notification is a reminder of, or null for any other notification. */
 export function getReminderGameId({ identifier }: { identifier: string }): string | null {
-  return identifier.startsWith(IDENTIFIER_PREFIX) ? identifier.slice(IDENTIFIER_PREFIX.length) : null;
+  return identifier.startsWith(IDENTIFIER_PREFIX)
+    ? identifier.slice(IDENTIFIER_PREFIX.length)
+    : null;
 }
 
 export async function requestReminderPermission(): Promise<boolean> {
@@ -39,7 +41,11 @@ function createReminders(games: GameSummary[]): Notifications.NotificationReques
         title: `Badminton at ${formatTime(startsAt)}`,
         body: `${venue.name}, ${formatLocality(venue)}`,
       },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: CHANNEL_ID,
+      },
     };
   });
 }

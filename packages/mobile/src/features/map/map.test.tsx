@@ -118,7 +118,9 @@ describe('PinPicker', () => {
   const onChange = jest.fn();
 
   function renderPicker(position: typeof HYDERABAD | null = null) {
-    renderScreen(<PinPicker position={position} fallbackPosition={HYDERABAD} onChange={onChange} />);
+    renderScreen(
+      <PinPicker position={position} fallbackPosition={HYDERABAD} onChange={onChange} />,
+    );
   }
 
   it('reports the centre after a drag', async () => {

@@ -18,7 +18,12 @@ export function CourtCard({ venue }: { venue: VenueCard }): ReactElement {
   const { id, name, photoUrl, priceFromPaise, distanceKm } = venue;
   const courts = `${formatCount(venue.courtCount, 'court')} · ${formatSurfaces(venue.surfaces)}`;
   const price = priceFromPaise === null ? null : formatRupees(priceFromPaise);
-  const label = [name, describeDistance(venue, distanceKm), courts, price && `from ${price} an hour`];
+  const label = [
+    name,
+    describeDistance(venue, distanceKm),
+    courts,
+    price && `from ${price} an hour`,
+  ];
 
   function openVenue(): void {
     const params = distanceKm === null ? { id } : { id, distanceKm: distanceKm.toFixed(1) };
@@ -31,7 +36,13 @@ export function CourtCard({ venue }: { venue: VenueCard }): ReactElement {
         <View style={styles.photo}>
           <CourtLines variant="picture" />
           {photoUrl !== null && (
-            <RemoteImage path={photoUrl} label="" size="thumbnail" isPublic style={StyleSheet.absoluteFill} />
+            <RemoteImage
+              path={photoUrl}
+              label=""
+              size="thumbnail"
+              isPublic
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </View>
         <Column gap="none" isFlexible>

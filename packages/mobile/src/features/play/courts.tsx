@@ -56,7 +56,9 @@ export function Courts({ location, place, tileUrl }: CourtsProps): ReactElement 
         empty={
           <StateMessage
             icon="court"
-            title={place ? `No courts listed in ${place.area || place.city}` : 'No courts listed yet'}
+            title={
+              place ? `No courts listed in ${place.area || place.city}` : 'No courts listed yet'
+            }
             message="Run a badminton venue? List it, and players can book it here."
             action={{ title: 'List your venue', onPress: openNewVenue }}
           />

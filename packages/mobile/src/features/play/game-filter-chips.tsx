@@ -27,7 +27,11 @@ interface FilterProps {
   onChange: (filter: GameChipFilter) => void;
 }
 
-function LevelSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactElement {
+function LevelSheet({
+  filter,
+  onChange,
+  onClose,
+}: FilterProps & { onClose(): void }): ReactElement {
   const [level, setLevel] = useState(filter.level);
   function applyLevel(): void {
     onChange({ ...filter, level });
@@ -35,7 +39,12 @@ function LevelSheet({ filter, onChange, onClose }: FilterProps & { onClose(): vo
   }
   return (
     <Sheet title="Level" onClose={onClose} footer={<Button title="Apply" onPress={applyLevel} />}>
-      <ChoiceField label="Show games for" options={LEVEL_OPTIONS} value={level} onChange={setLevel} />
+      <ChoiceField
+        label="Show games for"
+        options={LEVEL_OPTIONS}
+        value={level}
+        onChange={setLevel}
+      />
     </Sheet>
   );
 }

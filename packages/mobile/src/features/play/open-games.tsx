@@ -27,7 +27,12 @@ function refetchStaleLists(): void {
   );
 }
 
-export function OpenGames({ location, place, filter, onClearFilter }: OpenGamesProps): ReactElement {
+export function OpenGames({
+  location,
+  place,
+  filter,
+  onClearFilter,
+}: OpenGamesProps): ReactElement {
   const { dayOffset, level } = filter;
   const today = getIndiaDate(useNow());
   const city = location.isNearby ? null : location.city;
@@ -51,7 +56,9 @@ export function OpenGames({ location, place, filter, onClearFilter }: OpenGamesP
     ) : (
       <StateMessage
         icon="shuttle"
-        title={placeName ? `No open games ${venue ? 'at' : 'in'} ${placeName}` : 'No open games yet'}
+        title={
+          placeName ? `No open games ${venue ? 'at' : 'in'} ${placeName}` : 'No open games yet'
+        }
         message="Host one, and players nearby can join you."
         action={{ title: 'Host a game', onPress: () => openNewGame(venue?.id) }}
       />

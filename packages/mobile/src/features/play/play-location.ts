@@ -67,7 +67,8 @@ export function usePlayLocation(): PlayLocation {
     isReady: isHydrated && !isAwaitingAccount,
     isUnanswered: isHydrated && sharing === 'unanswered',
     isNearby: isShared && position !== null,
-    city: typeof cityChoice === 'object' ? cityChoice : { profile: profileCity, all: null }[cityChoice],
+    city:
+      typeof cityChoice === 'object' ? cityChoice : { profile: profileCity, all: null }[cityChoice],
     profileCity,
   };
 }

@@ -42,7 +42,9 @@ beforeEach(() => {
   });
   mockApi({
     'GET /games': ({ query }) =>
-      buildPage(query.level === 'Elite' ? [] : [buildGame({ distanceKm: query.near ? 1.2 : null })]),
+      buildPage(
+        query.level === 'Elite' ? [] : [buildGame({ distanceKm: query.near ? 1.2 : null })],
+      ),
     'GET /venues': buildPage([buildVenueCard(), puneVenue]),
     'GET /search': { places: [MADHAPUR], venues: [buildVenueSummary()], isApproximate: false },
     'GET /cities': [{ city: 'Pune', state: 'Maharashtra', latitude: 18.5, longitude: 73.9 }],

@@ -69,8 +69,18 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
           {isGamesTab && <GameFilterChips filter={filter} onChange={setFilter} />}
           {!isGamesTab && tileUrl !== null && (
             <>
-              <Chip icon="list" title="List" isSelected={!isMapShown} onPress={() => setIsMapShown(false)} />
-              <Chip icon="map" title="Map" isSelected={isMapShown} onPress={() => setIsMapShown(true)} />
+              <Chip
+                icon="list"
+                title="List"
+                isSelected={!isMapShown}
+                onPress={() => setIsMapShown(false)}
+              />
+              <Chip
+                icon="map"
+                title="Map"
+                isSelected={isMapShown}
+                onPress={() => setIsMapShown(true)}
+              />
             </>
           )}
         </ChipRow>
@@ -81,9 +91,20 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
   // A new key starts the list at its top, and the map on the new place.
   const scopeKey = JSON.stringify([location.isNearby, location.city, place]);
   const list = isGamesTab ? (
-    <OpenGames key={scopeKey} location={location} place={place} filter={filter} onClearFilter={() => setFilter({})} />
+    <OpenGames
+      key={scopeKey}
+      location={location}
+      place={place}
+      filter={filter}
+      onClearFilter={() => setFilter({})}
+    />
   ) : (
-    <Courts key={scopeKey} location={location} place={place} tileUrl={isMapShown ? tileUrl : null} />
+    <Courts
+      key={scopeKey}
+      location={location}
+      place={place}
+      tileUrl={isMapShown ? tileUrl : null}
+    />
   );
 
   return (
@@ -105,12 +126,21 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
       floatingAction={
         isGamesTab &&
         !isSearching && (
-          <Button icon="add" title="Create game" style={styles.floating} onPress={() => openNewGame(place?.venue?.id)} />
+          <Button
+            icon="add"
+            title="Create game"
+            style={styles.floating}
+            onPress={() => openNewGame(place?.venue?.id)}
+          />
         )
       }
     >
       {isSearching ? (
-        <SearchResults text={searchText} preferredCity={location.city?.city} onSelect={selectPlace} />
+        <SearchResults
+          text={searchText}
+          preferredCity={location.city?.city}
+          onSelect={selectPlace}
+        />
       ) : (
         list
       )}

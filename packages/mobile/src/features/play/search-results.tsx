@@ -17,7 +17,10 @@ interface SearchResultsProps {
   onSelect: (place: SearchedPlace) => void;
 }
 
-function Matches({ results, onSelect }: { results: Results } & Pick<SearchResultsProps, 'onSelect'>): ReactElement {
+function Matches({
+  results,
+  onSelect,
+}: { results: Results } & Pick<SearchResultsProps, 'onSelect'>): ReactElement {
   const { places, venues, isApproximate } = results;
   if (places.length + venues.length === 0) {
     return (
