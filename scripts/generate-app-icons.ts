@@ -4,13 +4,14 @@ import { BRAND_PATHS, BRAND_ROTATION } from '../packages/mobile/src/components/b
 import { palette } from '../packages/mobile/src/theme/palette';
 
 const ICONS = [
-  { fileName: 'icon.png', size: 1024, padding: 12, cornerRadius: 0 },
-  { fileName: 'favicon.png', size: 96, padding: 6, cornerRadius: 16 },
-  { fileName: 'adaptive-icon.png', size: 1024, padding: 26, cornerRadius: null },
-  { fileName: 'notification-icon.png', size: 96, padding: 0, cornerRadius: null },
+  { path: 'assets/icon.png', size: 1024, padding: 12, cornerRadius: 0 },
+  { path: 'assets/favicon.png', size: 96, padding: 6, cornerRadius: 16 },
+  { path: 'assets/adaptive-icon.png', size: 1024, padding: 26, cornerRadius: null },
+  { path: 'assets/notification-icon.png', size: 96, padding: 0, cornerRadius: null },
+  { path: 'public/link-preview.png', size: 400, padding: 12, cornerRadius: 0 },
 ];
 
-for (const { fileName, size, padding, cornerRadius } of ICONS) {
+for (const { path, size, padding, cornerRadius } of ICONS) {
   const side = 64 + 2 * padding;
   const background = `<linearGradient id="hero" x2="1" y2="1"><stop stop-color="${palette.teal900}"/><stop offset="1" stop-color="${palette.teal700}"/></linearGradient>
     <rect width="${side}" height="${side}" rx="${cornerRadius}" fill="url(#hero)"/>`;
@@ -18,7 +19,7 @@ for (const { fileName, size, padding, cornerRadius } of ICONS) {
     ${cornerRadius === null ? '' : background}
     <path fill="white" transform="translate(${padding} ${padding}) ${BRAND_ROTATION}" d="${BRAND_PATHS.join('')}"/></svg>`;
   const outputPath = fileURLToPath(
-    new URL(`../packages/mobile/assets/${fileName}`, import.meta.url),
+    new URL(`../packages/mobile/${path}`, import.meta.url),
   );
   await sharp(Buffer.from(svg)).png().toFile(outputPath);
 }

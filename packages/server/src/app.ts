@@ -20,7 +20,7 @@ export function createApp(context: Context): Express {
   app.use(cors({ origin: settings.corsOrigins, maxAge: 7200 }));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   for (const route of routes) app[route.method](route.path, createRequestHandler(context, route));
-  if (settings.webDirectory) app.use(createWebAppRouter(settings.webDirectory));
+  if (settings.webDirectory) app.use(createWebAppRouter(context, settings.webDirectory));
   app.use(() => {
     throw new NotFoundError('page');
   });

@@ -26,6 +26,9 @@ export interface Settings {
   google: GoogleSettings | null;
   /** A URL with `{z}`, `{x}` and `{y}`, or null if no map is configured. */
   mapTileUrl: string | null;
+  /** The signing identities with which the phone apps may open shared links. */
+  androidCertificateFingerprint?: string;
+  appleTeamId?: string;
 }
 
 /** What every service receives. Inside a transaction, `db` is that transaction's connection. */

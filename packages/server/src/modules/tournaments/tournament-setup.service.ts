@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { createOnce, type Creator } from '../../database/idempotency';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError, InvalidFieldsError } from '../../http/errors';
+import { callNextMatches } from '../schedule/court-queue.service';
 import { resolveVenueChoice } from '../venues/venue-choice.service';
 import { replaceCategories } from './categories.service';
 import { lockOwnTournament } from './tournament-access.service';
@@ -62,6 +63,7 @@ export function updateTournament(
     await queries.replaceCourts(context.db, tournamentId, input.courtNames);
     await replaceCategories(context, tournamentId, input.categories);
     await publishTournamentChange(context, tournamentId);
+    await callNextMatches(context, tournamentId);
   });
 }
 
