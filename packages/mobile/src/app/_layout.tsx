@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScoringSync } from '@/features/court-mode/scoring-sync';
+import { PaymentResume } from '@/features/entries/payment-resume';
 import { CallBanner } from '@/features/schedule/call-banner';
 import { AppProviders } from '@/features/shell/app-providers';
 
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }} />
       <CallBanner />
       <ScoringSync />
+      <PaymentResume />
     </AppProviders>
   );
 }

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack } from '@/platform/navigation';
+import { useHardwareBack } from '@/platform/use-hardware-back';
 import { spacing } from '@/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -24,6 +25,7 @@ export function ScreenHeader({
   onBack,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  useHardwareBack(onBack);
   return (
     <Row gap="xs" style={[styles.header, parentHref !== undefined && styles.withBack]}>
       {parentHref && (

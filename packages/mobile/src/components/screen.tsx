@@ -23,6 +23,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False when the content scrolls by itself. It then gets no padding. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** The content scrolls back to the top when this changes, as between the steps of a form. */
+  scrollKey?: string;
   width?: keyof typeof MAX_WIDTHS;
   children: ReactNode;
 }
@@ -34,7 +36,7 @@ export function Screen(props: ScreenProps): ReactElement {
     floatingAction,
     isScrollable = true,
     onRefresh,
-    width = 'content',
+    scrollKey, width = 'content',
     children,
     ...header
   } = props;
@@ -47,7 +49,7 @@ export function Screen(props: ScreenProps): ReactElement {
   // Below a tab, the tab bar covers the bottom inset.
   const bottomInset = header.parentHref ? insets.bottom : 0;
   const body = isScrollable ? (
-    <ScrollBody onRefresh={onRefresh} keyboardOffset={footer ? footerHeight : 0}>
+    <ScrollBody key={scrollKey} onRefresh={onRefresh} keyboardOffset={footer ? footerHeight : 0}>
       {children}
     </ScrollBody>
   ) : (

@@ -6,8 +6,9 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ContextType, type ReactElement } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/platform/use-hardware-back';
 import { createStyles, radius, spacing } from '@/theme';
 import { SheetHeader, TextInputContext, useCloseOnBlur, type SheetProps } from './sheet-parts';
 
@@ -33,6 +34,7 @@ export function Sheet({
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   useCloseOnBlur(onClose);
+  useHardwareBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -43,13 +45,7 @@ export function Sheet({
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  
 
   // The modal also reports the dismissal that follows unmounting, when another sheet may be open.
   function handleDismiss(): void {

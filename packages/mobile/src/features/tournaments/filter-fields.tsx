@@ -1,7 +1,6 @@
 import {
   addDays,
   CATEGORY_LEVELS,
-  CATEGORY_TYPES,
   getIndiaDate,
   getWeekday,
 } from '@shuttle-adda/domain';
@@ -12,7 +11,7 @@ import { DateField } from '@/components/form/date-time-fields';
 import { Column, Row } from '@/components/layout';
 import { createOptions } from '@/components/option';
 import { describeFee, describePrize, type FilterGroup } from './filter-labels';
-import { CATEGORY_TYPE_LABELS } from './tournament-labels';
+import { CATEGORY_TYPE_OPTIONS } from './tournament-labels';
 import type { TournamentFilter } from './tournament-queries';
 
 interface FilterFieldsProps {
@@ -78,10 +77,6 @@ function DateFields({ draft, onChange }: FilterFieldsProps): ReactElement {
 }
 
 function CategoryFields({ draft, onChange }: FilterFieldsProps): ReactElement {
-  const typeOptions = CATEGORY_TYPES.map((value) => ({
-    value,
-    label: CATEGORY_TYPE_LABELS[value],
-  }));
   return (
     <>
       <ChoiceField
@@ -92,7 +87,7 @@ function CategoryFields({ draft, onChange }: FilterFieldsProps): ReactElement {
       />
       <ChoiceField
         label="Type"
-        options={[ANY_OPTION, ...typeOptions]}
+        options={[ANY_OPTION, ...CATEGORY_TYPE_OPTIONS]}
         value={draft.type}
         onChange={(type) => onChange({ type })}
       />

@@ -1,6 +1,5 @@
 import {
-  formatRupees,
-  sumBy,
+  CATEGORY_TYPES, formatRupees, sumBy,
   type CategoryFormat,
   type CategoryType,
   type TournamentStatus,
@@ -14,6 +13,8 @@ export const CATEGORY_TYPE_LABELS: Record<CategoryType, string> = {
   singles: 'Singles',
   doubles: 'Doubles',
 };
+
+export const CATEGORY_TYPE_OPTIONS = CATEGORY_TYPES.map((value) => ({ value, label: CATEGORY_TYPE_LABELS[value] }));
 
 export const CATEGORY_FORMAT_LABELS: Record<CategoryFormat, string> = {
   groupsKnockout: 'Groups, then knockout',

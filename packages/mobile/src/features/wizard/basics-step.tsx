@@ -1,0 +1,67 @@
+import { getIndiaDate, MAX_TOURNAMENT_COURTS } from '@shuttle-adda/domain';
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+
+import { DateField } from '@/components/form/date-time-fields';
+import { StepperField } from '@/components/form/inline-fields';
+import { AMOUNT_INPUT, FormTextField, IDENTIFIER_INPUT } from '@/components/form/text-field';
+import { Column, Row } from '@/components/layout';
+import { getListedVenueId, type ChosenVenue } from '@/features/venue-choice/chosen-venue';
+import { VenueChoiceField } from '@/features/venue-choice/venue-choice-field';
+
+import { fetchCourtNames } from './venue-courts';
+import { resizeCourtNames, type WizardForm } from './wizard-form';
+
+function DateFields({ form: { control, getValues, setValue } }: { form: WizardForm }): ReactElement {
+  const startDate = useWatch({ control, name: 'startDate' });
+  function changeStartDate(date: string): void {
+    const { startDate, endDate } = getValues();
+    if (endDate < date || endDate === startDate) setValue('endDate', date);
+    setValue('startDate', date, { shouldDirty: true });
+  }
+  return (
+    <Row gap="md" align="flex-start">
+      <Column isFlexible>
+        <Controller control={control} name="startDate" render={({ field, fieldState }) => (
+          <DateField label="First day" value={field.value} minDate={getIndiaDate(new Date())} onChange={changeStartDate} error={fieldState.error?.message} />
+        )} />
+      </Column>
+      <Column isFlexible>
+        <Controller control={control} name="endDate" render={({ field, fieldState }) => (
+          <DateField label="Last day" value={field.value} minDate={startDate} onChange={field.onChange} error={fieldState.error?.message} />
+        )} />
+      </Column>
+    </Row>
+  );
+}
+
+export function BasicsStep({ form }: { form: WizardForm }): ReactElement {
+  const { control, setValue } = form;
+
+  async function adoptCourts(venue: ChosenVenue): Promise<void> {
+    const venueId = getListedVenueId(venue);
+    // Without a connection the courts stay as they are, and can be counted by hand.
+    const courtNames = venueId ? await fetchCourtNames(venueId).catch(() => []) : [];
+    if (courtNames.length > 0) setValue('courtNames', courtNames);
+  }
+
+  return (
+    <Column gap="lg">
+      <FormTextField control={control} name="name" label="Tournament name" placeholder="Republic Day Cup" autoCapitalize="words" />
+      <DateFields form={form} />
+      <Controller control={control} name="venue" render={({ field, fieldState }) => (
+        <VenueChoiceField value={field.value} error={fieldState.error?.message} onChange={(venue) => {
+          field.onChange(venue);
+          void adoptCourts(venue);
+        }} />
+      )} />
+      <Controller control={control} name="courtNames" render={({ field, fieldState }) => (
+        <StepperField label="Courts" hint={field.value.join(', ')} error={fieldState.error?.message} value={field.value.length} min={1} max={MAX_TOURNAMENT_COURTS}
+          onChange={(courtCount) => field.onChange(resizeCourtNames(field.value, courtCount))} />
+      )} />
+      <FormTextField control={control} name="upiId" label="UPI ID" placeholder="name@bank" hint="Entry fees go straight to this ID. A free tournament needs none." inputMode="email" {...IDENTIFIER_INPUT} />
+      <FormTextField control={control} name="prizePaise" label="Total prize money (optional)" hint="Players can filter tournaments by this amount." {...AMOUNT_INPUT} />
+      <FormTextField control={control} name="prizeText" label="Prizes (optional)" placeholder="Trophies for winners and runners-up" multiline />
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ApiError } from '@/api/errors';
+import type { Tournament, TournamentInput } from '@/api/schema';
+import { createSubmitHandler } from '@/components/form/submit-handler';
+import { useLeaveGuard } from '@/components/form/use-leave-guard';
+import { useChangeTournamentStatus, useSaveTournament } from '@/features/tournaments/tournament-queries';
+import { goBack } from '@/platform/navigation';
+import { showToast } from '@/platform/toast';
+import { createWizardValues, wizardSchema, type WizardForm } from './wizard-form';
+
+export const STEP_TITLES = ['Basics', 'Categories', 'Format', 'Scoring', 'Review'] as const;
+export type Step = (typeof STEP_TITLES)[number];
+
+interface Wizard {
+  form: WizardForm;
+  step: Step;
+  setStep(step: Step): void;
+  /** Null until the first step is saved. */
+  tournamentId: string | null;
+  isDraft: boolean;
+  isSaving: boolean;
+  submitStep(): void;
+  allowLeaving(): void;
+}
+
+function getFormPath(apiPath: string): string {
+  return apiPath.replace(/^(venue|courtNames)\..*/, '$1');
+}
+
+function findStepOfError(error: unknown): Step | undefined {
+  const [apiPath] = error instanceof ApiError ? Object.keys(error.fields) : [];
+  if (!apiPath) return undefined;
+  return apiPath.startsWith('categories') ? 'Categories' : 'Basics';
+}
+
+/** A draft is saved after every step. A published tournament changes only at the last one. */
+export function useWizard(tournament?: Tournament): Wizard {
+  const form = useForm({ resolver: zodResolver(wizardSchema), defaultValues: createWizardValues(tournament) });
+  const [step, setStep] = useState<Step>('Basics');
+  const [tournamentId, setTournamentId] = useState(tournament?.id ?? null);
+  const [isDraft] = useState(!tournament || tournament.status === 'draft');
+  const saveTournament = useSaveTournament();
+  const changeStatus = useChangeTournamentStatus();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  async function save(body: TournamentInput): Promise<string> {
+    const saved = await saveTournament.mutateAsync({ id: tournamentId, body });
+    const { venue, categories } = createWizardValues(saved);
+    form.reset({ ...form.getValues(), venue, categories });
+    setTournamentId(saved.id);
+    return saved.id;
+  }
+
+  async function finish(body: TournamentInput): Promise<void> {
+    const id = await save(body);
+    if (isDraft) await changeStatus.mutateAsync({ id, status: 'open' });
+    allowLeaving();
+    showToast(isDraft ? 'Published. Entries are open.' : 'Changes saved');
+    if (isDraft) router.replace(`/tournaments/${id}`);
+    else goBack(`/tournaments/${id}`);
+  }
+
+  async function advance(body: TournamentInput): Promise<void> {
+    if (step === 'Categories' && !body.categories?.length) {
+      form.setError('categories', { message: 'Add at least one category.' });
+      return;
+    }
+    const nextStep = STEP_TITLES[STEP_TITLES.indexOf(step) + 1];
+    if (!nextStep) return finish(body);
+    if (isDraft && form.formState.isDirty) await save(body);
+    setStep(nextStep);
+  }
+
+  const submitStep = createSubmitHandler(
+    form,
+    (body) =>
+      advance(body).catch((error: unknown) => {
+        setStep(findStepOfError(error) ?? step);
+        throw error;
+      }),
+    getFormPath,
+  );
+
+  return { form, step, setStep, tournamentId, isDraft, isSaving: saveTournament.isPending || changeStatus.isPending, submitStep, allowLeaving };
+}
