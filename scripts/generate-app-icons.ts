@@ -18,8 +18,6 @@ for (const { path, size, padding, cornerRadius } of ICONS) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${side} ${side}">
     ${cornerRadius === null ? '' : background}
     <path fill="white" transform="translate(${padding} ${padding}) ${BRAND_ROTATION}" d="${BRAND_PATHS.join('')}"/></svg>`;
-  const outputPath = fileURLToPath(
-    new URL(`../packages/mobile/${path}`, import.meta.url),
-  );
+  const outputPath = fileURLToPath(new URL(`../packages/mobile/${path}`, import.meta.url));
   await sharp(Buffer.from(svg)).png().toFile(outputPath);
 }

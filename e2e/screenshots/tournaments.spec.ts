@@ -1,5 +1,14 @@
-import { pressButton } from '../support/locators';
-import { captureFetchStates, captureScreen, captureState, test } from '../support/screenshots';
+import { randomUUID } from 'node:crypto';
+import { createApiClient, type ApiClient } from '../../packages/server/tests/support/api-client';
+import { getText, pressButton } from '../support/locators';
+import {
+  captureFetchStates,
+  captureScreen,
+  captureState,
+  signInAsSeedUser,
+  test,
+} from '../support/screenshots';
+import { advanceToStep, fillBasics } from '../support/wizard';
 
 test('tournament list', async ({ openApp }) => {
   const page = await openApp('/tournaments');
@@ -13,4 +22,94 @@ test('tournament list', async ({ openApp }) => {
     await pressButton(page, 'Close');
   }
   await captureFetchStates(page, 'tournaments');
+});
+
+async function findTournamentId(client: ApiClient, namePrefix: string): Promise<string> {
+  const { body } = await client.get<{ items: { id: string; name: string }[] }>('/tournaments');
+  return body.items.find(({ name }) => name.startsWith(namePrefix))!.id;
+}
+
+test('tournament', async ({ server, openApp }) => {
+  const player = await signInAsSeedUser(server, 'ananya');
+  const page = await openApp(`/tournaments/${await findTournamentId(player, 'Golconda')}`, player);
+  await getText(page, 'places taken').waitFor();
+  await captureScreen(page, 'tournament');
+  await captureFetchStates(page, 'tournament');
+
+  const livePage = await openApp(
+    `/tournaments/${await findTournamentId(player, 'Deccan')}`,
+    player,
+  );
+  await getText(livePage, 'places taken').waitFor();
+  await captureScreen(livePage, 'tournament-live');
+
+  const missingPage = await openApp(`/tournaments/${randomUUID()}`);
+  await getText(missingPage, 'Not found').waitFor();
+  await captureState(missingPage, 'tournament-not-found');
+});
+
+test('organiser desk', async ({ server, openApp }) => {
+  const organiser = await signInAsSeedUser(server, 'ravi');
+  const deskPath = `/tournaments/${await findTournamentId(organiser, 'Deccan')}/desk?tab=staff`;
+  const page = await openApp(deskPath, organiser);
+  await getText(page, 'Meena').waitFor();
+  await captureScreen(page, 'desk-staff');
+  await pressButton(page, 'Tournament actions');
+  await captureState(page, 'desk-menu');
+  await pressButton(page, 'Print or export');
+  await captureState(page, 'desk-exports');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Tournament actions');
+  await pressButton(page, 'Cancel tournament');
+  await captureState(page, 'desk-cancel');
+
+  const guestPage = await openApp(deskPath);
+  await getText(guestPage, 'Sign in to continue').waitFor();
+  await captureState(guestPage, 'desk-signed-out');
+  const playerPage = await openApp(deskPath, await signInAsSeedUser(server, 'ananya'));
+  await getText(playerPage, 'You do not have access').waitFor();
+  await captureState(playerPage, 'desk-not-allowed');
+});
+
+test('my tournaments', async ({ server, openApp }) => {
+  const page = await openApp('/me/tournaments', await signInAsSeedUser(server, 'ravi'));
+  await getText(page, 'Draft').waitFor();
+  await captureScreen(page, 'my-tournaments');
+  await captureFetchStates(page, 'my-tournaments');
+  const emptyPage = await openApp('/me/tournaments', await signInAsSeedUser(server, 'meena'));
+  await getText(emptyPage, 'You have not run').waitFor();
+  await captureState(emptyPage, 'my-tournaments-empty');
+});
+
+test('wizard', async ({ server, openApp }) => {
+  const page = await openApp('/tournaments/new', await signInAsSeedUser(server, 'suresh'));
+  await pressButton(page, 'Next');
+  await captureState(page, 'wizard-errors');
+  await fillBasics(page, 'Monsoon Masters');
+  await captureScreen(page, 'wizard-basics');
+  await advanceToStep(page, 'Categories');
+  await pressButton(page, 'Add a category');
+  await captureState(page, 'wizard-category-sheet');
+  await pressButton(page, 'Save category');
+  await captureScreen(page, 'wizard-categories');
+  await advanceToStep(page, 'Format');
+  await captureScreen(page, 'wizard-format');
+  await advanceToStep(page, 'Scoring');
+  await captureScreen(page, 'wizard-scoring');
+  await pressButton(page, /^Final,/);
+  await captureState(page, 'wizard-round-sheet');
+  await pressButton(page, 'Save round');
+  await advanceToStep(page, 'Review');
+  await captureScreen(page, 'wizard-review');
+});
+
+test('printed sheets', async ({ server, page }) => {
+  const tournamentId = await findTournamentId(createApiClient(server.url), 'Deccan');
+  // The printable width of A4 at 96 pixels an inch.
+  await page.setViewportSize({ width: 703, height: 1032 });
+  for (const sheet of ['pools', 'brackets', 'order-of-play']) {
+    await page.goto(`${server.url}/tournaments/${tournamentId}/sheets/${sheet}`);
+    await page.screenshot({ path: `screenshots/sheet-${sheet}.png`, fullPage: true });
+    await page.pdf({ path: `screenshots/sheet-${sheet}.pdf`, preferCSSPageSize: true });
+  }
 });

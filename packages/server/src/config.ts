@@ -14,13 +14,20 @@ const environmentSchema = z.object({
   TRUSTED_PROXY_COUNT: z.string().transform(Number).pipe(z.int().min(0)),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
-  CORS_ORIGINS: z.string().transform((list) => list.split(',').map((origin) => origin.trim())).pipe(z.array(originSchema)).default([]),
+  CORS_ORIGINS: z
+    .string()
+    .transform((list) => list.split(',').map((origin) => origin.trim()))
+    .pipe(z.array(originSchema))
+    .default([]),
   WEB_DIRECTORY: z.string().optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
-  MAPBOX_PUBLIC_TOKEN: z.string().regex(/^pk\.[\w.-]+$/, 'must be a public token (pk.…), since the app receives it').optional(),
+  MAPBOX_PUBLIC_TOKEN: z
+    .string()
+    .regex(/^pk\.[\w.-]+$/, 'must be a public token (pk.…), since the app receives it')
+    .optional(),
   ANDROID_CERTIFICATE_FINGERPRINT: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
 });
@@ -39,9 +46,12 @@ export interface Config {
 /** Exits with the name of each missing or invalid variable. Values are never printed. */
 function parseEnvironment<Output>(schema: z.ZodType<Output>): Output {
   const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
-  const result = schema.safeParse(variables, { error: ({ input }) => (input === undefined ? 'is not set' : undefined) });
+  const result = schema.safeParse(variables, {
+    error: ({ input }) => (input === undefined ? 'is not set' : undefined),
+  });
   if (result.success) return result.data;
-  for (const issue of result.error.issues) console.error(`${String(issue.path[0])}: ${issue.message}`);
+  for (const issue of result.error.issues)
+    console.error(`${String(issue.path[0])}: ${issue.message}`);
   process.exit(1);
 }
 
@@ -52,7 +62,11 @@ function createGoogleSettings(environment: Environment): GoogleSettings | null {
     android: environment.GOOGLE_ANDROID_CLIENT_ID ?? null,
   };
   if (!Object.values(clientIds).some(Boolean)) return null;
-  return { authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth', tokenEndpoint: 'https://oauth2.googleapis.com/token', clientIds };
+  return {
+    authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+    tokenEndpoint: 'https://oauth2.googleapis.com/token',
+    clientIds,
+  };
 }
 
 export function readDatabaseUrl(): string {

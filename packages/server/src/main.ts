@@ -14,7 +14,11 @@ const logger = createLogger(logLevel);
 getCityList();
 
 const server = await startServer({
-  databaseUrl, port, host, settings, logger,
+  databaseUrl,
+  port,
+  host,
+  settings,
+  logger,
   clock: systemClock,
   mailer: createSmtpMailer(smtpUrl, mailFrom),
   googleVerifier: createGoogleVerifier(GOOGLE_PROVIDER),

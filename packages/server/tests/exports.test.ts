@@ -18,8 +18,12 @@ async function exportEntryRow(playerName: string) {
 describe('CSV exports', () => {
   it('starts with a UTF-8 byte order mark', async () => {
     const { id } = await createTournament(organiser);
-    const response = await fetch(`${server.url}/tournaments/${id}/entries.csv`, { headers: { authorization: `Bearer ${organiser.token}` } });
-    expect([...new Uint8Array(await response.arrayBuffer()).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+    const response = await fetch(`${server.url}/tournaments/${id}/entries.csv`, {
+      headers: { authorization: `Bearer ${organiser.token}` },
+    });
+    expect([...new Uint8Array(await response.arrayBuffer()).slice(0, 3)]).toEqual([
+      0xef, 0xbb, 0xbf,
+    ]);
   });
 
   it.each(['प्रिया', 'முருகன்', "D'Souza"])('keeps the name %s unchanged', async (name) => {
@@ -32,12 +36,18 @@ describe('CSV exports', () => {
 
   it('writes a numeric reference as text', async () => {
     const { id, categories } = await createTournament(organiser);
-    await createSubmittedEntry(await createUser(server), categories[0].id, { txnRef: '401522338871' });
-    expect((await organiser.get(`/tournaments/${id}/entries.csv`)).body).toContain(',Ref 401522338871,');
+    await createSubmittedEntry(await createUser(server), categories[0].id, {
+      txnRef: '401522338871',
+    });
+    expect((await organiser.get(`/tournaments/${id}/entries.csv`)).body).toContain(
+      ',Ref 401522338871,',
+    );
   });
 
   it('lists a result with its score and winner', async () => {
-    const { tournament, matches } = await createDrawnTournament(organiser, ['Asha', 'Bela'], { format: 'knockout' });
+    const { tournament, matches } = await createDrawnTournament(organiser, ['Asha', 'Bela'], {
+      format: 'knockout',
+    });
     await recordResult(organiser, matches[0], [{ a: 18, b: 21 }]);
     const { body } = await organiser.get(`/tournaments/${tournament.id}/results.csv`);
     expect(body.split('\r\n')[1]).toBe('Open Singles,Final,Asha,Bela,18–21,Bela,Finished,No');
@@ -54,24 +64,43 @@ describe.each(['pools', 'brackets', 'order-of-play'])('the %s sheet', (sheet) =>
   const categoryOverrides = { format: sheet === 'pools' ? 'groupsKnockout' : 'knockout' };
 
   it('escapes markup in a name', async () => {
-    const { tournament } = await createDrawnTournament(organiser, ['<b>Asha</b>', 'Bela', 'Charu'], categoryOverrides);
+    const { tournament } = await createDrawnTournament(
+      organiser,
+      ['<b>Asha</b>', 'Bela', 'Charu'],
+      categoryOverrides,
+    );
     const { body } = await server.guest.get(`/tournaments/${tournament.id}/sheets/${sheet}`);
     expect(body).toContain('&lt;b&gt;Asha&lt;/b&gt;');
   });
 
   it('hides a private player from the organiser too', async () => {
-    const { id, categories } = await createTournament(organiser, { categories: [buildCategoryInput(categoryOverrides)] });
-    await createApprovedEntry(organiser, await createUser(server, { visibility: 'private' }), categories[0].id);
+    const { id, categories } = await createTournament(organiser, {
+      categories: [buildCategoryInput(categoryOverrides)],
+    });
+    await createApprovedEntry(
+      organiser,
+      await createUser(server, { visibility: 'private' }),
+      categories[0].id,
+    );
     await createDeskEntry(organiser, categories[0].id, 'Bela');
     await generateDraw(organiser, categories[0].id);
-    expect((await organiser.get(`/tournaments/${id}/sheets/${sheet}`)).body).toContain('Hidden player #1');
+    expect((await organiser.get(`/tournaments/${id}/sheets/${sheet}`)).body).toContain(
+      'Hidden player #1',
+    );
   });
 });
 
 describe('a bracket of more than 32 entries', () => {
   it('is printed in parts', async () => {
-    const { tournament } = await createDrawnTournament(organiser, 40, { format: 'knockout', cap: 64 });
+    const { tournament } = await createDrawnTournament(organiser, 40, {
+      format: 'knockout',
+      cap: 64,
+    });
     const { body } = await server.guest.get(`/tournaments/${tournament.id}/sheets/brackets`);
-    expect(body.match(/Knockout[^<]*/g)).toEqual(['Knockout, part 1 of 2', 'Knockout, part 2 of 2', 'Knockout']);
+    expect(body.match(/Knockout[^<]*/g)).toEqual([
+      'Knockout, part 1 of 2',
+      'Knockout, part 2 of 2',
+      'Knockout',
+    ]);
   });
 });

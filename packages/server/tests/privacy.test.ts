@@ -6,7 +6,9 @@ import { createPrivacyScenario } from './support/privacy-scenario';
 import { TEST_DEVICE_ID } from './support/scoring';
 import { useTestServer } from './support/use-test-server';
 
-const server = await useTestServer();
+const server = await useTestServer({
+  settings: { androidCertificateFingerprint: 'AA:BB', appleTeamId: 'TEAM123456' },
+});
 const { viewers, secrets, ids, privatePlayerId, rejectedEntryId, liveViewers } =
   await createPrivacyScenario(server);
 
@@ -17,6 +19,8 @@ const { viewers, secrets, ids, privatePlayerId, rejectedEntryId, liveViewers } =
 const REQUESTS = [
   '/health',
   '/client-config',
+  '/.well-known/assetlinks.json',
+  '/.well-known/apple-app-site-association',
   '/cities?q=hyd',
   '/search?q=lakeview',
   '/games',
@@ -34,6 +38,11 @@ const REQUESTS = [
   '/tournaments/{id}/desk-entries',
   '/tournaments/{id}/matches',
   '/tournaments/{id}/schedule',
+  '/tournaments/{id}/sheets/pools',
+  '/tournaments/{id}/sheets/brackets',
+  '/tournaments/{id}/sheets/order-of-play',
+  '/tournaments/{id}/entries.csv',
+  '/tournaments/{id}/results.csv',
   '/entries/{id}',
   '/entries/{id}/screenshot',
   '/categories/{id}/draw',
@@ -82,7 +91,9 @@ describe('the list of requests', () => {
     const paths = Object.entries(openApiDocument.paths)
       .filter(([path, operations]) => 'get' in operations && path !== '/live')
       .map(([path]) => path);
-    const coveredPaths = REQUESTS.map((request) => request.split('?')[0]);
+    const coveredPaths = REQUESTS.map((request) =>
+      request.split('?')[0].replace(/sheets\/.*/, 'sheets/{sheet}'),
+    );
     expect(paths.filter((path) => !coveredPaths.includes(path))).toEqual([]);
   });
 

@@ -25,7 +25,9 @@ async function getPreviewTitle(screenPath: string) {
 describe('link previews', () => {
   it("escapes a tournament's name", async () => {
     const { id } = await createTournament(organiser, { name: 'Smash & "Drop" <Cup>' });
-    expect(await getPreviewTitle(`/tournaments/${id}`)).toBe('Smash &amp; &quot;Drop&quot; &lt;Cup&gt;');
+    expect(await getPreviewTitle(`/tournaments/${id}`)).toBe(
+      'Smash &amp; &quot;Drop&quot; &lt;Cup&gt;',
+    );
   });
 
   it('says nothing about a draft', async () => {
@@ -35,7 +37,11 @@ describe('link previews', () => {
 
   it("names a match's players as a guest sees them", async () => {
     const { id, categories } = await createTournament(organiser);
-    const hiddenEntry = await createApprovedEntry(organiser, await createUser(server, { visibility: 'private' }), categories[0].id);
+    const hiddenEntry = await createApprovedEntry(
+      organiser,
+      await createUser(server, { visibility: 'private' }),
+      categories[0].id,
+    );
     const otherEntryId = await createDeskEntry(organiser, categories[0].id, 'Bela');
     await generateDraw(organiser, categories[0].id, [hiddenEntry.id, otherEntryId]);
     const match = (await listMatches(organiser, id)).find(({ entryA }) => entryA);
@@ -43,7 +49,10 @@ describe('link previews', () => {
   });
 
   it("gives a game's time in India", async () => {
-    const { id } = await createGame(organiser, { startsAt: '2027-01-15T23:30:00Z', durationMin: 60 });
+    const { id } = await createGame(organiser, {
+      startsAt: '2027-01-15T23:30:00Z',
+      durationMin: 60,
+    });
     expect(await getPreviewTitle(`/games/${id}`)).toBe('Badminton on Sat 16 Jan, 5:00 – 6:00 am');
   });
 
@@ -60,7 +69,9 @@ describe('link previews', () => {
 describe('app links', () => {
   it('associates the iOS app with the web paths', async () => {
     const { body } = await server.guest.get('/.well-known/apple-app-site-association');
-    expect(body.applinks.details).toEqual([{ appIDs: ['TEAM123456.in.shuttleadda.app'], components: [{ '/': '/app/*' }] }]);
+    expect(body.applinks.details).toEqual([
+      { appIDs: ['TEAM123456.in.shuttleadda.app'], components: [{ '/': '/app/*' }] },
+    ]);
   });
 
   it('has no Android association without a certificate fingerprint', async () => {

@@ -30,7 +30,9 @@ describe('tournament staff', () => {
   });
 
   it('reports an unknown username under its field', async () => {
-    const { body } = await organiser.post(`${await createTournamentWithScorer()}/staff`, { username: 'nobody' });
+    const { body } = await organiser.post(`${await createTournamentWithScorer()}/staff`, {
+      username: 'nobody',
+    });
     expect(body.fields).toEqual({ username: 'No one has the username nobody.' });
   });
 

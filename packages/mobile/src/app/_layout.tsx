@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScoringSync } from '@/features/court-mode/scoring-sync';
 import { PaymentResume } from '@/features/entries/payment-resume';
+import { GameReminders } from '@/features/games/game-reminders';
 import { CallBanner } from '@/features/schedule/call-banner';
 import { AppProviders } from '@/features/shell/app-providers';
 
@@ -15,6 +16,7 @@ export default function RootLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false }} />
       <CallBanner />
       <ScoringSync />
+      <GameReminders />
       <PaymentResume />
     </AppProviders>
   );

@@ -36,7 +36,8 @@ export function Screen(props: ScreenProps): ReactElement {
     floatingAction,
     isScrollable = true,
     onRefresh,
-    scrollKey, width = 'content',
+    scrollKey,
+    width = 'content',
     children,
     ...header
   } = props;

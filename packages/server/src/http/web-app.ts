@@ -8,7 +8,11 @@ import { html } from './html';
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 
-function renderPreviewTags({ title, description }: LinkPreview, publicUrl: string, pagePath: string): string {
+function renderPreviewTags(
+  { title, description }: LinkPreview,
+  publicUrl: string,
+  pagePath: string,
+): string {
   return html`<meta name="description" content="${description}" />
     <meta property="og:type" content="website" />
     <meta property="og:site_name" content="Shuttle Adda" />
@@ -20,7 +24,9 @@ function renderPreviewTags({ title, description }: LinkPreview, publicUrl: strin
 
 /** Serves the web export in `webDirectory` under `/app`, with Open Graph tags for each screen. */
 export function createWebAppRouter(context: Context, webDirectory: string): Router {
-  const [pageStart, pageEnd] = readFileSync(path.join(webDirectory, 'index.html'), 'utf8').split('</head>');
+  const [pageStart, pageEnd] = readFileSync(path.join(webDirectory, 'index.html'), 'utf8').split(
+    '</head>',
+  );
   const router = Router();
   router.get('/', (_request, response) => response.redirect('/app/'));
   router.use(
@@ -32,7 +38,12 @@ export function createWebAppRouter(context: Context, webDirectory: string): Rout
       serveStatic: {
         index: false,
         setHeaders: (response, filePath) => {
-          response.setHeader('Cache-Control', CONTENT_HASH_PATTERN.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache');
+          response.setHeader(
+            'Cache-Control',
+            CONTENT_HASH_PATTERN.test(filePath)
+              ? 'public, max-age=31536000, immutable'
+              : 'no-cache',
+          );
         },
       },
     }),

@@ -45,8 +45,6 @@ export function Sheet({
     };
   }, []);
 
-  
-
   // The modal also reports the dismissal that follows unmounting, when another sheet may be open.
   function handleDismiss(): void {
     if (isMounted.current) onClose();

@@ -11,7 +11,11 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, create: jest.fn(), write: jest.fn() })),
+  File: jest.fn((directory, name) => ({
+    uri: `${directory}/${name}`,
+    create: jest.fn(),
+    write: jest.fn(),
+  })),
 }));
 
 const PATH = '/tournaments/tournament-1';
@@ -22,7 +26,9 @@ function renderDesk(overrides = {}) {
   const requests = mockApi({
     [`GET ${PATH}`]: buildTournament({ viewerRole: 'organiser', categories, ...overrides }),
     [`GET ${PATH}/desk-entries`]: [],
-    [`GET ${PATH}/staff`]: [{ id: 'staff-1', number: 1, player: buildPlayer('Hidden player', { kind: 'hidden' }) }],
+    [`GET ${PATH}/staff`]: [
+      { id: 'staff-1', number: 1, player: buildPlayer('Hidden player', { kind: 'hidden' }) },
+    ],
   });
   renderScreen(<DeskScreen id="tournament-1" tab="staff" />);
   return requests;
@@ -55,7 +61,9 @@ describe('DeskScreen', () => {
     fireEvent.changeText(await screen.findByLabelText('Scorer’s username'), ' @Meena ');
     fireEvent.press(screen.getByText('Add scorer'));
     await screen.findByText('Scorer added');
-    expect(requests.find(({ route }) => route === `POST ${PATH}/staff`).body).toEqual({ username: 'meena' });
+    expect(requests.find(({ route }) => route === `POST ${PATH}/staff`).body).toEqual({
+      username: 'meena',
+    });
   });
 
   it('asks before cancelling the tournament', async () => {
@@ -66,7 +74,9 @@ describe('DeskScreen', () => {
 
   it('says why the tournament cannot finish', async () => {
     renderDesk();
-    mockApi({ [`POST ${PATH}/finish`]: refuse(409, 'Every match needs a result first: 2 matches to go.') });
+    mockApi({
+      [`POST ${PATH}/finish`]: refuse(409, 'Every match needs a result first: 2 matches to go.'),
+    });
     await chooseMenuItems('Finish tournament', 'Finish tournament');
     expect(await screen.findByText(/2 matches to go/)).toBeOnTheScreen();
   });
@@ -82,7 +92,14 @@ describe('DeskScreen', () => {
     renderDesk();
     mockApi({ [`GET ${PATH}/entries.csv`]: () => new Response('\uFEFFA') });
     await chooseMenuItems('Print or export', 'Export entries');
-    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/Deccan-Open-entries.csv', expect.anything()));
-    expect([...File.mock.results[0].value.write.mock.calls[0][0]]).toEqual([0xef, 0xbb, 0xbf, 0x41]);
+    await waitFor(() =>
+      expect(shareAsync).toHaveBeenCalledWith(
+        'file:///cache/Deccan-Open-entries.csv',
+        expect.anything(),
+      ),
+    );
+    expect([...File.mock.results[0].value.write.mock.calls[0][0]]).toEqual([
+      0xef, 0xbb, 0xbf, 0x41,
+    ]);
   });
 });

@@ -11,7 +11,7 @@ import { CardsSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTournamentDay } from '@/features/schedule/tournament-day';
-import { formatLocality } from '@/features/tournaments/tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
 import { layout, spacing } from '@/theme';
 import { ConnectionTag } from './connection-tag';
 import { LiveBoard } from './live-board';

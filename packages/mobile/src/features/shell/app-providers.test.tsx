@@ -19,7 +19,9 @@ function WriteButton() {
 }
 
 async function cacheTournamentList() {
-  mockApi({ 'GET /tournaments': ({ query }) => buildPage(query.phase === 'live' ? [] : [buildTournament()]) });
+  mockApi({
+    'GET /tournaments': ({ query }) => buildPage(query.phase === 'live' ? [] : [buildTournament()]),
+  });
   const app = renderScreen(<TournamentsScreen />);
   await screen.findByText('Deccan Open');
   await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
@@ -57,7 +59,9 @@ describe('the session', () => {
   it('opens sign-in when a write is refused with 401', async () => {
     signIn();
     mockApi({ 'POST /tournaments/tournament-1/cancel': refuse(401, 'Sign in to continue.') });
-    renderScreen(<WriteButton />, { 'sign-in': () => <Button title="Sign-in screen" onPress={jest.fn()} /> });
+    renderScreen(<WriteButton />, {
+      'sign-in': () => <Button title="Sign-in screen" onPress={jest.fn()} />,
+    });
     fireEvent.press(await screen.findByText('Write'));
     expect(await screen.findByText('Sign-in screen')).toBeOnTheScreen();
   });

@@ -16,7 +16,8 @@ import { Text } from '@/components/text';
 import { MyTournamentEntries } from '@/features/entries/my-tournament-entries';
 import { NextMatchCard } from '@/features/schedule/next-match-card';
 import { CategoryCard } from './category-card';
-import { formatLocality, getStatusTag } from './tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
+import { getStatusTag } from './tournament-labels';
 import { tournamentKeys } from './tournament-queries';
 
 function SummaryHero({ tournament }: { tournament: Tournament }): ReactElement {

@@ -1,9 +1,4 @@
-import {
-  addDays,
-  CATEGORY_LEVELS,
-  getIndiaDate,
-  getWeekday,
-} from '@shuttle-adda/domain';
+import { addDays, CATEGORY_LEVELS, getIndiaDate, getWeekday } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/chip';
 import { ChoiceField } from '@/components/form/choice-field';

@@ -7,7 +7,8 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { formatLocality, STATUS_TAGS } from './tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
+import { STATUS_TAGS } from './tournament-labels';
 
 export function LiveTournamentCard({
   tournament,

@@ -41,7 +41,7 @@ function applyMatchEvent(event: LiveEvent, tournamentId: string): void {
     } else {
       void refetchFromNow(queryKey);
     }
-  } else if (event.type === 'draw.updated' ) {
+  } else if (event.type === 'draw.updated') {
     void refetchFromNow(queryKey);
   }
 }

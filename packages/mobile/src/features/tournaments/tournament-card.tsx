@@ -8,12 +8,8 @@ import { Icon } from '@/components/icon';
 import { Column, Divider, Row } from '@/components/layout';
 import { LevelTag, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import {
-  CATEGORY_TYPE_LABELS,
-  formatFeeRange,
-  formatLocality,
-  getStatusTag,
-} from './tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
+import { CATEGORY_TYPE_LABELS, formatFeeRange, getStatusTag } from './tournament-labels';
 
 interface TournamentCardProps {
   tournament: TournamentSummary;

@@ -1,10 +1,12 @@
 import {
-  CATEGORY_TYPES, formatRupees, sumBy,
+  CATEGORY_TYPES,
+  formatRupees,
+  sumBy,
   type CategoryFormat,
   type CategoryType,
   type TournamentStatus,
 } from '@shuttle-adda/domain';
-import type { Category, TournamentSummary, VenueSummary } from '@/api/schema';
+import type { Category, TournamentSummary } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 
 const FEW_SLOTS_THRESHOLD = 5;
@@ -14,7 +16,10 @@ export const CATEGORY_TYPE_LABELS: Record<CategoryType, string> = {
   doubles: 'Doubles',
 };
 
-export const CATEGORY_TYPE_OPTIONS = CATEGORY_TYPES.map((value) => ({ value, label: CATEGORY_TYPE_LABELS[value] }));
+export const CATEGORY_TYPE_OPTIONS = CATEGORY_TYPES.map((value) => ({
+  value,
+  label: CATEGORY_TYPE_LABELS[value],
+}));
 
 export const CATEGORY_FORMAT_LABELS: Record<CategoryFormat, string> = {
   groupsKnockout: 'Groups, then knockout',
@@ -51,9 +56,4 @@ export function formatFee(feePaise: number): string {
 export function formatFeeRange(categories: Category[]): string {
   const fees = categories.map((category) => category.feePaise);
   return [...new Set([Math.min(...fees), Math.max(...fees)])].map(formatFee).join(' – ');
-}
-
-/** `Madhapur, Hyderabad` */
-export function formatLocality({ area, city }: Pick<VenueSummary, 'area' | 'city'>): string {
-  return area ? `${area}, ${city}` : city;
 }

@@ -17,16 +17,23 @@ function renderTournament(overrides = {}) {
 
 describe('TournamentScreen', () => {
   it("describes each round's scoring", async () => {
-    const roundScoring = [{ round: 'groups', bestOf: 1, points: 21 }, { round: 'quarterfinal', bestOf: 3, points: 21 }];
+    const roundScoring = [
+      { round: 'groups', bestOf: 1, points: 21 },
+      { round: 'quarterfinal', bestOf: 3, points: 21 },
+    ];
     renderTournament({ categories: [buildCategory({ roundScoring })] });
-    expect(await screen.findByText('One game to 21; from the quarterfinal, best of 3 to 21')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('One game to 21; from the quarterfinal, best of 3 to 21'),
+    ).toBeOnTheScreen();
   });
 
   it('opens the entry flow for a signed-in player', async () => {
     signIn();
     const app = renderTournament();
     fireEvent.press(await screen.findByLabelText('Enter Open Singles'));
-    expect(app.getPathnameWithParams()).toContain('/tournaments/tournament-1/enter?categoryId=category-1');
+    expect(app.getPathnameWithParams()).toContain(
+      '/tournaments/tournament-1/enter?categoryId=category-1',
+    );
   });
 
   it('offers no entry to a full category', async () => {
@@ -39,7 +46,10 @@ describe('TournamentScreen', () => {
     renderTournament();
     await screen.findByText('Entries open');
     mockApi({ [ROUTE]: buildTournament({ status: 'closed' }) });
-    await emitLiveEvent({ type: 'tournament.updated', record: { id: 'tournament-1', status: 'closed', version: 2 } });
+    await emitLiveEvent({
+      type: 'tournament.updated',
+      record: { id: 'tournament-1', status: 'closed', version: 2 },
+    });
     expect(await screen.findByText('Entries closed')).toBeOnTheScreen();
   });
 
@@ -56,7 +66,9 @@ describe('TournamentScreen', () => {
     renderTournament();
     fireEvent.press(await screen.findByLabelText('Share'));
     const { url, message } = share.mock.calls[0][0];
-    expect(Platform.OS === 'ios' ? url : message).toContain('https://shuttleadda.example/app/tournaments/tournament-1');
+    expect(Platform.OS === 'ios' ? url : message).toContain(
+      'https://shuttleadda.example/app/tournaments/tournament-1',
+    );
   });
 
   it('goes back to the list after a deep link', async () => {

@@ -15,7 +15,7 @@ import { StandingsTab } from '@/features/draws/standings-tab';
 import { ScheduleTab } from '@/features/schedule/schedule-tab';
 import { ShareButton } from '@/features/sharing/share-button';
 import { CategoriesTab } from './categories-tab';
-import { formatLocality } from './tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
 import { useTournament } from './tournament-queries';
 
 const TABS = [

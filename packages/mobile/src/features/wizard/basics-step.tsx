@@ -12,7 +12,11 @@ import { VenueChoiceField } from '@/features/venue-choice/venue-choice-field';
 import { fetchCourtNames } from './venue-courts';
 import { resizeCourtNames, type WizardForm } from './wizard-form';
 
-function DateFields({ form: { control, getValues, setValue } }: { form: WizardForm }): ReactElement {
+function DateFields({
+  form: { control, getValues, setValue },
+}: {
+  form: WizardForm;
+}): ReactElement {
   const startDate = useWatch({ control, name: 'startDate' });
   function changeStartDate(date: string): void {
     const { startDate, endDate } = getValues();
@@ -22,14 +26,34 @@ function DateFields({ form: { control, getValues, setValue } }: { form: WizardFo
   return (
     <Row gap="md" align="flex-start">
       <Column isFlexible>
-        <Controller control={control} name="startDate" render={({ field, fieldState }) => (
-          <DateField label="First day" value={field.value} minDate={getIndiaDate(new Date())} onChange={changeStartDate} error={fieldState.error?.message} />
-        )} />
+        <Controller
+          control={control}
+          name="startDate"
+          render={({ field, fieldState }) => (
+            <DateField
+              label="First day"
+              value={field.value}
+              minDate={getIndiaDate(new Date())}
+              onChange={changeStartDate}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
       </Column>
       <Column isFlexible>
-        <Controller control={control} name="endDate" render={({ field, fieldState }) => (
-          <DateField label="Last day" value={field.value} minDate={startDate} onChange={field.onChange} error={fieldState.error?.message} />
-        )} />
+        <Controller
+          control={control}
+          name="endDate"
+          render={({ field, fieldState }) => (
+            <DateField
+              label="Last day"
+              value={field.value}
+              minDate={startDate}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
       </Column>
     </Row>
   );
@@ -47,21 +71,66 @@ export function BasicsStep({ form }: { form: WizardForm }): ReactElement {
 
   return (
     <Column gap="lg">
-      <FormTextField control={control} name="name" label="Tournament name" placeholder="Republic Day Cup" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Tournament name"
+        placeholder="Republic Day Cup"
+        autoCapitalize="words"
+      />
       <DateFields form={form} />
-      <Controller control={control} name="venue" render={({ field, fieldState }) => (
-        <VenueChoiceField value={field.value} error={fieldState.error?.message} onChange={(venue) => {
-          field.onChange(venue);
-          void adoptCourts(venue);
-        }} />
-      )} />
-      <Controller control={control} name="courtNames" render={({ field, fieldState }) => (
-        <StepperField label="Courts" hint={field.value.join(', ')} error={fieldState.error?.message} value={field.value.length} min={1} max={MAX_TOURNAMENT_COURTS}
-          onChange={(courtCount) => field.onChange(resizeCourtNames(field.value, courtCount))} />
-      )} />
-      <FormTextField control={control} name="upiId" label="UPI ID" placeholder="name@bank" hint="Entry fees go straight to this ID. A free tournament needs none." inputMode="email" {...IDENTIFIER_INPUT} />
-      <FormTextField control={control} name="prizePaise" label="Total prize money (optional)" hint="Players can filter tournaments by this amount." {...AMOUNT_INPUT} />
-      <FormTextField control={control} name="prizeText" label="Prizes (optional)" placeholder="Trophies for winners and runners-up" multiline />
+      <Controller
+        control={control}
+        name="venue"
+        render={({ field, fieldState }) => (
+          <VenueChoiceField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={(venue) => {
+              field.onChange(venue);
+              void adoptCourts(venue);
+            }}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="courtNames"
+        render={({ field, fieldState }) => (
+          <StepperField
+            label="Courts"
+            hint={field.value.join(', ')}
+            error={fieldState.error?.message}
+            value={field.value.length}
+            min={1}
+            max={MAX_TOURNAMENT_COURTS}
+            onChange={(courtCount) => field.onChange(resizeCourtNames(field.value, courtCount))}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="upiId"
+        label="UPI ID"
+        placeholder="name@bank"
+        hint="Entry fees go straight to this ID. A free tournament needs none."
+        inputMode="email"
+        {...IDENTIFIER_INPUT}
+      />
+      <FormTextField
+        control={control}
+        name="prizePaise"
+        label="Total prize money (optional)"
+        hint="Players can filter tournaments by this amount."
+        {...AMOUNT_INPUT}
+      />
+      <FormTextField
+        control={control}
+        name="prizeText"
+        label="Prizes (optional)"
+        placeholder="Trophies for winners and runners-up"
+        multiline
+      />
     </Column>
   );
 }

@@ -16,7 +16,15 @@ import { useWizardCategories } from './use-wizard-categories';
 import type { WizardCategory, WizardForm } from './wizard-form';
 
 const NEW_CATEGORY: WizardCategory = {
-  name: '', level: 'Open', type: 'singles', feePaise: 30_000, cap: 16, format: 'groupsKnockout', poolSize: 4, tieBreak: 'standard', roundScoring: DEFAULT_ROUND_SCORING,
+  name: '',
+  level: 'Open',
+  type: 'singles',
+  feePaise: 30_000,
+  cap: 16,
+  format: 'groupsKnockout',
+  poolSize: 4,
+  tieBreak: 'standard',
+  roundScoring: DEFAULT_ROUND_SCORING,
 };
 
 export function CategoriesStep({ form }: { form: WizardForm }): ReactElement {
@@ -30,7 +38,12 @@ export function CategoriesStep({ form }: { form: WizardForm }): ReactElement {
       showErrorToast(`${category.name} has entries, so it cannot be removed.`);
       return;
     }
-    const isConfirmed = await confirmAction({ title: `Remove ${category.name}?`, message: 'Its fee, format and scoring are removed with it.', confirmTitle: 'Remove category', isDestructive: true });
+    const isConfirmed = await confirmAction({
+      title: `Remove ${category.name}?`,
+      message: 'Its fee, format and scoring are removed with it.',
+      confirmTitle: 'Remove category',
+      isDestructive: true,
+    });
     if (isConfirmed) setCategories(categories.filter((other) => other !== category));
   }
 
@@ -43,22 +56,46 @@ export function CategoriesStep({ form }: { form: WizardForm }): ReactElement {
           <Divider />
           <Row gap="none">
             <Column isFlexible>
-              <Text color="textSecondary">Up to {formatCount(category.cap, 'entry', 'entries')}</Text>
+              <Text color="textSecondary">
+                Up to {formatCount(category.cap, 'entry', 'entries')}
+              </Text>
             </Column>
-            <Button variant="text" isCompact icon="edit" title="Edit" label={`Edit ${category.name}`} onPress={() => setEditedIndex(index)} />
-            <IconButton icon="delete" label={`Remove ${category.name}`} onPress={() => void confirmRemoval(category)} />
+            <Button
+              variant="text"
+              isCompact
+              icon="edit"
+              title="Edit"
+              label={`Edit ${category.name}`}
+              onPress={() => setEditedIndex(index)}
+            />
+            <IconButton
+              icon="delete"
+              label={`Remove ${category.name}`}
+              onPress={() => void confirmRemoval(category)}
+            />
           </Row>
         </Card>
       ))}
       {categories.length < MAX_CATEGORY_COUNT && (
-        <DashedTile icon="add" title="Add a category" subtitle={categories.length === 0 ? 'Such as Open Men’s Doubles or Under-15 Singles' : undefined} onPress={() => setEditedIndex(categories.length)} />
+        <DashedTile
+          icon="add"
+          title="Add a category"
+          subtitle={
+            categories.length === 0 ? 'Such as Open Men’s Doubles or Under-15 Singles' : undefined
+          }
+          onPress={() => setEditedIndex(categories.length)}
+        />
       )}
       <FieldMessage error={getError()} />
       {editedIndex !== null && (
         <CategorySheet
           title={editedCategory ? 'Edit category' : 'New category'}
           category={editedCategory ?? NEW_CATEGORY}
-          onSave={(category) => (editedCategory ? changeCategory(editedIndex, category) : setCategories([...categories, category]))}
+          onSave={(category) =>
+            editedCategory
+              ? changeCategory(editedIndex, category)
+              : setCategories([...categories, category])
+          }
           onClose={() => setEditedIndex(null)}
         />
       )}

@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CATEGORY_LEVELS, CATEGORY_TYPES, formatAmountInput, MAX_CATEGORY_ENTRIES, MAX_TITLE_LENGTH, MIN_CATEGORY_ENTRIES } from '@shuttle-adda/domain';
+import {
+  CATEGORY_LEVELS,
+  CATEGORY_TYPES,
+  formatAmountInput,
+  MAX_CATEGORY_ENTRIES,
+  MAX_TITLE_LENGTH,
+  MIN_CATEGORY_ENTRIES,
+} from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,7 +17,10 @@ import { AMOUNT_INPUT, FormTextField } from '@/components/form/text-field';
 import { Column, Row } from '@/components/layout';
 import { createOptions } from '@/components/option';
 import { Sheet } from '@/components/sheet';
-import { CATEGORY_TYPE_LABELS, CATEGORY_TYPE_OPTIONS } from '@/features/tournaments/tournament-labels';
+import {
+  CATEGORY_TYPE_LABELS,
+  CATEGORY_TYPE_OPTIONS,
+} from '@/features/tournaments/tournament-labels';
 import type { WizardCategory } from './wizard-form';
 
 const CAP_MESSAGE = `Enter ${MIN_CATEGORY_ENTRIES} to ${MAX_CATEGORY_ENTRIES}.`;
@@ -21,7 +31,15 @@ const categorySchema = z
     level: z.enum(CATEGORY_LEVELS),
     type: z.enum(CATEGORY_TYPES),
     feePaise: amountSchema,
-    cap: z.string().transform(Number).pipe(z.int(CAP_MESSAGE).min(MIN_CATEGORY_ENTRIES, CAP_MESSAGE).max(MAX_CATEGORY_ENTRIES, CAP_MESSAGE)),
+    cap: z
+      .string()
+      .transform(Number)
+      .pipe(
+        z
+          .int(CAP_MESSAGE)
+          .min(MIN_CATEGORY_ENTRIES, CAP_MESSAGE)
+          .max(MAX_CATEGORY_ENTRIES, CAP_MESSAGE),
+      ),
   })
   .transform((category) => ({ ...category, name: category.name || getDefaultName(category) }));
 
@@ -36,7 +54,12 @@ interface CategorySheetProps {
   onClose: () => void;
 }
 
-export function CategorySheet({ title, category, onSave, onClose }: CategorySheetProps): ReactElement {
+export function CategorySheet({
+  title,
+  category,
+  onSave,
+  onClose,
+}: CategorySheetProps): ReactElement {
   const { name, level, type, feePaise, cap } = category;
   const { control, handleSubmit, watch } = useForm({
     resolver: zodResolver(categorySchema),
@@ -49,17 +72,49 @@ export function CategorySheet({ title, category, onSave, onClose }: CategoryShee
   });
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button title="Save category" onPress={() => void save()} />}>
-      <FormChoiceField control={control} name="level" label="Level" options={createOptions(CATEGORY_LEVELS)}
-        hint={values.level === 'Other' ? 'Earns no ranking points.' : 'Results count towards the rankings.'} />
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button title="Save category" onPress={() => void save()} />}
+    >
+      <FormChoiceField
+        control={control}
+        name="level"
+        label="Level"
+        options={createOptions(CATEGORY_LEVELS)}
+        hint={
+          values.level === 'Other'
+            ? 'Earns no ranking points.'
+            : 'Results count towards the rankings.'
+        }
+      />
       <FormChoiceField control={control} name="type" label="Type" options={CATEGORY_TYPE_OPTIONS} />
-      <FormTextField control={control} name="name" label="Category name" placeholder={getDefaultName(values)} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Category name"
+        placeholder={getDefaultName(values)}
+        autoCapitalize="words"
+      />
       <Row gap="md" align="flex-start">
         <Column isFlexible>
-          <FormTextField control={control} name="feePaise" label="Entry fee" hint={values.type === 'doubles' ? 'Per pair. 0 is free.' : '0 is free.'} selectTextOnFocus {...AMOUNT_INPUT} />
+          <FormTextField
+            control={control}
+            name="feePaise"
+            label="Entry fee"
+            hint={values.type === 'doubles' ? 'Per pair. 0 is free.' : '0 is free.'}
+            selectTextOnFocus
+            {...AMOUNT_INPUT}
+          />
         </Column>
         <Column isFlexible>
-          <FormTextField control={control} name="cap" label="Most entries" inputMode="numeric" selectTextOnFocus />
+          <FormTextField
+            control={control}
+            name="cap"
+            label="Most entries"
+            inputMode="numeric"
+            selectTextOnFocus
+          />
         </Column>
       </Row>
     </Sheet>

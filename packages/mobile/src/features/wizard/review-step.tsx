@@ -1,4 +1,11 @@
-import { estimateTournamentMinutes, formatCount, formatDateRange, formatDuration, formatRupees, parseRupees } from '@shuttle-adda/domain';
+import {
+  estimateTournamentMinutes,
+  formatCount,
+  formatDateRange,
+  formatDuration,
+  formatRupees,
+  parseRupees,
+} from '@shuttle-adda/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/card';
@@ -8,24 +15,34 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { CategoryHeading, CategoryRules } from '@/features/tournaments/category-summary';
 import { FactRow } from '@/features/tournaments/fact-row';
-import { formatLocality } from '@/features/tournaments/tournament-labels';
+import { formatLocality } from '@/features/venues/venue-labels';
 import type { WizardForm } from './wizard-form';
 
 const ESTIMATE_STEP_MINUTES = 15;
 
 export function ReviewStep({ form }: { form: WizardForm }): ReactElement {
-  const { name, startDate, endDate, venue, upiId, prizeText, prizePaise, courtNames } = form.getValues();
+  const { name, startDate, endDate, venue, upiId, prizeText, prizePaise, courtNames } =
+    form.getValues();
   const categories = useWatch({ control: form.control, name: 'categories' });
   const courtCount = courtNames.length;
-  const minuteCount = useMemo(() => estimateTournamentMinutes(categories, courtCount), [categories, courtCount]);
+  const minuteCount = useMemo(
+    () => estimateTournamentMinutes(categories, courtCount),
+    [categories, courtCount],
+  );
   const prizeAmountPaise = parseRupees(prizePaise);
-  const prizes = [prizeAmountPaise && formatRupees(prizeAmountPaise), prizeText].filter(Boolean).join(' · ');
+  const prizes = [prizeAmountPaise && formatRupees(prizeAmountPaise), prizeText]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
       <HeroCard>
-        <Text variant="heading" color="onHero">{name}</Text>
-        <Text color="onHeroSecondary">{formatDateRange(startDate, endDate)} {endDate.slice(0, 4)}</Text>
+        <Text variant="heading" color="onHero">
+          {name}
+        </Text>
+        <Text color="onHeroSecondary">
+          {formatDateRange(startDate, endDate)} {endDate.slice(0, 4)}
+        </Text>
       </HeroCard>
       <Card>
         <Column gap="sm">

@@ -6,7 +6,10 @@ import { StepperField } from '@/components/form/inline-fields';
 import { createOptions } from '@/components/option';
 import { Sheet } from '@/components/sheet';
 
-const BEST_OF_OPTIONS = [{ value: 1, label: 'One game' }, { value: 3, label: 'Best of 3' }] as const;
+const BEST_OF_OPTIONS = [
+  { value: 1, label: 'One game' },
+  { value: 3, label: 'Best of 3' },
+] as const;
 const POINTS_OPTIONS = createOptions([11, 15, 21] as const);
 const MAX_CAP = 30;
 
@@ -18,7 +21,11 @@ interface RoundScoringSheetProps {
   onClose: () => void;
 }
 
-export function RoundScoringSheet({ scoring, onSave, ...sheetProps }: RoundScoringSheetProps): ReactElement {
+export function RoundScoringSheet({
+  scoring,
+  onSave,
+  ...sheetProps
+}: RoundScoringSheetProps): ReactElement {
   const [draft, setDraft] = useState(scoring);
   function save(): void {
     onSave(draft);
@@ -26,9 +33,26 @@ export function RoundScoringSheet({ scoring, onSave, ...sheetProps }: RoundScori
   }
   return (
     <Sheet {...sheetProps} footer={<Button title="Save round" onPress={save} />}>
-      <ChoiceField label="Games" options={BEST_OF_OPTIONS} value={draft.bestOf} onChange={(bestOf) => setDraft({ ...draft, bestOf })} />
-      <ChoiceField label="Points in a game" options={POINTS_OPTIONS} value={draft.points} onChange={(points) => setDraft({ bestOf: draft.bestOf, points })} />
-      <StepperField label="Highest score" hint={formatScoringCap(draft)} value={getScoringCap(draft)} min={draft.points} max={MAX_CAP} onChange={(cap) => setDraft({ ...draft, cap })} />
+      <ChoiceField
+        label="Games"
+        options={BEST_OF_OPTIONS}
+        value={draft.bestOf}
+        onChange={(bestOf) => setDraft({ ...draft, bestOf })}
+      />
+      <ChoiceField
+        label="Points in a game"
+        options={POINTS_OPTIONS}
+        value={draft.points}
+        onChange={(points) => setDraft({ bestOf: draft.bestOf, points })}
+      />
+      <StepperField
+        label="Highest score"
+        hint={formatScoringCap(draft)}
+        value={getScoringCap(draft)}
+        min={draft.points}
+        max={MAX_CAP}
+        onChange={(cap) => setDraft({ ...draft, cap })}
+      />
     </Sheet>
   );
 }

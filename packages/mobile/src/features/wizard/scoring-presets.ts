@@ -1,4 +1,10 @@
-import { formatScoring, resolveRoundScoring, type Round, type RoundScoring, type Scoring } from '@shuttle-adda/domain';
+import {
+  formatScoring,
+  resolveRoundScoring,
+  type Round,
+  type RoundScoring,
+  type Scoring,
+} from '@shuttle-adda/domain';
 import { listPossibleRounds } from '@/features/tournaments/scoring-summary';
 import type { WizardCategory } from './wizard-form';
 
@@ -19,11 +25,16 @@ function getSettingsKey(settings: RoundScoring[]): string {
 }
 
 export function findPreset(settings: RoundScoring[]): RoundScoring[] | undefined {
-  return SCORING_PRESETS.find(({ value }) => getSettingsKey(value) === getSettingsKey(settings))?.value;
+  return SCORING_PRESETS.find(({ value }) => getSettingsKey(value) === getSettingsKey(settings))
+    ?.value;
 }
 
 /** Gives every round a setting of its own, so that the change reaches no neighbouring round. */
-export function changeRoundScoring(category: WizardCategory, changedRound: Round, scoring: Scoring): RoundScoring[] {
+export function changeRoundScoring(
+  category: WizardCategory,
+  changedRound: Round,
+  scoring: Scoring,
+): RoundScoring[] {
   return listPossibleRounds(category).map((round) => ({
     round,
     ...(round === changedRound ? scoring : resolveRoundScoring(category.roundScoring, round)),

@@ -1,4 +1,11 @@
-import { formatRound, formatScoring, formatScoringCap, resolveRoundScoring, type Round, type RoundScoring } from '@shuttle-adda/domain';
+import {
+  formatRound,
+  formatScoring,
+  formatScoringCap,
+  resolveRoundScoring,
+  type Round,
+  type RoundScoring,
+} from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -24,25 +31,53 @@ interface ScoringCardProps {
 
 function ScoringCard({ category, onChange, onCopyToAll }: ScoringCardProps): ReactElement {
   const [editedRound, setEditedRound] = useState<Round | null>(null);
-  const rounds = listPossibleRounds(category).map((round) => ({ round, scoring: resolveRoundScoring(category.roundScoring, round) }));
+  const rounds = listPossibleRounds(category).map((round) => ({
+    round,
+    scoring: resolveRoundScoring(category.roundScoring, round),
+  }));
   const capTexts = new Set(rounds.map(({ scoring }) => formatScoringCap(scoring)));
   return (
     <Card>
-      <Text variant="cardTitle" role="heading">{category.name}</Text>
-      <ChoiceField label="Start from a preset" options={SCORING_PRESETS} value={findPreset(category.roundScoring)} onChange={onChange} />
+      <Text variant="cardTitle" role="heading">
+        {category.name}
+      </Text>
+      <ChoiceField
+        label="Start from a preset"
+        options={SCORING_PRESETS}
+        value={findPreset(category.roundScoring)}
+        onChange={onChange}
+      />
       <View style={styles.rounds}>
         {rounds.map(({ round, scoring }) => (
           <View key={round}>
             <Divider />
-            <ListRow title={formatRound(round)} subtitle={formatScoring(scoring)} onPress={() => setEditedRound(round)} />
+            <ListRow
+              title={formatRound(round)}
+              subtitle={formatScoring(scoring)}
+              onPress={() => setEditedRound(round)}
+            />
           </View>
         ))}
       </View>
       <Notice text={[...capTexts].join('\n')} />
-      {onCopyToAll && <Button variant="text" isCompact icon="copy" title="Use for all categories" label={`Use the scoring of ${category.name} for all categories`} onPress={onCopyToAll} />}
+      {onCopyToAll && (
+        <Button
+          variant="text"
+          isCompact
+          icon="copy"
+          title="Use for all categories"
+          label={`Use the scoring of ${category.name} for all categories`}
+          onPress={onCopyToAll}
+        />
+      )}
       {editedRound && (
-        <RoundScoringSheet title={formatRound(editedRound)} subtitle={category.name} scoring={resolveRoundScoring(category.roundScoring, editedRound)}
-          onSave={(scoring) => onChange(changeRoundScoring(category, editedRound, scoring))} onClose={() => setEditedRound(null)} />
+        <RoundScoringSheet
+          title={formatRound(editedRound)}
+          subtitle={category.name}
+          scoring={resolveRoundScoring(category.roundScoring, editedRound)}
+          onSave={(scoring) => onChange(changeRoundScoring(category, editedRound, scoring))}
+          onClose={() => setEditedRound(null)}
+        />
       )}
     </Card>
   );
@@ -57,8 +92,12 @@ export function ScoringStep({ form }: { form: WizardForm }): ReactElement {
   return (
     <>
       {categories.map((category, index) => (
-        <ScoringCard key={category.id ?? index} category={category} onChange={(roundScoring) => changeCategory(index, { roundScoring })}
-          onCopyToAll={categories.length > 1 ? () => copyToAll(category) : undefined} />
+        <ScoringCard
+          key={category.id ?? index}
+          category={category}
+          onChange={(roundScoring) => changeCategory(index, { roundScoring })}
+          onCopyToAll={categories.length > 1 ? () => copyToAll(category) : undefined}
+        />
       ))}
     </>
   );

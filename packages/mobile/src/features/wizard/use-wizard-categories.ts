@@ -9,7 +9,11 @@ interface WizardCategories {
   getError(index?: number): string | undefined;
 }
 
-export function useWizardCategories({ control, setValue, clearErrors }: WizardForm): WizardCategories {
+export function useWizardCategories({
+  control,
+  setValue,
+  clearErrors,
+}: WizardForm): WizardCategories {
   const categories = useWatch({ control, name: 'categories' });
   const errors = useFormState({ control }).errors.categories;
 
@@ -22,7 +26,11 @@ export function useWizardCategories({ control, setValue, clearErrors }: WizardFo
     categories,
     setCategories,
     changeCategory: (changedIndex, changes) =>
-      setCategories(categories.map((category, index) => (index === changedIndex ? { ...category, ...changes } : category))),
+      setCategories(
+        categories.map((category, index) =>
+          index === changedIndex ? { ...category, ...changes } : category,
+        ),
+      ),
     getError(index) {
       if (index === undefined) return errors?.message;
       const { name, type, cap, format, tieBreak } = errors?.[index] ?? {};

@@ -6,7 +6,10 @@ import { ApiError } from '@/api/errors';
 import type { Tournament, TournamentInput } from '@/api/schema';
 import { createSubmitHandler } from '@/components/form/submit-handler';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
-import { useChangeTournamentStatus, useSaveTournament } from '@/features/tournaments/tournament-queries';
+import {
+  useChangeTournamentStatus,
+  useSaveTournament,
+} from '@/features/tournaments/tournament-queries';
 import { goBack } from '@/platform/navigation';
 import { showToast } from '@/platform/toast';
 import { createWizardValues, wizardSchema, type WizardForm } from './wizard-form';
@@ -38,7 +41,10 @@ function findStepOfError(error: unknown): Step | undefined {
 
 /** A draft is saved after every step. A published tournament changes only at the last one. */
 export function useWizard(tournament?: Tournament): Wizard {
-  const form = useForm({ resolver: zodResolver(wizardSchema), defaultValues: createWizardValues(tournament) });
+  const form = useForm({
+    resolver: zodResolver(wizardSchema),
+    defaultValues: createWizardValues(tournament),
+  });
   const [step, setStep] = useState<Step>('Basics');
   const [tournamentId, setTournamentId] = useState(tournament?.id ?? null);
   const [isDraft] = useState(!tournament || tournament.status === 'draft');
@@ -84,5 +90,14 @@ export function useWizard(tournament?: Tournament): Wizard {
     getFormPath,
   );
 
-  return { form, step, setStep, tournamentId, isDraft, isSaving: saveTournament.isPending || changeStatus.isPending, submitStep, allowLeaving };
+  return {
+    form,
+    step,
+    setStep,
+    tournamentId,
+    isDraft,
+    isSaving: saveTournament.isPending || changeStatus.isPending,
+    submitStep,
+    allowLeaving,
+  };
 }

@@ -1,4 +1,12 @@
-import { addDays, formatAmountInput, getIndiaDate, MAX_PRIZE_TEXT_LENGTH, MAX_TITLE_LENGTH, UPI_ID_HINT, UPI_ID_PATTERN } from '@shuttle-adda/domain';
+import {
+  addDays,
+  formatAmountInput,
+  getIndiaDate,
+  MAX_PRIZE_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  UPI_ID_HINT,
+  UPI_ID_PATTERN,
+} from '@shuttle-adda/domain';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { Category, CategoryInput, Tournament, TournamentInput } from '@/api/schema';
@@ -9,40 +17,62 @@ const DEFAULT_COURT_COUNT = 4;
 const DEFAULT_DAYS_AHEAD = 14;
 
 /** A saved category also says whether it has entries and a draw. */
-export type WizardCategory = CategoryInput & Pick<Category, 'poolSize' | 'tieBreak'> & Partial<Pick<Category, 'entryCount' | 'isDrawn'>>;
+export type WizardCategory = CategoryInput &
+  Pick<Category, 'poolSize' | 'tieBreak'> &
+  Partial<Pick<Category, 'entryCount' | 'isDrawn'>>;
 
-export const wizardSchema = z
-  .object({
-    name: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Name the tournament.'),
-    startDate: z.string().min(1, 'Choose a date.'),
-    endDate: z.string().min(1, 'Choose a date.'),
-    venue: chosenVenueSchema,
-    courtNames: z.array(z.string()),
-    upiId: z.string().trim().refine((text) => text === '' || UPI_ID_PATTERN.test(text), UPI_ID_HINT).transform((text) => text || null),
-    prizeText: createTextSchema(MAX_PRIZE_TEXT_LENGTH),
-    prizePaise: z.string().transform((text) => text.trim() || null).pipe(amountSchema.nullable()),
-    categories: z.array(z.custom<WizardCategory>()),
-  }) satisfies z.ZodType<TournamentInput>;
+export const wizardSchema = z.object({
+  name: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Name the tournament.'),
+  startDate: z.string().min(1, 'Choose a date.'),
+  endDate: z.string().min(1, 'Choose a date.'),
+  venue: chosenVenueSchema,
+  courtNames: z.array(z.string()),
+  upiId: z
+    .string()
+    .trim()
+    .refine((text) => text === '' || UPI_ID_PATTERN.test(text), UPI_ID_HINT)
+    .transform((text) => text || null),
+  prizeText: createTextSchema(MAX_PRIZE_TEXT_LENGTH),
+  prizePaise: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(amountSchema.nullable()),
+  categories: z.array(z.custom<WizardCategory>()),
+}) satisfies z.ZodType<TournamentInput>;
 
 export type WizardValues = z.input<typeof wizardSchema>;
 export type WizardForm = UseFormReturn<WizardValues, unknown, z.output<typeof wizardSchema>>;
 
 /** Keeps the first `courtCount` names, and numbers any further courts. */
 export function resizeCourtNames(courtNames: string[], courtCount: number): string[] {
-  return Array.from({ length: courtCount }, (_, index) => courtNames[index] ?? `Court ${index + 1}`);
+  return Array.from(
+    { length: courtCount },
+    (_, index) => courtNames[index] ?? `Court ${index + 1}`,
+  );
 }
 
 export function createWizardValues(tournament?: Tournament): WizardValues {
   if (!tournament) {
     const date = addDays(getIndiaDate(new Date()), DEFAULT_DAYS_AHEAD);
     return {
-      name: '', startDate: date, endDate: date, venue: null, courtNames: resizeCourtNames([], DEFAULT_COURT_COUNT),
-      upiId: '', prizeText: '', prizePaise: '', categories: [],
+      name: '',
+      startDate: date,
+      endDate: date,
+      venue: null,
+      courtNames: resizeCourtNames([], DEFAULT_COURT_COUNT),
+      upiId: '',
+      prizeText: '',
+      prizePaise: '',
+      categories: [],
     };
   }
   const { name, startDate, endDate, prizeText, prizePaise, categories } = tournament;
   return {
-    name, startDate, endDate, prizeText, categories,
+    name,
+    startDate,
+    endDate,
+    prizeText,
+    categories,
     venue: createChosenVenue(tournament.venue),
     courtNames: tournament.courts.map((court) => court.name),
     upiId: tournament.upiId ?? '',

@@ -9,14 +9,27 @@ const PATH = '/tournaments/tournament-1';
 
 function renderEditor(overrides = {}) {
   signIn();
-  const tournament = buildTournament({ status: 'draft', viewerRole: 'organiser', upiId: 'club@upi', ...overrides });
+  const tournament = buildTournament({
+    status: 'draft',
+    viewerRole: 'organiser',
+    upiId: 'club@upi',
+    ...overrides,
+  });
   const requests = mockApi({
     [`GET ${PATH}`]: tournament,
-    [`PUT ${PATH}`]: ({ body }) => ({ ...tournament, categories: body.categories.map(buildCategory) }),
+    [`PUT ${PATH}`]: ({ body }) => ({
+      ...tournament,
+      categories: body.categories.map(buildCategory),
+    }),
     [`PUT ${PATH}/status`]: null,
   });
-  const getSavedBodies = () => requests.filter(({ route }) => route === `PUT ${PATH}`).map(({ body }) => body);
-  return { app: renderScreen(<EditTournamentScreen id="tournament-1" />), requests, getSavedBodies };
+  const getSavedBodies = () =>
+    requests.filter(({ route }) => route === `PUT ${PATH}`).map(({ body }) => body);
+  return {
+    app: renderScreen(<EditTournamentScreen id="tournament-1" />),
+    requests,
+    getSavedBodies,
+  };
 }
 
 async function advanceToStep(stepNumber: number) {
@@ -38,7 +51,12 @@ describe('the wizard', () => {
   it('moves the last day along with the first', async () => {
     renderScreen(<WizardScreen />);
     fireEvent.press(await screen.findByLabelText(/^First day/));
-    fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, new Date('2027-02-05T20:00:00Z'));
+    fireEvent(
+      screen.getByTestId('system-picker'),
+      'valueChange',
+      {},
+      new Date('2027-02-05T20:00:00Z'),
+    );
     // Only the iOS picker has a Done button.
     screen.queryAllByText('Done').forEach((button) => fireEvent.press(button));
     expect(await screen.findByLabelText('Last day: Sat 6 Feb')).toBeOnTheScreen();
@@ -109,7 +127,11 @@ describe('the wizard', () => {
 
   it('returns to the step whose field the server refused', async () => {
     renderEditor();
-    mockApi({ [`PUT ${PATH}/status`]: refuse(400, 'Some details need another look.', { fields: { upiId: 'Add the UPI ID.' } }) });
+    mockApi({
+      [`PUT ${PATH}/status`]: refuse(400, 'Some details need another look.', {
+        fields: { upiId: 'Add the UPI ID.' },
+      }),
+    });
     await advanceToStep(5);
     fireEvent.press(screen.getByText('Publish'));
     expect(await screen.findByText(/Step 1 of 5/)).toBeOnTheScreen();

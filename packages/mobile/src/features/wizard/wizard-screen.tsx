@@ -19,12 +19,29 @@ import { ScoringStep } from './scoring-step';
 import { STEP_TITLES, useWizard } from './use-wizard';
 
 const EDIT_TITLE = 'Edit tournament';
-const STEP_COMPONENTS = { Basics: BasicsStep, Categories: CategoriesStep, Format: FormatStep, Scoring: ScoringStep, Review: ReviewStep };
+const STEP_COMPONENTS = {
+  Basics: BasicsStep,
+  Categories: CategoriesStep,
+  Format: FormatStep,
+  Scoring: ScoringStep,
+  Review: ReviewStep,
+};
 
-function DeleteDraftButton({ tournamentId, allowLeaving }: { tournamentId: string; allowLeaving: () => void }): ReactElement {
+function DeleteDraftButton({
+  tournamentId,
+  allowLeaving,
+}: {
+  tournamentId: string;
+  allowLeaving: () => void;
+}): ReactElement {
   const deleteDraft = useDeleteDraft(tournamentId);
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({ title: 'Delete this draft?', message: 'Its categories and settings are deleted too.', confirmTitle: 'Delete draft', isDestructive: true });
+    const isConfirmed = await confirmAction({
+      title: 'Delete this draft?',
+      message: 'Its categories and settings are deleted too.',
+      confirmTitle: 'Delete draft',
+      isDestructive: true,
+    });
     if (!isConfirmed) return;
     deleteDraft.mutate(undefined, {
       onSuccess: () => {
@@ -38,7 +55,8 @@ function DeleteDraftButton({ tournamentId, allowLeaving }: { tournamentId: strin
 }
 
 export function WizardScreen({ tournament }: { tournament?: Tournament }): ReactElement {
-  const { form, step, setStep, tournamentId, isDraft, isSaving, submitStep, allowLeaving } = useWizard(tournament);
+  const { form, step, setStep, tournamentId, isDraft, isSaving, submitStep, allowLeaving } =
+    useWizard(tournament);
   const stepIndex = STEP_TITLES.indexOf(step);
   const previousStep = STEP_TITLES[stepIndex - 1];
   const StepContent = STEP_COMPONENTS[step];
@@ -52,10 +70,21 @@ export function WizardScreen({ tournament }: { tournament?: Tournament }): React
       subtitle={isDraftSaved ? `${stepText} · Draft saved` : stepText}
       parentHref="/tournaments"
       onBack={previousStep && (() => setStep(previousStep))}
-      actions={isDraft && tournamentId !== null && <DeleteDraftButton tournamentId={tournamentId} allowLeaving={allowLeaving} />}
+      actions={
+        isDraft &&
+        tournamentId !== null && (
+          <DeleteDraftButton tournamentId={tournamentId} allowLeaving={allowLeaving} />
+        )
+      }
       toolbar={<ProgressBar label={stepText} value={stepIndex + 1} max={STEP_TITLES.length} />}
       scrollKey={step}
-      footer={<Button title={step === 'Review' ? finalActionTitle : 'Next'} isLoading={isSaving} onPress={submitStep} />}
+      footer={
+        <Button
+          title={step === 'Review' ? finalActionTitle : 'Next'}
+          isLoading={isSaving}
+          onPress={submitStep}
+        />
+      }
     >
       <StepContent form={form} />
     </Screen>
@@ -68,7 +97,9 @@ export function EditTournamentScreen({ id }: { id: string }): ReactElement {
       {(tournament) =>
         hasTournamentEnded(tournament.status) ? (
           <Screen title={EDIT_TITLE} parentHref={`/tournaments/${id}`}>
-            <NotAllowedState message={`This tournament is ${tournament.status}, so it can no longer be edited.`} />
+            <NotAllowedState
+              message={`This tournament is ${tournament.status}, so it can no longer be edited.`}
+            />
           </Screen>
         ) : (
           <WizardScreen tournament={tournament} />

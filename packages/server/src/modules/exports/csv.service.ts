@@ -8,17 +8,34 @@ import { getOwnTournament } from '../tournaments/tournament-access.service';
 import { loadSnapshot } from './tournament-snapshot.service';
 
 const ENTRY_STATUS_LABELS: Record<EntryStatus, string> = {
-  pending: 'Payment pending', submitted: 'Payment submitted', approved: 'Approved', rejected: 'Rejected', withdrawn: 'Withdrawn',
+  pending: 'Payment pending',
+  submitted: 'Payment submitted',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  withdrawn: 'Withdrawn',
 };
 const MATCH_STATUS_LABELS: Record<Match['status'], string> = {
-  scheduled: 'To play', live: 'In play', pendingConfirm: 'Awaiting confirmation', done: 'Finished', walkover: 'Walkover',
+  scheduled: 'To play',
+  live: 'In play',
+  pendingConfirm: 'Awaiting confirmation',
+  done: 'Finished',
+  walkover: 'Walkover',
 };
 const PAYMENT_METHOD_LABELS = { upi: 'UPI', cash: 'Cash' };
 
-function createCsvFile(fileName: string, columns: string[], rows: (string | number)[][]): FileResponse {
+function createCsvFile(
+  fileName: string,
+  columns: string[],
+  rows: (string | number)[][],
+): FileResponse {
   return {
     // Excel reads UTF-8 only after a byte order mark.
-    content: stringify([columns, ...rows], { bom: true, escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ }),
+    content: stringify([columns, ...rows], {
+      bom: true,
+      escape_formulas: true,
+      record_delimiter: 'windows',
+      quoted_match: /[\r\n]/,
+    }),
     headers: { 'Content-Disposition': `attachment; filename="${fileName}"` },
   };
 }
@@ -27,11 +44,26 @@ function formatFlag(isSet: boolean): string {
   return isSet ? 'Yes' : 'No';
 }
 
-export async function exportEntries(context: Context, userId: string, tournamentId: string): Promise<FileResponse> {
+export async function exportEntries(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<FileResponse> {
   const entries = await listDeskEntries(context, userId, tournamentId);
   return createCsvFile(
     'entries.csv',
-    ['Entry', 'Category', 'Players', 'Status', 'Fee (₹)', 'Paid by', 'Reference', 'Refunded', 'Checked in', 'No-show'],
+    [
+      'Entry',
+      'Category',
+      'Players',
+      'Status',
+      'Fee (₹)',
+      'Paid by',
+      'Reference',
+      'Refunded',
+      'Checked in',
+      'No-show',
+    ],
     entries.map((entry) => [
       entry.number,
       entry.categoryName,
@@ -48,7 +80,11 @@ export async function exportEntries(context: Context, userId: string, tournament
   );
 }
 
-export async function exportResults(context: Context, userId: string, tournamentId: string): Promise<FileResponse> {
+export async function exportResults(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<FileResponse> {
   await getOwnTournament(context, userId, tournamentId);
   const { drawnCategories, getEntryName } = await loadSnapshot(context, userId, tournamentId);
   return createCsvFile(

@@ -3,25 +3,50 @@ import { html, type Html } from '../../http/html';
 import type { PoolRecord } from '../draws/draws.schemas';
 import type { DrawnCategory, TournamentSnapshot } from './tournament-snapshot.service';
 
-function renderPool({ category, matches }: DrawnCategory, pool: PoolRecord, { getEntryName }: TournamentSnapshot): Html {
+function renderPool(
+  { category, matches }: DrawnCategory,
+  pool: PoolRecord,
+  { getEntryName }: TournamentSnapshot,
+): Html {
   const poolMatches = matches.filter((match) => match.poolId === pool.id);
 
   function renderCell(rowEntryId: string, columnEntryId: string): Html {
     if (rowEntryId === columnEntryId) return html`<td class="unused"></td>`;
-    const match = poolMatches.find(({ entryA, entryB }) => [entryA, entryB].includes(rowEntryId) && [entryA, entryB].includes(columnEntryId));
-    return html`<td class="centre">${match?.winner ? formatGames(match.games, match.entryA === rowEntryId ? 'A' : 'B') : ''}</td>`;
+    const match = poolMatches.find(
+      ({ entryA, entryB }) =>
+        [entryA, entryB].includes(rowEntryId) && [entryA, entryB].includes(columnEntryId),
+    );
+    return html`<td class="centre">
+      ${match?.winner ? formatGames(match.games, match.entryA === rowEntryId ? 'A' : 'B') : ''}
+    </td>`;
   }
 
   const getNumber = (entryId: string | null): number => pool.entryIds.indexOf(entryId ?? '') + 1;
-  const orderOfPlay = poolMatches.map((match) => `${getNumber(match.entryA)} v ${getNumber(match.entryB)}`);
+  const orderOfPlay = poolMatches.map(
+    (match) => `${getNumber(match.entryA)} v ${getNumber(match.entryB)}`,
+  );
   const rows = pool.entryIds.map(
-    (entryId) => html`<tr><td>${getNumber(entryId)}. ${getEntryName(entryId)}</td>${pool.entryIds.map((otherId) => renderCell(entryId, otherId))}<td></td><td></td></tr>`,
+    (entryId) =>
+      html`<tr>
+        <td>${getNumber(entryId)}. ${getEntryName(entryId)}</td>
+        ${pool.entryIds.map((otherId) => renderCell(entryId, otherId))}
+        <td></td>
+        <td></td>
+      </tr>`,
   );
   return html`<section>
     <h2>${category.name} · ${pool.name}</h2>
-    <p>${formatScoring(resolveRoundScoring(category.roundScoring, 'groups'))}. Order of play: ${orderOfPlay.join(', ')}.</p>
+    <p>
+      ${formatScoring(resolveRoundScoring(category.roundScoring, 'groups'))}. Order of play:
+      ${orderOfPlay.join(', ')}.
+    </p>
     <table class="pool">
-      <tr><th class="name">Entry</th>${pool.entryIds.map((entryId) => html`<th>${getNumber(entryId)}</th>`)}<th class="narrow">Wins</th><th class="narrow">Place</th></tr>
+      <tr>
+        <th class="name">Entry</th>
+        ${pool.entryIds.map((entryId) => html`<th>${getNumber(entryId)}</th>`)}
+        <th class="narrow">Wins</th>
+        <th class="narrow">Place</th>
+      </tr>
       ${rows}
     </table>
   </section>`;
@@ -29,5 +54,7 @@ function renderPool({ category, matches }: DrawnCategory, pool: PoolRecord, { ge
 
 /** A cross table for each pool, with room to write the results that are still to come. */
 export function renderPools(snapshot: TournamentSnapshot): Html[] {
-  return snapshot.drawnCategories.flatMap((drawn) => drawn.draw.pools.map((pool) => renderPool(drawn, pool, snapshot)));
+  return snapshot.drawnCategories.flatMap((drawn) =>
+    drawn.draw.pools.map((pool) => renderPool(drawn, pool, snapshot)),
+  );
 }

@@ -26,7 +26,11 @@ export interface TournamentSnapshot {
 }
 
 /** Everything that a sheet or a results table shows, with the names that `viewerId` may see. */
-export async function loadSnapshot(context: Context, viewerId: string | null, tournamentId: string): Promise<TournamentSnapshot> {
+export async function loadSnapshot(
+  context: Context,
+  viewerId: string | null,
+  tournamentId: string,
+): Promise<TournamentSnapshot> {
   const tournament = await getTournament(context, viewerId, tournamentId);
   const entriesById = indexById(await listNamedEntries(context, viewerId, tournamentId));
   const drawnCategories: DrawnCategory[] = [];
@@ -34,9 +38,17 @@ export async function loadSnapshot(context: Context, viewerId: string | null, to
     const draw = await getDraw(context, category.id);
     const toDrawMatch = createMatchConverter(draw.pools);
     const matches = (await listMatches(context, { categoryId: category.id }))
-      .map((match) => ({ ...match, name: formatMatchName(toDrawMatch(match)), categoryName: category.name }))
+      .map((match) => ({
+        ...match,
+        name: formatMatchName(toDrawMatch(match)),
+        categoryName: category.name,
+      }))
       .sort((first, second) => ROUNDS.indexOf(second.round) - ROUNDS.indexOf(first.round));
     drawnCategories.push({ category, draw, matches });
   }
-  return { tournament, drawnCategories, getEntryName: (entryId) => entriesById.get(entryId ?? '')?.name ?? '' };
+  return {
+    tournament,
+    drawnCategories,
+    getEntryName: (entryId) => entriesById.get(entryId ?? '')?.name ?? '',
+  };
 }

@@ -1,4 +1,14 @@
-import { addMinutes, formatDate, formatDateRange, formatGames, formatRound, formatRupees, formatTimeRange, getIndiaDate, indexById } from '@shuttle-adda/domain';
+import {
+  addMinutes,
+  formatDate,
+  formatDateRange,
+  formatGames,
+  formatRound,
+  formatRupees,
+  formatTimeRange,
+  getIndiaDate,
+  indexById,
+} from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { NotFoundError } from '../../http/errors';
 import { idSchema } from '../../http/schemas';
@@ -25,7 +35,10 @@ function describeVenue({ name, area, city }: { name: string; area: string; city:
 async function previewTournament(context: Context, id: string): Promise<LinkPreview> {
   const { name, startDate, endDate, venue, categories } = await getTournament(context, null, id);
   const categoryNames = categories.map((category) => category.name).join(', ');
-  return { title: name, description: `${formatDateRange(startDate, endDate)} at ${describeVenue(venue)}. ${categoryNames}.` };
+  return {
+    title: name,
+    description: `${formatDateRange(startDate, endDate)} at ${describeVenue(venue)}. ${categoryNames}.`,
+  };
 }
 
 async function previewMatch(context: Context, id: string): Promise<LinkPreview> {
@@ -34,13 +47,26 @@ async function previewMatch(context: Context, id: string): Promise<LinkPreview> 
   const entriesById = indexById(await listNamedEntries(context, null, match.tournamentId));
   const category = indexById(tournament.categories).get(match.categoryId);
   return {
-    title: [match.entryA, match.entryB].map((entryId) => entriesById.get(entryId ?? '')?.name ?? 'To be decided').join(' vs '),
-    description: [formatGames(match.games), category?.name, formatRound(match.round), tournament.name].filter(Boolean).join(' · '),
+    title: [match.entryA, match.entryB]
+      .map((entryId) => entriesById.get(entryId ?? '')?.name ?? 'To be decided')
+      .join(' vs '),
+    description: [
+      formatGames(match.games),
+      category?.name,
+      formatRound(match.round),
+      tournament.name,
+    ]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 
 async function previewGame(context: Context, id: string): Promise<LinkPreview> {
-  const { startsAt, durationMin, level, venue, costPerPlayerPaise } = await getGame(context, null, id);
+  const { startsAt, durationMin, level, venue, costPerPlayerPaise } = await getGame(
+    context,
+    null,
+    id,
+  );
   return {
     title: `Badminton on ${formatDate(getIndiaDate(startsAt))}, ${formatTimeRange(startsAt, addMinutes(startsAt, durationMin))}`,
     description: `${describeVenue(venue)} · ${level} · ${formatRupees(costPerPlayerPaise)} per player`,
@@ -60,7 +86,10 @@ const PREVIEW_LOADERS = new Map([
 ]);
 
 /** Describes the screen at `pathSegments`, such as `['games', ID]`, as a guest sees it. */
-export async function getLinkPreview(context: Context, [collection = '', id = '']: string[]): Promise<LinkPreview> {
+export async function getLinkPreview(
+  context: Context,
+  [collection = '', id = '']: string[],
+): Promise<LinkPreview> {
   const loadPreview = PREVIEW_LOADERS.get(collection);
   if (!loadPreview || !idSchema.safeParse(id).success) return DEFAULT_PREVIEW;
   try {

@@ -3,12 +3,20 @@ import { z } from 'zod';
 export const androidAssetLinksSchema = z.array(
   z.object({
     relation: z.array(z.string()),
-    target: z.object({ namespace: z.string(), package_name: z.string(), sha256_cert_fingerprints: z.array(z.string()) }),
+    target: z.object({
+      namespace: z.string(),
+      package_name: z.string(),
+      sha256_cert_fingerprints: z.array(z.string()),
+    }),
   }),
 );
 export type AndroidAssetLinks = z.infer<typeof androidAssetLinksSchema>;
 
 export const appleAssociationSchema = z.object({
-  applinks: z.object({ details: z.array(z.object({ appIDs: z.array(z.string()), components: z.array(z.object({ '/': z.string() })) })) }),
+  applinks: z.object({
+    details: z.array(
+      z.object({ appIDs: z.array(z.string()), components: z.array(z.object({ '/': z.string() })) }),
+    ),
+  }),
 });
 export type AppleAssociation = z.infer<typeof appleAssociationSchema>;

@@ -9,12 +9,20 @@ export function getAndroidAssetLinks({ settings }: Context): AndroidAssetLinks {
   return [
     {
       relation: ['delegate_permission/common.handle_all_urls'],
-      target: { namespace: 'android_app', package_name: APP_ID, sha256_cert_fingerprints: [settings.androidCertificateFingerprint] },
+      target: {
+        namespace: 'android_app',
+        package_name: APP_ID,
+        sha256_cert_fingerprints: [settings.androidCertificateFingerprint],
+      },
     },
   ];
 }
 
 export function getAppleAssociation({ settings }: Context): AppleAssociation {
   if (!settings.appleTeamId) throw new NotFoundError('page');
-  return { applinks: { details: [{ appIDs: [`${settings.appleTeamId}.${APP_ID}`], components: [{ '/': '/app/*' }] }] } };
+  return {
+    applinks: {
+      details: [{ appIDs: [`${settings.appleTeamId}.${APP_ID}`], components: [{ '/': '/app/*' }] }],
+    },
+  };
 }
