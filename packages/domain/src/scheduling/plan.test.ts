@@ -31,9 +31,9 @@ describe('proposeCalls', () => {
     expect(listProposedIds(createState([createMatch('x-y'), ...semifinals], 1))).toEqual(['a-b']);
   });
 
-  it('prefers a player who has another category to play', () => {
+  it('runs one of two categories that share a player ahead', () => {
     const matches = [createMatch('x-y'), createMatch('a-b'), createMatch('ac-de')];
-    expect(listProposedIds(createState(matches, 1))).not.toEqual(['x-y']);
+    expect(listProposedIds(createState(matches, 1))).toEqual(['ac-de']);
   });
 
   it('never proposes one player twice', () => {

@@ -1,10 +1,13 @@
 import { getMatchEntryIds, getMatchOrder } from '../draw';
 import { linkKnockoutMatches } from './bracket-links';
+import { assignCategoryTiers } from './category-tiers';
 import { estimateMatchMinutes } from './durations';
 import { isMatchWaiting } from './match-state';
 import type { PlayerActivity } from './players';
-import { createOverlapBonus } from './shared-players';
 import type { QueueMatch, QueueState } from './types';
+
+/** Categories that share players would block each other's last rounds, so one runs this far ahead. */
+const TIER_LEAD_MINUTES = 120;
 
 /**
  * For each match, the minutes of play and rest in the longest chain from it to its category's
@@ -41,7 +44,7 @@ function computeCriticalPaths({ matches, minRestMinutes }: QueueState): Map<stri
 /** The waiting matches: pinned ones, then those assigned to a court, then those that hold up the most play. */
 export function sortByPriority(state: QueueState, activity: PlayerActivity): QueueMatch[] {
   const criticalPaths = computeCriticalPaths(state);
-  const getOverlapBonus = createOverlapBonus(state.matches, activity, criticalPaths);
+  const tiers = assignCategoryTiers(state.matches, activity);
   const pinnedIndexes = new Map(state.pinnedMatchIds.map((matchId, index) => [matchId, index]));
   return state.matches
     .filter(isMatchWaiting)
@@ -49,7 +52,7 @@ export function sortByPriority(state: QueueState, activity: PlayerActivity): Que
       match,
       pinnedIndex: pinnedIndexes.get(match.id) ?? state.pinnedMatchIds.length,
       isAssigned: match.courtId !== null,
-      heldUpMinutes: (criticalPaths.get(match.id) ?? 0) + getOverlapBonus(match),
+      heldUpMinutes: (criticalPaths.get(match.id) ?? 0) + TIER_LEAD_MINUTES * (tiers.get(match.categoryId) ?? 0),
     }))
     .sort(
       (first, second) =>

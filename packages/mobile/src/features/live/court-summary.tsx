@@ -67,7 +67,7 @@ export function CourtSummary({
   return (
     <>
       <Row>
-        <Row isFlexible isWrapping align="baseline" style={styles.title}>
+        <Row isFlexible isWrapping gap="none" align="baseline" style={styles.title}>
           <Text variant="cardTitle">{court?.name ?? 'On court'}</Text>
           {match && (
             <Text variant="caption" color="textSecondary">
@@ -97,7 +97,7 @@ export function CourtSummary({
 }
 
 const useStyles = createStyles((colors) => ({
-  title: { rowGap: 0 },
+  title: { columnGap: spacing.sm },
   fixedWidth: { flexShrink: 0 },
   idle: {
     flexGrow: 1,

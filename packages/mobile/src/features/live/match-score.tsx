@@ -18,12 +18,14 @@ import { formatSideName } from '@/features/schedule/match-labels';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing, type ColorName } from '@/theme';
 
+const MAX_ONE_LINE_LENGTH = 20;
+
 interface MatchScoreProps {
   match: Match;
   entries: EntriesById;
 }
 
-export interface SideScore {
+interface SideScore {
   entryId: string | null;
   isServing: boolean;
   /** The games before the current one; all of them once the match is over. */
@@ -51,6 +53,11 @@ export function getSideScore(match: Match, side: Side): SideScore {
   };
 }
 
+/** One partner to a line, so that the row keeps its height when the serving mark moves. */
+function stackLongPair(name: string): string {
+  return name.length > MAX_ONE_LINE_LENGTH ? name.replace(' / ', ' /\n') : name;
+}
+
 function getNameColor({ match, entries }: MatchScoreProps, entryId: string | null): ColorName {
   if (!entryId || (isMatchResolved(match) && match.winner !== entryId)) return 'textSecondary';
   return entries.get(entryId)?.isMine ? 'primary' : 'text';
@@ -66,9 +73,9 @@ function SideRow({ side, ...props }: MatchScoreProps & { side: Side }): ReactEle
         <Text
           variant={isServing || isWinner ? 'cardTitle' : 'bodyLarge'}
           color={getNameColor(props, entryId)}
-          numberOfLines={2}
+          numberOfLines={3}
         >
-          {formatSideName(entryId, props.entries)}
+          {stackLongPair(formatSideName(entryId, props.entries))}
         </Text>
         {isServing && <Icon name="shuttle" size={16} color="primary" />}
       </Row>

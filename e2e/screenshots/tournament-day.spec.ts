@@ -1,0 +1,92 @@
+import type { Tournament } from '../../packages/server/src/modules/tournaments/tournaments.schemas';
+import { requireSuccess, type ApiClient } from '../../packages/server/tests/support/api-client';
+import { callMatch } from '../../packages/server/tests/support/schedule';
+import { sendRallies } from '../../packages/server/tests/support/scoring';
+import { createKnockout } from '../../packages/server/tests/support/scoring-setup';
+import { createUser } from '../../packages/server/tests/support/users';
+import { getText, pressButton, selectTab } from '../support/locators';
+import { captureFetchStates, captureScreen, captureState, signInAsSeedUser, test } from '../support/screenshots';
+
+const LONG_NAMES = ['Venkatalakshmi Subramaniam', 'प्रिया शर्मा', 'முருகன் சுப்பிரமணியன்', "Joel D'Souza", 'Kiran S', 'Tarun D', 'Imran H'];
+
+async function getLiveTournamentId(client: ApiClient): Promise<string> {
+  const { items } = await requireSuccess(client.get<{ items: Tournament[] }>('/tournaments?phase=live'));
+  return items.find(({ name }) => name.startsWith('Deccan Open'))!.id;
+}
+
+test('live', async ({ server, openApp }) => {
+  const page = await openApp('/live', await signInAsSeedUser(server, 'ananya'));
+  await getText(page, 'Connected').waitFor();
+  await captureScreen(page, 'live');
+  await pressButton(page, /change tournament$/);
+  await captureState(page, 'live-menu');
+  await pressButton(page, 'Close');
+  await captureFetchStates(page, 'live');
+});
+
+test('live list', async ({ openApp }) => {
+  const page = await openApp('/live?tournamentId=all');
+  await getText(page, 'Watch').waitFor();
+  await captureState(page, 'live-list');
+  await page.route('**/tournaments?phase=live', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await page.reload();
+  await getText(page, 'No tournament is on right now').waitFor();
+  await captureState(page, 'live-empty');
+});
+
+test('schedule', async ({ server, openApp }) => {
+  const player = await signInAsSeedUser(server, 'ananya');
+  const page = await openApp(`/tournaments/${await getLiveTournamentId(player)}?tab=schedule`, player);
+  await getText(page, 'Order of play').waitFor();
+  await captureScreen(page, 'schedule');
+  await selectTab(page, 'Results');
+  await captureState(page, 'schedule-results');
+});
+
+test('desk courts', async ({ server, openApp }) => {
+  const organiser = await signInAsSeedUser(server, 'ravi');
+  const page = await openApp(`/tournaments/${await getLiveTournamentId(organiser)}/desk?tab=courts`, organiser);
+  await getText(page, 'Court 1').waitFor();
+  await captureScreen(page, 'desk-courts');
+  await pressButton(page, /min rest$/);
+  await captureState(page, 'desk-courts-timings');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Options for Court 1');
+  await captureState(page, 'desk-courts-court-menu');
+  await pressButton(page, 'Choose a scorer');
+  await captureState(page, 'desk-courts-scorer');
+  await pressButton(page, 'Close');
+  await getText(page, /^Queue$/).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await captureState(page, 'desk-courts-queue');
+  await pressButton(page, /^3\. /);
+  await captureState(page, 'desk-courts-match-menu');
+});
+
+test('hall display', async ({ server, openApp }) => {
+  const organiser = await signInAsSeedUser(server, 'ravi');
+  const page = await openApp(`/tournaments/${await getLiveTournamentId(organiser)}/display`, organiser);
+  await getText(page, 'Coming up').waitFor();
+  await captureScreen(page, 'display');
+  await captureFetchStates(page, 'display');
+});
+
+test('a call, and a match without a court', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const player = await createUser(server, { name: 'Ananya Nair' });
+  const [partnerName, ...names] = LONG_NAMES as [string, ...string[]];
+  const pairs = [[player, partnerName], names.slice(0, 2), names.slice(2, 4), names.slice(4)];
+  const { tournament, matches } = await createKnockout(organiser, pairs);
+  await sendRallies(organiser, matches[1]!, 'AABAB');
+  const page = await openApp(`/live?tournamentId=${tournament.id}`, player);
+  await getText(page, 'Connected').waitFor();
+  await captureState(page, 'live-without-courts');
+  await callMatch(organiser, matches[0]!, tournament.courts[0]!.id);
+  await getText(page, 'You are called to Court 1').waitFor();
+  await captureScreen(page, 'live-called');
+  await pressButton(page, 'Dismiss the call');
+  await pressButton(page, 'Open the hall display');
+  await getText(page, 'Come to court').waitFor();
+  await captureScreen(page, 'display-called');
+  // Leaves the seed's tournament as the only live one for the other captures.
+  await requireSuccess(organiser.post(`/tournaments/${tournament.id}/cancel`));
+});
