@@ -1,6 +1,9 @@
 import { generateDraw } from '../../packages/server/tests/support/draws';
 import { checkInEntries, createApprovedEntry } from '../../packages/server/tests/support/entries';
-import { buildCategoryInput, createTournament } from '../../packages/server/tests/support/tournaments';
+import {
+  buildCategoryInput,
+  createTournament,
+} from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
 import { addRallies } from '../support/court-mode';
 import { expect, test } from '../support/fixtures';
@@ -8,11 +11,17 @@ import { getText, pressButton, selectTab } from '../support/locators';
 
 const TV_VIEWPORT = { width: 1920, height: 1080 };
 
-test('a player goes from check-in through the call to the result, with the hall display open', async ({ server, openApp }) => {
+test('a player goes from check-in through the call to the result, with the hall display open', async ({
+  server,
+  openApp,
+}) => {
   const organiser = await createUser(server);
   const player = await createUser(server, { name: 'Ananya Nair' });
   const privateOpponent = await createUser(server, { name: 'Vikram N', visibility: 'private' });
-  const category = buildCategoryInput({ format: 'knockout', roundScoring: [{ round: 'final', bestOf: 1, points: 11 }] });
+  const category = buildCategoryInput({
+    format: 'knockout',
+    roundScoring: [{ round: 'final', bestOf: 1, points: 11 }],
+  });
   const { id, categories } = await createTournament(organiser, { categories: [category] });
   const categoryId = categories[0]!.id;
   const entry = await createApprovedEntry(organiser, player, categoryId);
@@ -51,7 +60,9 @@ test('a player goes from check-in through the call to the result, with the hall 
     await addRallies(desk, 'Ananya Nair');
     await pressButton(desk, 'Confirm result');
     await expect(getText(display, 'Every match has been played')).toBeVisible();
-    await expect(phone.getByRole('button', { name: /^You vs Hidden player #2, 11–0.*Finished$/ })).toBeVisible();
+    await expect(
+      phone.getByRole('button', { name: /^You vs Hidden player #2, 11–0.*Finished$/ }),
+    ).toBeVisible();
     await expect(phone.getByText('Playing on Court 1')).toHaveCount(0);
   });
 });

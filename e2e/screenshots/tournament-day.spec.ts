@@ -3,14 +3,31 @@ import { requireSuccess, type ApiClient } from '../../packages/server/tests/supp
 import { callMatch } from '../../packages/server/tests/support/schedule';
 import { sendRallies } from '../../packages/server/tests/support/scoring';
 import { createKnockout } from '../../packages/server/tests/support/scoring-setup';
+import { buildTournamentInput } from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
 import { getText, pressButton, selectTab } from '../support/locators';
-import { captureFetchStates, captureScreen, captureState, signInAsSeedUser, test } from '../support/screenshots';
+import {
+  captureFetchStates,
+  captureScreen,
+  captureState,
+  signInAsSeedUser,
+  test,
+} from '../support/screenshots';
 
-const LONG_NAMES = ['Venkatalakshmi Subramaniam', 'प्रिया शर्मा', 'முருகன் சுப்பிரமணியன்', "Joel D'Souza", 'Kiran S', 'Tarun D', 'Imran H'];
+const LONG_NAMES = [
+  'Venkatalakshmi Subramaniam',
+  'प्रिया शर्मा',
+  'முருகன் சுப்பிரமணியன்',
+  "Joel D'Souza",
+  'Kiran S',
+  'Tarun D',
+  'Imran H',
+];
 
 async function getLiveTournamentId(client: ApiClient): Promise<string> {
-  const { items } = await requireSuccess(client.get<{ items: Tournament[] }>('/tournaments?phase=live'));
+  const { items } = await requireSuccess(
+    client.get<{ items: Tournament[] }>('/tournaments?phase=live'),
+  );
   return items.find(({ name }) => name.startsWith('Deccan Open'))!.id;
 }
 
@@ -28,7 +45,9 @@ test('live list', async ({ openApp }) => {
   const page = await openApp('/live?tournamentId=all');
   await getText(page, 'Watch').waitFor();
   await captureState(page, 'live-list');
-  await page.route('**/tournaments?phase=live', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await page.route('**/tournaments?phase=live', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await page.reload();
   await getText(page, 'No tournament is on right now').waitFor();
   await captureState(page, 'live-empty');
@@ -36,7 +55,10 @@ test('live list', async ({ openApp }) => {
 
 test('schedule', async ({ server, openApp }) => {
   const player = await signInAsSeedUser(server, 'ananya');
-  const page = await openApp(`/tournaments/${await getLiveTournamentId(player)}?tab=schedule`, player);
+  const page = await openApp(
+    `/tournaments/${await getLiveTournamentId(player)}?tab=schedule`,
+    player,
+  );
   await getText(page, 'Order of play').waitFor();
   await captureScreen(page, 'schedule');
   await selectTab(page, 'Results');
@@ -45,7 +67,10 @@ test('schedule', async ({ server, openApp }) => {
 
 test('desk courts', async ({ server, openApp }) => {
   const organiser = await signInAsSeedUser(server, 'ravi');
-  const page = await openApp(`/tournaments/${await getLiveTournamentId(organiser)}/desk?tab=courts`, organiser);
+  const page = await openApp(
+    `/tournaments/${await getLiveTournamentId(organiser)}/desk?tab=courts`,
+    organiser,
+  );
   await getText(page, 'Court 1').waitFor();
   await captureScreen(page, 'desk-courts');
   await pressButton(page, /min rest$/);
@@ -64,7 +89,10 @@ test('desk courts', async ({ server, openApp }) => {
 
 test('hall display', async ({ server, openApp }) => {
   const organiser = await signInAsSeedUser(server, 'ravi');
-  const page = await openApp(`/tournaments/${await getLiveTournamentId(organiser)}/display`, organiser);
+  const page = await openApp(
+    `/tournaments/${await getLiveTournamentId(organiser)}/display`,
+    organiser,
+  );
   await getText(page, 'Coming up').waitFor();
   await captureScreen(page, 'display');
   await captureFetchStates(page, 'display');
@@ -87,6 +115,17 @@ test('a call, and a match without a court', async ({ server, openApp }) => {
   await pressButton(page, 'Open the hall display');
   await getText(page, 'Come to court').waitFor();
   await captureScreen(page, 'display-called');
+  await requireSuccess(
+    organiser.put(
+      `/tournaments/${tournament.id}`,
+      buildTournamentInput(new Date(), {
+        courtNames: ['1', '2', '3', '4', '5'].map((number) => `Court ${number}`),
+        categories: tournament.categories,
+      }),
+    ),
+  );
+  await getText(page, 'Page').waitFor();
+  await captureScreen(page, 'display-six-tiles');
   // Leaves the seed's tournament as the only live one for the other captures.
   await requireSuccess(organiser.post(`/tournaments/${tournament.id}/cancel`));
 });

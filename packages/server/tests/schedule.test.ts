@@ -29,7 +29,7 @@ describe('the schedule', () => {
     expect((await getSchedule()).queue.map((item) => item.upNextCourtId)).toEqual([
       court1,
       court2,
-      null,
+      undefined,
     ]);
   });
 

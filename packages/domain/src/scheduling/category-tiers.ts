@@ -2,7 +2,10 @@ import type { PlayerActivity } from './players';
 import type { QueueMatch } from './types';
 
 /** For each category, the other categories of its players: one item per shared player. */
-function collectOverlaps(matches: readonly QueueMatch[], activity: PlayerActivity): Map<string, string[]> {
+function collectOverlaps(
+  matches: readonly QueueMatch[],
+  activity: PlayerActivity,
+): Map<string, string[]> {
   const categoryIdsByPlayer = new Map<string, Set<string>>();
   for (const match of matches) {
     for (const playerId of activity.getPlayerIds(match)) {
@@ -26,9 +29,13 @@ function collectOverlaps(matches: readonly QueueMatch[], activity: PlayerActivit
  * Greedy graph colouring: categories that share a player get different tiers. The ones that overlap
  * least get tier 0 and play last, so the day ends with finals that can all run at once.
  */
-export function assignCategoryTiers(matches: readonly QueueMatch[], activity: PlayerActivity): Map<string, number> {
+export function assignCategoryTiers(
+  matches: readonly QueueMatch[],
+  activity: PlayerActivity,
+): Map<string, number> {
   const leastOverlappingFirst = [...collectOverlaps(matches, activity)].sort(
-    ([firstId, first], [secondId, second]) => first.length - second.length || (firstId < secondId ? -1 : 1),
+    ([firstId, first], [secondId, second]) =>
+      first.length - second.length || (firstId < secondId ? -1 : 1),
   );
   const tiers = new Map<string, number>();
   for (const [categoryId, overlaps] of leastOverlappingFirst) {

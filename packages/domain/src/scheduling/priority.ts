@@ -52,7 +52,8 @@ export function sortByPriority(state: QueueState, activity: PlayerActivity): Que
       match,
       pinnedIndex: pinnedIndexes.get(match.id) ?? state.pinnedMatchIds.length,
       isAssigned: match.courtId !== null,
-      heldUpMinutes: (criticalPaths.get(match.id) ?? 0) + TIER_LEAD_MINUTES * (tiers.get(match.categoryId) ?? 0),
+      heldUpMinutes:
+        (criticalPaths.get(match.id) ?? 0) + TIER_LEAD_MINUTES * (tiers.get(match.categoryId) ?? 0),
     }))
     .sort(
       (first, second) =>

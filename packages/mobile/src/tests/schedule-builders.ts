@@ -1,9 +1,19 @@
-import type { Match, NextMatch, PlayerTournament, QueuedMatch, Schedule, Tournament } from '@/api/schema';
+import type {
+  Match,
+  NextMatch,
+  PlayerTournament,
+  QueuedMatch,
+  Schedule,
+  Tournament,
+} from '@/api/schema';
 import { buildCategory, buildMatch, buildNamedEntry, buildPage, buildTournament } from './builders';
 import { mockApi } from './mock-api';
 
-export function buildQueuedMatch(matchId: string, overrides: Partial<QueuedMatch> = {}): QueuedMatch {
-  return { matchId, upNextCourtId: null, estimatedStartAt: null, isHeld: false, isPinned: false, blocker: null, restEndsAt: null, ...overrides };
+export function buildQueuedMatch(
+  matchId: string,
+  overrides: Partial<QueuedMatch> = {},
+): QueuedMatch {
+  return { matchId, estimatedStartAt: null, ...overrides };
 }
 
 export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
@@ -40,16 +50,40 @@ export function buildPlayerTournament(nextMatch: Partial<NextMatch> = {}): Playe
   };
 }
 
-const NAMES = ['Arjun R', 'Manoj J', 'Rohit K', 'Dev C', 'Priya M', 'Sneha I', 'Nikhil B', 'Farhan A'];
+const NAMES = [
+  'Arjun R',
+  'Manoj J',
+  'Rohit K',
+  'Dev C',
+  'Priya M',
+  'Sneha I',
+  'Nikhil B',
+  'Farhan A',
+];
 
 /** Quarterfinal `number`, from 1 to 4. */
 export function buildQuarterfinal(number: number, overrides: Partial<Match> = {}): Match {
   const [entryA, entryB] = [`entry-${2 * number - 1}`, `entry-${2 * number}`];
-  return buildMatch({ id: `match-${number}`, round: 'quarterfinal', order: number - 1, entryA, entryB, ...overrides });
+  return buildMatch({
+    id: `match-${number}`,
+    round: 'quarterfinal',
+    order: number - 1,
+    entryA,
+    entryB,
+    ...overrides,
+  });
 }
 
-export const LIVE_TOURNAMENT = buildTournament({ status: 'live', categories: [buildCategory({ isDrawn: true })] });
-export const LIVE_MATCH = buildQuarterfinal(1, { status: 'live', courtId: 'court-1', games: [{ a: 17, b: 15 }], servingSide: 'A' });
+export const LIVE_TOURNAMENT = buildTournament({
+  status: 'live',
+  categories: [buildCategory({ isDrawn: true })],
+});
+export const LIVE_MATCH = buildQuarterfinal(1, {
+  status: 'live',
+  courtId: 'court-1',
+  games: [{ a: 17, b: 15 }],
+  servingSide: 'A',
+});
 
 /** By default Court 1 has a live match, Court 2 is free with match 2 up next, and two more wait. */
 export function mockTournamentDay({
@@ -65,7 +99,9 @@ export function mockTournamentDay({
     'GET /tournaments': buildPage([tournament]),
     'GET /tournaments/tournament-1': tournament,
     'GET /tournaments/tournament-1/matches': matches,
-    'GET /tournaments/tournament-1/entries': NAMES.map((name, index) => buildNamedEntry(index + 1, name)),
+    'GET /tournaments/tournament-1/entries': NAMES.map((name, index) =>
+      buildNamedEntry(index + 1, name),
+    ),
     'GET /tournaments/tournament-1/schedule': buildSchedule({ queue }),
   });
 }

@@ -3,7 +3,15 @@ import { buildPage, buildTournament } from '@/tests/builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { emitLiveEvent, MockWebSocket } from '@/tests/mock-web-socket';
 import { renderScreen, signIn } from '@/tests/render-screen';
-import { buildPlayerTournament, buildQuarterfinal, buildQueuedMatch, buildSchedule, LIVE_MATCH, LIVE_TOURNAMENT, mockTournamentDay } from '@/tests/schedule-builders';
+import {
+  buildPlayerTournament,
+  buildQuarterfinal,
+  buildQueuedMatch,
+  buildSchedule,
+  LIVE_MATCH,
+  LIVE_TOURNAMENT,
+  mockTournamentDay,
+} from '@/tests/schedule-builders';
 import { CourtSummary } from './court-summary';
 import { computeDisplayLayout } from './display/display-layout';
 import { DisplayScreen } from './display/display-screen';
@@ -16,7 +24,9 @@ jest.mock('./court-summary', () => {
   const actual = jest.requireActual('./court-summary');
   return { ...actual, CourtSummary: jest.fn(actual.CourtSummary) };
 });
-jest.mock('./live-board', () => ({ LiveBoard: jest.fn(jest.requireActual('./live-board').LiveBoard) }));
+jest.mock('./live-board', () => ({
+  LiveBoard: jest.fn(jest.requireActual('./live-board').LiveBoard),
+}));
 
 async function renderLive() {
   const app = renderScreen(<LiveScreen tournamentId="tournament-1" />);
@@ -32,7 +42,10 @@ function listRenderedCourts() {
 }
 
 function emitScore(a: number, b: number, version = 2) {
-  return emitLiveEvent({ type: 'match.updated', record: { ...LIVE_MATCH, games: [{ a, b }], version } });
+  return emitLiveEvent({
+    type: 'match.updated',
+    record: { ...LIVE_MATCH, games: [{ a, b }], version },
+  });
 }
 
 beforeEach(() => {
@@ -46,14 +59,22 @@ describe('LiveScreen', () => {
   });
 
   it('lists several running tournaments', async () => {
-    mockApi({ 'GET /tournaments': buildPage([LIVE_TOURNAMENT, buildTournament({ id: 'tournament-2', name: 'Pune Cup' })]) });
+    mockApi({
+      'GET /tournaments': buildPage([
+        LIVE_TOURNAMENT,
+        buildTournament({ id: 'tournament-2', name: 'Pune Cup' }),
+      ]),
+    });
     renderScreen(<LiveScreen />);
     expect(await screen.findByLabelText('Watch Pune Cup live')).toBeOnTheScreen();
   });
 
   it("opens the viewer's own tournament, with their next match", async () => {
     signIn();
-    mockApi({ 'GET /tournaments': buildPage([]), 'GET /me/next-matches': [buildPlayerTournament()] });
+    mockApi({
+      'GET /tournaments': buildPage([]),
+      'GET /me/next-matches': [buildPlayerTournament()],
+    });
     renderScreen(<LiveScreen />);
     expect(await screen.findByText('Court 2 · about 11:40 am')).toBeOnTheScreen();
   });
@@ -72,7 +93,11 @@ describe('LiveScreen', () => {
 
   it("shows a court's match, score and up next", async () => {
     await renderLive();
-    expect(screen.getByLabelText('Court 1, Arjun R vs Manoj J, 17–15, In play, Up next: Priya M vs Sneha I')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(
+        'Court 1, Arjun R vs Manoj J, 17–15, In play, Up next: Priya M vs Sneha I',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('shows the state of the connection', async () => {
@@ -96,14 +121,21 @@ describe('LiveScreen', () => {
 
   it('re-renders only the court of a call', async () => {
     await renderLive();
-    const record = buildQuarterfinal(2, { courtId: 'court-2', calledAt: '2027-01-10T04:30:00Z', version: 2 });
+    const record = buildQuarterfinal(2, {
+      courtId: 'court-2',
+      calledAt: '2027-01-10T04:30:00Z',
+      version: 2,
+    });
     await emitLiveEvent({ type: 'match.updated', record });
     expect(new Set(listRenderedCourts())).toEqual(new Set(['Court 2']));
   });
 
   it('re-renders only the court whose up next changes', async () => {
     await renderLive();
-    const queue = [buildQueuedMatch('match-4', { upNextCourtId: 'court-2' }), buildQueuedMatch('match-3', { upNextCourtId: 'court-1' })];
+    const queue = [
+      buildQueuedMatch('match-4', { upNextCourtId: 'court-2' }),
+      buildQueuedMatch('match-3', { upNextCourtId: 'court-1' }),
+    ];
     await emitLiveEvent({ type: 'schedule.updated', record: buildSchedule({ queue, version: 2 }) });
     expect(listRenderedCourts()).toEqual(['Court 2']);
   });
@@ -122,7 +154,10 @@ describe('LiveScreen', () => {
   });
 
   it('leads to the podium once every match is played', async () => {
-    mockTournamentDay({ matches: [buildQuarterfinal(1, { status: 'done', winner: 'entry-1' })], queue: [] });
+    mockTournamentDay({
+      matches: [buildQuarterfinal(1, { status: 'done', winner: 'entry-1' })],
+      queue: [],
+    });
     const app = await renderLive();
     fireEvent.press(screen.getByText('See the podium'));
     expect(app.getPathnameWithParams()).toBe('/tournaments/tournament-1?tab=podium');
@@ -152,7 +187,10 @@ describe('DisplayScreen', () => {
     [8, 2],
     [30, 5],
   ])('fits %i courts on a TV in %i pages', (courtCount, expectedPageCount) => {
-    const { pageCount, rowCount, columnCount } = computeDisplayLayout({ width: 1920, height: 1080 }, courtCount);
+    const { pageCount, rowCount, columnCount } = computeDisplayLayout(
+      { width: 1920, height: 1080 },
+      courtCount,
+    );
     expect(pageCount).toBe(expectedPageCount);
     expect(pageCount * rowCount * columnCount).toBeGreaterThanOrEqual(courtCount);
   });

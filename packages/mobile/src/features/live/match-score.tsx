@@ -54,7 +54,7 @@ export function getSideScore(match: Match, side: Side): SideScore {
 }
 
 /** One partner to a line, so that the row keeps its height when the serving mark moves. */
-function stackLongPair(name: string): string {
+export function stackLongPair(name: string): string {
   return name.length > MAX_ONE_LINE_LENGTH ? name.replace(' / ', ' /\n') : name;
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shuttle-adda/domain';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -12,6 +13,9 @@ import { playSuccessHaptic } from '@/platform/haptics';
 import { TopLayer } from '@/platform/top-layer';
 import { createStyles, layout, radius, shadows, spacing } from '@/theme';
 import { useNextMatches, useNextMatchUpdates } from './next-match-queries';
+
+/** A call in older data, such as the cache of an earlier launch, is not announced. */
+const MAX_DATA_AGE_MS = 5 * MINUTE_MS;
 
 function Banner({
   tournamentId,
@@ -65,10 +69,16 @@ function Banner({
   );
 }
 
-function CallListener({ tournament }: { tournament: PlayerTournament }): ReactElement | null {
+function CallListener({
+  tournament,
+  isCurrent,
+}: {
+  tournament: PlayerTournament;
+  isCurrent: boolean;
+}): ReactElement | null {
   const { id, nextMatch } = tournament;
   useNextMatchUpdates(id);
-  if (nextMatch?.state !== 'called') return null;
+  if (!isCurrent || nextMatch?.state !== 'called') return null;
   // Each call has its own key, so a dismissed banner returns when the match moves to another court.
   return (
     <Banner key={`${nextMatch.id} ${nextMatch.calledAt}`} tournamentId={id} match={nextMatch} />
@@ -77,13 +87,14 @@ function CallListener({ tournament }: { tournament: PlayerTournament }): ReactEl
 
 /** Listens to the user's running tournaments on every screen, and announces a call. */
 export function CallBanner(): ReactElement {
-  const tournaments = useNextMatches().data ?? [];
+  const { data: tournaments = [], dataUpdatedAt } = useNextMatches();
+  const isCurrent = Date.now() - dataUpdatedAt < MAX_DATA_AGE_MS;
   return (
     <>
       {tournaments
         .filter(({ isRunning, nextMatch }) => isRunning || nextMatch)
         .map((tournament) => (
-          <CallListener key={tournament.id} tournament={tournament} />
+          <CallListener key={tournament.id} tournament={tournament} isCurrent={isCurrent} />
         ))}
     </>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
-import { QueryState } from '@/components/query-state';
 import { ScrollBody } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
+import { BodyQueryState } from '@/features/draws/body-query-state';
 import { useTournamentDay, type TournamentDay } from './tournament-day';
 
 interface DayStateProps {
@@ -14,16 +13,7 @@ interface DayStateProps {
 
 function LoadedDay({ tournament, children }: DayStateProps): ReactElement {
   const query = useTournamentDay(tournament.id);
-  const skeleton = (
-    <ScrollBody>
-      <CardsSkeleton />
-    </ScrollBody>
-  );
-  return (
-    <QueryState query={query} skeleton={skeleton}>
-      {(day) => children(day, query.refetch)}
-    </QueryState>
-  );
+  return <BodyQueryState query={query}>{(day) => children(day, query.refetch)}</BodyQueryState>;
 }
 
 /** The body of a tab that needs the tournament's matches and queue. */

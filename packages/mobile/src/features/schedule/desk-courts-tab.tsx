@@ -9,7 +9,7 @@ import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
 import { formatStaffName, useStaff } from '@/features/desk/staff-queries';
 import { CardGrid } from '@/features/live/card-grid';
-import { listCourtSlots } from '@/features/live/court-slots';
+import { listCourtSlots, type CourtSlot } from '@/features/live/court-slots';
 import { CourtMenu } from './court-menu';
 import { DayState } from './day-state';
 import { DeskCourtCard } from './desk-court-card';
@@ -19,6 +19,15 @@ import { QueueRow } from './queue-row';
 import { QueueSettings } from './queue-settings';
 import { useResetQueueOrder } from './schedule-queries';
 import { listWaitingMatches, type TournamentDay } from './tournament-day';
+
+/** A court that awaits a call goes on top, where the organiser needs no scrolling. */
+function listSlotsToCallFirst(day: TournamentDay): CourtSlot[] {
+  const awaitsCall = ({ matchId, nextMatch }: CourtSlot): boolean =>
+    !matchId && nextMatch !== undefined;
+  return listCourtSlots(day).sort(
+    (first, second) => Number(awaitsCall(second)) - Number(awaitsCall(first)),
+  );
+}
 
 function CourtsAndQueue({
   day,
@@ -57,7 +66,7 @@ function CourtsAndQueue({
           <>
             <QueueSettings schedule={schedule} />
             <CardGrid>
-              {listCourtSlots(day).map((slot) => (
+              {listSlotsToCallFirst(day).map((slot) => (
                 <DeskCourtCard
                   key={slot.id}
                   day={day}

@@ -82,7 +82,7 @@ export function MatchMenu({ day, menu, onChange }: DeskMenuProps): ReactElement 
         index > 0 && {
           title: 'Play next',
           subtitle: 'As soon as a court and its players are free.',
-          icon: 'pin',
+          icon: 'chevronUp',
           onPress: () => moveToIndex(0),
         },
         index > 1 && { title: 'Move up', icon: 'arrowUp', onPress: () => moveToIndex(index - 1) },

@@ -59,7 +59,7 @@ export function QueueRow({
             <Tag
               text={courtAndTime}
               tone={queued?.upNextCourtId ? 'primary' : 'neutral'}
-              icon={queued?.isPinned ? 'pin' : undefined}
+              icon={queued?.isPinned ? 'lock' : undefined}
             />
           )}
           {blockerTag && <Tag {...blockerTag} />}

@@ -82,7 +82,7 @@ export function QueueSettings({ schedule }: { schedule: Schedule }): ReactElemen
       <View style={styles.switchRow}>
         <SwitchField
           label="Call matches automatically"
-          hint="On match days, a free court gets the next ready match."
+          hint="A free court gets the next ready match."
           value={(isPending ? variables.isAutoCalling : undefined) ?? settings.isAutoCalling}
           onChange={(isAutoCalling) => mutate({ isAutoCalling })}
         />

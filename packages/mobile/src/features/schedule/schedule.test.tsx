@@ -4,13 +4,22 @@ import { buildTournament } from '@/tests/builders';
 import { failWithNetworkError, mockApi, refuse, type MockRequest } from '@/tests/mock-api';
 import { emitLiveEvent } from '@/tests/mock-web-socket';
 import { renderScreen, signIn } from '@/tests/render-screen';
-import { buildPlayerTournament, buildQuarterfinal, buildSchedule, LIVE_TOURNAMENT, mockTournamentDay } from '@/tests/schedule-builders';
+import {
+  buildPlayerTournament,
+  buildQuarterfinal,
+  buildSchedule,
+  LIVE_TOURNAMENT,
+  mockTournamentDay,
+} from '@/tests/schedule-builders';
 import { CallBanner } from './call-banner';
 import { DeskCourtsTab } from './desk-courts-tab';
 import { NextMatchCard } from './next-match-card';
 import { ScheduleTab } from './schedule-tab';
 
-jest.mock('@/platform/haptics', () => ({ playLightHaptic: jest.fn(), playSuccessHaptic: jest.fn() }));
+jest.mock('@/platform/haptics', () => ({
+  playLightHaptic: jest.fn(),
+  playSuccessHaptic: jest.fn(),
+}));
 
 let requests: MockRequest[];
 
@@ -24,17 +33,28 @@ async function pressButtons(...names: (string | RegExp)[]) {
 }
 
 function expectLastWrite(route: string, body: unknown) {
-  return waitFor(() => expect(requests.findLast((request) => !request.route.startsWith('GET'))).toMatchObject({ route, body }));
+  return waitFor(() =>
+    expect(requests.findLast((request) => !request.route.startsWith('GET'))).toMatchObject({
+      route,
+      body,
+    }),
+  );
 }
 
 describe('ScheduleTab', () => {
   it('shows the estimated time of a waiting match', async () => {
     renderScreen(<ScheduleTab tournament={LIVE_TOURNAMENT} />);
-    expect(await screen.findByLabelText('Nikhil B vs Farhan A, Open Singles · Quarterfinal, About 11:40 am')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(
+        'Nikhil B vs Farhan A, Open Singles · Quarterfinal, About 11:40 am',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('shows the results', async () => {
-    mockTournamentDay({ matches: [buildQuarterfinal(1, { status: 'done', games: [{ a: 21, b: 9 }] })] });
+    mockTournamentDay({
+      matches: [buildQuarterfinal(1, { status: 'done', games: [{ a: 21, b: 9 }] })],
+    });
     renderScreen(<ScheduleTab tournament={LIVE_TOURNAMENT} />);
     fireEvent.press(await screen.findByRole('tab', { name: 'Results' }));
     expect(await screen.findByLabelText(/Arjun R vs Manoj J, 21–9/)).toBeOnTheScreen();
@@ -48,18 +68,29 @@ describe('ScheduleTab', () => {
 
 describe('DeskCourtsTab', () => {
   beforeEach(async () => {
-    mockApi({ 'GET /tournaments/tournament-1/staff': [{ id: 'staff-1', number: 1, player: { kind: 'shown', name: 'Meena S' } }] });
+    mockApi({
+      'GET /tournaments/tournament-1/staff': [
+        { id: 'staff-1', number: 1, player: { kind: 'shown', name: 'Meena S' } },
+      ],
+    });
     renderScreen(<DeskCourtsTab tournament={LIVE_TOURNAMENT} />);
     await screen.findByText('Queue');
   });
 
   it("calls a free court's next match with one tap", async () => {
     await pressButtons('Call to Court 2');
-    await expectLastWrite('POST /matches/match-2/call', { courtId: 'court-2', overridesRest: false });
+    await expectLastWrite('POST /matches/match-2/call', {
+      courtId: 'court-2',
+      overridesRest: false,
+    });
   });
 
   it('asks before overriding the rest', async () => {
-    mockApi({ 'POST /matches/match-2/call': refuse(409, 'Dev C is resting until 10:10 am.', { code: 'player_resting' }) });
+    mockApi({
+      'POST /matches/match-2/call': refuse(409, 'Dev C is resting until 10:10 am.', {
+        code: 'player_resting',
+      }),
+    });
     await pressButtons('Call to Court 2', 'Call now');
     await expectLastWrite('POST /matches/match-2/call', { overridesRest: true });
   });
@@ -116,11 +147,17 @@ describe('NextMatchCard', () => {
   it('gives the opponent and the matches ahead', async () => {
     mockApi({ 'GET /me/next-matches': [buildPlayerTournament()] });
     renderScreen(<NextMatchCard />);
-    expect(await screen.findByText('vs Vikram N · Open Singles, quarterfinal · 1 match ahead')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('vs Vikram N · Open Singles, quarterfinal · 1 match ahead'),
+    ).toBeOnTheScreen();
   });
 
   it('names the day of a match that is not today', async () => {
-    mockApi({ 'GET /me/next-matches': [buildPlayerTournament({ courtName: null, estimatedStartAt: '2027-01-11T03:30:00Z' })] });
+    mockApi({
+      'GET /me/next-matches': [
+        buildPlayerTournament({ courtName: null, estimatedStartAt: '2027-01-11T03:30:00Z' }),
+      ],
+    });
     renderScreen(<NextMatchCard />);
     expect(await screen.findByText('Tomorrow, about 9:00 am')).toBeOnTheScreen();
   });
@@ -136,7 +173,11 @@ describe('CallBanner', () => {
       </>,
     );
     await screen.findByText('Court 2 · about 11:40 am');
-    mockApi({ 'GET /me/next-matches': [buildPlayerTournament({ state: 'called', calledAt: '2027-01-10T04:30:00Z' })] });
+    mockApi({
+      'GET /me/next-matches': [
+        buildPlayerTournament({ state: 'called', calledAt: '2027-01-10T04:30:00Z' }),
+      ],
+    });
     await emitLiveEvent({ type: 'schedule.updated', record: buildSchedule() });
     await screen.findByText('You are called to Court 2');
   }
@@ -156,7 +197,10 @@ describe('CallBanner', () => {
   it('disappears when the match starts', async () => {
     await receiveCall();
     mockApi({ 'GET /me/next-matches': [buildPlayerTournament({ state: 'playing' })] });
-    await emitLiveEvent({ type: 'match.updated', record: buildQuarterfinal(3, { status: 'live' }) });
+    await emitLiveEvent({
+      type: 'match.updated',
+      record: buildQuarterfinal(3, { status: 'live' }),
+    });
     await screen.findByText('Playing on Court 2');
     expect(screen.queryByText('You are called to Court 2')).toBeNull();
   });

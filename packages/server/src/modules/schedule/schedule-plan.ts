@@ -27,12 +27,12 @@ export function buildSchedulePlan(state: QueueState, calendar: PlayCalendar): Sc
     .filter((item, index) => index < MAX_QUEUE_LENGTH || item.isHeld)
     .map(({ matchId, courtId, startsAt, isUpNext, isHeld, blocker }): QueuedMatch => ({
       matchId,
-      upNextCourtId: isUpNext ? courtId : null,
       estimatedStartAt: toEstimate(startsAt),
-      isHeld,
-      isPinned: pinnedMatchIds.has(matchId),
-      blocker: blocker?.type ?? null,
-      restEndsAt: blocker?.type === 'resting' ? blocker.restEndsAt.toISOString() : null,
+      ...(isUpNext && courtId && { upNextCourtId: courtId }),
+      ...(isHeld && { isHeld }),
+      ...(pinnedMatchIds.has(matchId) && { isPinned: true }),
+      ...(blocker && { blocker: blocker.type }),
+      ...(blocker?.type === 'resting' && { restEndsAt: blocker.restEndsAt.toISOString() }),
     }));
   const currentMatchIds = state.matches.filter(isMatchOnCourt).map((match) => match.id);
   return { currentMatchIds, queue, estimatedEndAt: toEstimate(endsAt) };

@@ -23,16 +23,17 @@ export const settingsChangeSchema = z
   .partial()
   .meta({ id: 'ScheduleSettingsChange' });
 
+// Fields that do not apply are omitted, which halves the event that every phone in the hall receives.
 const queuedMatchSchema = z
   .object({
     matchId: idSchema,
     /** The court on which the match is up next. */
-    upNextCourtId: idSchema.nullable(),
+    upNextCourtId: idSchema.optional(),
     estimatedStartAt: z.iso.datetime().nullable(),
-    isHeld: z.boolean(),
-    isPinned: z.boolean(),
-    blocker: z.enum(CALL_BLOCKERS).nullable(),
-    restEndsAt: z.iso.datetime().nullable(),
+    isHeld: z.literal(true).optional(),
+    isPinned: z.literal(true).optional(),
+    blocker: z.enum(CALL_BLOCKERS).optional(),
+    restEndsAt: z.iso.datetime().optional(),
   })
   .meta({ id: 'QueuedMatch' });
 export type QueuedMatch = z.infer<typeof queuedMatchSchema>;

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand-mark';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
+import { OfflineBanner } from '@/components/offline-banner';
 import { useIsLiveConnected } from '@/features/live-updates/live-subscriptions';
 import type { TournamentDay } from '@/features/schedule/tournament-day';
 import { useDocumentTitle } from '@/platform/use-document-title';
@@ -54,6 +55,7 @@ export function DisplayBoard({
       ]}
     >
       <StatusBar hidden />
+      <OfflineBanner />
       <Column isFlexible style={{ gap, padding: gap }}>
         <Row style={{ gap }}>
           <BrandMark size={BRAND_MARK_SIZE * scale} />
@@ -88,7 +90,12 @@ export function DisplayBoard({
                   padding: gap / 3,
                 }}
               >
-                <DisplayCourt day={day} slot={slot} scale={layout.tileScale} />
+                <DisplayCourt
+                  day={day}
+                  slot={slot}
+                  scale={layout.tileScale}
+                  isTall={layout.isTileTall}
+                />
               </View>
             ))}
             {slots.length === 0 && (

@@ -10,40 +10,43 @@ import { useScoredMatch, type TournamentDay } from '@/features/schedule/tourname
 import { radius, spacing, useColors } from '@/theme';
 import type { CourtSlot } from '../court-slots';
 import { getCourtTag } from '../court-summary';
-import { getSideScore } from '../match-score';
+import { getSideScore, stackLongPair } from '../match-score';
 import { DisplayText } from './display-text';
 
 /** A name of up to this many characters fits one line in the larger type. */
-const MAX_LARGE_NAME_LENGTH = 16;
-const SCORE_WIDTH = 48;
+const MAX_LARGE_NAME_LENGTHS = { besideScore: 16, alone: 26 };
+const SCORE_WIDTHS = { tall: 60, short: 48 };
 const SERVE_ICON_SIZE = 16;
 
 interface DisplayCourtProps {
   day: TournamentDay;
   slot: CourtSlot;
   scale: number;
+  isTall: boolean;
 }
 
 function SideLine({
   day,
   scale,
+  isTall,
   match,
   side,
 }: Omit<DisplayCourtProps, 'slot'> & { match: Match; side: Side }): ReactElement {
   const colors = useColors();
   const { entryId, isServing, earlierGames, currentGame } = getSideScore(match, side);
   const name = formatSideName(entryId, day.entries);
-  const isLong = currentGame !== null && name.length > MAX_LARGE_NAME_LENGTH;
+  const isLong = name.length > MAX_LARGE_NAME_LENGTHS[currentGame ? 'besideScore' : 'alone'];
+  const longNameVariant = isTall ? 'screenTitle' : 'button';
   const gap = { gap: spacing.sm * scale };
   return (
     <Row style={gap}>
       <Row isFlexible style={gap}>
         <DisplayText
-          variant={isLong ? 'button' : 'heading'}
+          variant={isLong ? longNameVariant : 'heading'}
           scale={scale}
           numberOfLines={isLong ? 2 : 1}
         >
-          {name}
+          {isLong ? stackLongPair(name) : name}
         </DisplayText>
         {isServing && <Icon name="shuttle" size={SERVE_ICON_SIZE * scale} color="gold" />}
       </Row>
@@ -62,13 +65,13 @@ function SideLine({
         <Pulse value={currentGame.points}>
           <View
             style={{
-              width: SCORE_WIDTH * scale,
+              width: SCORE_WIDTHS[isTall ? 'tall' : 'short'] * scale,
               alignItems: 'center',
               borderRadius: radius.tag * scale,
               backgroundColor: currentGame.isLeading ? colors.courtSideA : colors.courtBackground,
             }}
           >
-            <DisplayText variant="title" scale={scale} isTabular>
+            <DisplayText variant={isTall ? 'display' : 'title'} scale={scale} isTabular>
               {currentGame.points}
             </DisplayText>
           </View>
@@ -82,6 +85,7 @@ export function DisplayCourt({
   day,
   slot: { court, matchId, nextMatch },
   scale,
+  isTall,
 }: DisplayCourtProps): ReactElement {
   const colors = useColors();
   const match = useScoredMatch(day.tournament.id, matchId);
@@ -116,9 +120,16 @@ export function DisplayCourt({
         )}
       </Row>
       {match ? (
-        <Column style={{ gap: 2 * scale }}>
+        <Column style={{ gap: spacing.xs * scale }}>
           {SIDES.map((side) => (
-            <SideLine key={side} day={day} scale={scale} match={match} side={side} />
+            <SideLine
+              key={side}
+              day={day}
+              scale={scale}
+              isTall={isTall}
+              match={match}
+              side={side}
+            />
           ))}
         </Column>
       ) : (
@@ -126,7 +137,12 @@ export function DisplayCourt({
           {getCourtTag(court, match).text}
         </DisplayText>
       )}
-      <DisplayText variant="label" scale={scale} color="onCourtSecondary">
+      <DisplayText
+        variant="label"
+        scale={scale}
+        color="onCourtSecondary"
+        numberOfLines={isTall ? 2 : 1}
+      >
         {nextMatch ? `Up next: ${formatPairing(nextMatch, day.entries)}` : ' '}
       </DisplayText>
     </Column>

@@ -4,13 +4,17 @@ const BASE_PORTRAIT = { width: 390, height: 800 };
 const BASE_TILE = { width: 300, height: 140 };
 const BASE_MARGIN_HEIGHT = 90;
 const BASE_MARGIN_WIDTH = 40;
-export const BASE_PANEL = { width: 240, height: 230 };
-const MAX_ROW_COUNT = 3;
+export const BASE_PANEL = { width: 240, height: 240 };
+const TALL_TILE_HEIGHT = 185;
+const MAX_LANDSCAPE_ROW_COUNT = 3;
+const MAX_PAGE_SIZES = { landscape: 6, portrait: 4 };
 
 export interface DisplayLayout {
   isLandscape: boolean;
   scale: number;
   tileScale: number;
+  /** Whether a tile has room for larger scores and a second line of up next. */
+  isTileTall: boolean;
   columnCount: number;
   rowCount: number;
   pageCount: number;
@@ -24,9 +28,12 @@ export function computeDisplayLayout(
   const isLandscape = width > height;
   const base = isLandscape ? BASE_LANDSCAPE : BASE_PORTRAIT;
   const scale = Math.min(width / base.width, height / base.height);
-  const pageCount = Math.max(1, Math.ceil(courtCount / (MAX_ROW_COUNT * (isLandscape ? 2 : 1))));
+  const pageCount = Math.max(
+    1,
+    Math.ceil(courtCount / MAX_PAGE_SIZES[isLandscape ? 'landscape' : 'portrait']),
+  );
   const pageSize = Math.max(2, Math.ceil(courtCount / pageCount));
-  const columnCount = isLandscape && pageSize > MAX_ROW_COUNT ? 2 : 1;
+  const columnCount = isLandscape && pageSize > MAX_LANDSCAPE_ROW_COUNT ? 2 : 1;
   const rowCount = Math.ceil(pageSize / columnCount);
 
   const gridWidth = width - scale * (BASE_MARGIN_WIDTH + (isLandscape ? BASE_PANEL.width : 0));
@@ -35,5 +42,6 @@ export function computeDisplayLayout(
     gridWidth / columnCount / BASE_TILE.width,
     gridHeight / rowCount / BASE_TILE.height,
   );
-  return { isLandscape, scale, tileScale, columnCount, rowCount, pageCount };
+  const isTileTall = gridHeight / rowCount >= TALL_TILE_HEIGHT * tileScale;
+  return { isLandscape, scale, tileScale, isTileTall, columnCount, rowCount, pageCount };
 }

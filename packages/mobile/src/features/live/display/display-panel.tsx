@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { BASE_PANEL, type DisplayLayout } from './display-layout';
 import { DisplayText } from './display-text';
 
-const QR_CODE_SIZE = 84;
+const QR_CODE_SIZE = 96;
 const MATCH_COUNTS = { landscape: 5, portrait: 2 };
 
 /** The upcoming matches and the QR code to Live. */
