@@ -1,6 +1,6 @@
 -- Up Migration
 -- The one device that may append to the match's log. Null until the first event or takeover.
-ALTER TABLE matches ADD COLUMN scoring_device_id uuid;
+ALTER TABLE matches ADD COLUMN scoring_device_id text;
 
 -- Append-only. A draw edit deletes a match only if it has no score.
 CREATE TABLE match_events (
@@ -9,7 +9,7 @@ CREATE TABLE match_events (
   event jsonb NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
   -- Null for an organiser's correction.
-  device_id uuid,
+  device_id text,
   received_at timestamptz NOT NULL,
   PRIMARY KEY (match_id, sequence)
 );

@@ -7,11 +7,11 @@ import type { Scoring } from './types';
 function findCorrectionProblem(scoring: Scoring, event: CorrectionEvent): string | null {
   const scoreProblem = findScoreProblem(scoring, event.games);
   if (scoreProblem) return scoreProblem.message;
-  const hasWinner = getMatchWinner(scoring, event.games) !== null;
+  const winner = getMatchWinner(scoring, event.games);
   if (event.retiredSide) {
-    return hasWinner ? 'Enter the score at the moment of retirement, before anyone won.' : null;
+    return winner === event.retiredSide ? 'The side that retired cannot be the winner.' : null;
   }
-  return hasWinner ? null : 'Enter the full result. This score has no winner yet.';
+  return winner ? null : 'Enter the full result. This score has no winner yet.';
 }
 
 /** Why `event` cannot follow `state`, in the user's words; null if it can. */

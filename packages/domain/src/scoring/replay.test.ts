@@ -163,6 +163,12 @@ describe('findEventProblem', () => {
     ['an unreachable score', [], { type: 'setScore', games: [{ a: 22, b: 19 }] }, /not a possible/],
     ['a correction before confirmation', MATCH_FOR_A, correction, /Only a confirmed/],
     ['a correction without a winner', confirmed, correction, /full result/],
+    [
+      'a correction in which the winner retired',
+      confirmed,
+      { ...correction, games: replay(...MATCH_FOR_A).games, retiredSide: 'A' },
+      /cannot be the winner/,
+    ],
   ])('refuses %s', (_title, events, event, expected) => {
     expect(findEventProblem(BEST_OF_3, replay(...events), event)).toMatch(expected);
   });

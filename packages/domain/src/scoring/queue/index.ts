@@ -1,5 +1,5 @@
 export type { QueueStorage } from './queue-storage';
-export type { Confirmation, EventBatch, QueueTransport } from './queue-transport';
+export type { QueueTransport, TransportResponse } from './queue-transport';
 export {
   isAwaitingSync,
   replayQueuedMatch,

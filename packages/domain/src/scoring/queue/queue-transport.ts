@@ -10,12 +10,12 @@ interface BatchHeader {
   scoring: Scoring;
 }
 
-export interface EventBatch extends BatchHeader {
+interface EventBatch extends BatchHeader {
   firstSequence: number;
   events: PlayEvent[];
 }
 
-export interface Confirmation extends BatchHeader {
+interface Confirmation extends BatchHeader {
   lastSequence: number;
 }
 

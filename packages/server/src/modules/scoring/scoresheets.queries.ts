@@ -35,7 +35,7 @@ export function findScorableMatchKeys(
   db: Database,
   userId: string,
   page: { cursor?: ScoresheetKey; limit: number },
-): Promise<(ScoresheetKey & { tournamentId: string })[]> {
+): Promise<ScoresheetKey[]> {
   const { cursor } = page;
   const cursorCondition = cursor
     ? sql`(priority, start_date, "order", id)
@@ -47,7 +47,7 @@ export function findScorableMatchKeys(
           SELECT CASE WHEN matches.status <> 'scheduled' THEN 0
                       WHEN matches.called_at IS NOT NULL THEN 1
                       ELSE 2 END AS priority,
-                 tournaments.start_date, matches."order", matches.id, matches.tournament_id
+                 tournaments.start_date, matches."order", matches.id
           FROM tournaments
           JOIN matches ON matches.tournament_id = tournaments.id
           LEFT JOIN tournament_courts court ON court.id = matches.court_id

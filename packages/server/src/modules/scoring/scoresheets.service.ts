@@ -55,11 +55,7 @@ export async function listScoresheets(
   const keys = await queries.findScorableMatchKeys(context.db, userId, query);
   const { items, nextCursor } = createPage(keys, query.limit, (key) => key);
   const matchIds = items.map((key) => key.id);
-  const tournamentIds = [...new Set(items.map((key) => key.tournamentId))];
-  const matchLists = await Promise.all(
-    tournamentIds.map((tournamentId) => listMatches(context, { tournamentId })),
-  );
-  const matchesById = indexById(matchLists.flat());
+  const matchesById = indexById(await listMatches(context, { matchIds }));
   const matches = matchIds.flatMap((matchId) => matchesById.get(matchId) ?? []);
   return { items: await loadScoresheets(context, userId, query.deviceId, matches), nextCursor };
 }

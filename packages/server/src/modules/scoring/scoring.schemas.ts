@@ -41,8 +41,8 @@ const scoringEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('correction'), ...correctionFields }),
 ]);
 
-/** The id that a device generates once and keeps. */
-export const deviceSchema = z.object({ deviceId: idSchema });
+/** The random id that a device generates once and keeps. */
+export const deviceSchema = z.object({ deviceId: z.string().regex(/^[\w-]{8,64}$/) });
 
 const batchHeaderSchema = deviceSchema.extend({
   entryAId: idSchema,

@@ -1,0 +1,1 @@
+export { MatchesToScoreScreen as default } from '@/features/court-mode/matches-to-score-screen';

@@ -1,0 +1,126 @@
+import {
+  formatDecidingPoint,
+  formatGames,
+  getCurrentGame,
+  getDecidingPoint,
+  getMatchWinner,
+  getSidePoints,
+  SIDES,
+  type Side,
+} from '@shuttle-adda/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Match } from '@/api/schema';
+import { HeroCard } from '@/components/hero-card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Pulse } from '@/components/pulse';
+import { Tag } from '@/components/tag';
+import { Text } from '@/components/text';
+import { createStyles, radius, spacing } from '@/theme';
+import { getStatusTag } from './match-labels';
+
+function getSideNote(match: Match, side: Side): string | null {
+  if (match.retiredSide === side) return 'Retired';
+  if (getMatchWinner(match.scoring, match.games) === side) return 'Winner';
+  const decidingPoint = getDecidingPoint(match.scoring, match.games, side);
+  return decidingPoint && formatDecidingPoint(decidingPoint);
+}
+
+function SideRow({ match, side, name }: { match: Match; side: Side; name: string }): ReactElement {
+  const styles = useStyles();
+  const currentGame = getCurrentGame(match.scoring, match.games);
+  const points = getSidePoints(currentGame, side);
+  const note = getSideNote(match, side);
+  return (
+    <Row gap="md" style={styles.sideRow}>
+      <Column gap="none" isFlexible>
+        <Row>
+          <Text variant="screenTitle" color="onHero">
+            {name}
+          </Text>
+          {match.servingSide === side && <Icon name="shuttle" size={18} color="gold" />}
+          {note === 'Winner' && <Icon name="trophy" size={18} color="gold" />}
+        </Row>
+        {note && (
+          <Text variant="overline" color="onHeroSecondary">
+            {note}
+          </Text>
+        )}
+      </Column>
+      {match.games.slice(0, currentGame.index).map((game, index) => (
+        <Text
+          key={index}
+          variant="heading"
+          color="onHeroSecondary"
+          isTabular
+          align="right"
+          style={styles.pastPoints}
+        >
+          {getSidePoints(game, side)}
+        </Text>
+      ))}
+      {match.games.length > 0 && (
+        <View style={styles.currentPoints}>
+          <Pulse value={points}>
+            <Text
+              testID={`points-${side}`}
+              variant="display"
+              color="onHero"
+              isTabular
+              maxFontSizeMultiplier={1.3}
+            >
+              {points}
+            </Text>
+          </Pulse>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+interface MatchHeroProps {
+  match: Match;
+  sideNames: Record<Side, string>;
+  courtName: string | undefined;
+}
+
+export function MatchHero({ match, sideNames, courtName }: MatchHeroProps): ReactElement {
+  const styles = useStyles();
+  const gameLabel =
+    match.status === 'live' && `Game ${getCurrentGame(match.scoring, match.games).index + 1}`;
+  return (
+    <HeroCard contentStyle={styles.content}>
+      <Row isWrapping>
+        <Tag {...getStatusTag(match.status, match.calledAt !== null)} />
+        {match.isCorrected && <Tag tone="info" text="Corrected" />}
+        <Text variant="overline" color="onHeroSecondary">
+          {[courtName, gameLabel].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      <Column
+        accessible
+        role="status"
+        aria-live="polite"
+        aria-label={`${sideNames.A} vs ${sideNames.B}. ${formatGames(match.games)}`}
+      >
+        {SIDES.map((side) => (
+          <SideRow key={side} match={match} side={side} name={sideNames[side]} />
+        ))}
+      </Column>
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { gap: spacing.lg },
+  sideRow: { minHeight: 60 },
+  pastPoints: { minWidth: spacing.xxl },
+  currentPoints: {
+    minWidth: 68,
+    alignItems: 'center',
+    padding: 6,
+    borderRadius: radius.button,
+    backgroundColor: colors.heroOverlay,
+  },
+}));

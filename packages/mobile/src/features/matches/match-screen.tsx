@@ -1,0 +1,119 @@
+import {
+  formatRound,
+  formatScoring,
+  formatScoringCap,
+  formatTime,
+  formatTimeRange,
+  hasTournamentEnded,
+  isMatchResolved,
+  SIDES,
+} from '@shuttle-adda/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import type { Match, Player } from '@/api/schema';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { ListGroup, ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { refetchFromNow } from '@/features/live-updates/live-subscriptions';
+import { ShareButton } from '@/features/sharing/share-button';
+import { tournamentKeys } from '@/features/tournaments/tournament-queries';
+import type { MatchDetail } from './match-detail-queries';
+import { MatchHero } from './match-hero';
+import { getSideEntry, getSideNames } from './match-labels';
+import { MatchLoader } from './match-loader';
+
+function renderMainAction({ match, tournament }: MatchDetail): ReactElement | null {
+  if (hasTournamentEnded(tournament.status)) return null;
+  const isOrganiser = tournament.viewerRole === 'organiser';
+  if (isOrganiser && match.status === 'done') {
+    const openCorrection = (): void => router.push(`/matches/${match.id}/correct`);
+    return <Button variant="outline" icon="edit" title="Correct result" onPress={openCorrection} />;
+  }
+
+  const staffId =
+    match.staffId ?? tournament.courts.find(({ id }) => id === match.courtId)?.staffId;
+  const isScorer = Boolean(staffId) && staffId === tournament.viewerStaffId;
+  const isPlayable = match.entryA !== null && match.entryB !== null && !isMatchResolved(match);
+  if (!isPlayable || !(isOrganiser || isScorer)) return null;
+  const openCourtMode = (): void => router.push(`/matches/${match.id}/court`);
+  return <Button icon="whistle" title="Score this match" onPress={openCourtMode} />;
+}
+
+function formatPlayingTime({ startedAt, finishedAt }: Match): string | null {
+  if (!startedAt) return null;
+  if (!finishedAt) return `Started at ${formatTime(new Date(startedAt))}`;
+  const [start, end] = [new Date(startedAt), new Date(finishedAt)];
+  // A paper result starts and finishes at the moment that it is entered.
+  return formatTime(start) === formatTime(end)
+    ? `Finished at ${formatTime(end)}`
+    : formatTimeRange(start, end);
+}
+
+function PlayerRow({ player }: { player: Player }): ReactElement {
+  const { id, name, city } = player;
+  return (
+    <ListRow
+      leading={<Avatar player={player} size={36} />}
+      title={name}
+      subtitle={city ?? undefined}
+      onPress={id ? () => router.push(`/players/${id}`) : undefined}
+    />
+  );
+}
+
+function MatchView(detail: MatchDetail): ReactElement {
+  const { match, tournament } = detail;
+  const sideNames = getSideNames(detail);
+  const players = SIDES.flatMap((side) => getSideEntry(detail, side)?.players ?? []);
+  const playingTime = formatPlayingTime(match);
+  const tournamentHref = `/tournaments/${tournament.id}` as const;
+  return (
+    <Screen
+      title={formatRound(match.round)}
+      subtitle={tournament.categories.find(({ id }) => id === match.categoryId)?.name}
+      parentHref={tournamentHref}
+      actions={<ShareButton title={tournament.name} path={`/matches/${match.id}`} />}
+      footer={renderMainAction(detail)}
+      onRefresh={() => refetchFromNow(tournamentKeys.scope(tournament.id))}
+    >
+      <MatchHero
+        match={match}
+        sideNames={sideNames}
+        courtName={tournament.courts.find(({ id }) => id === match.courtId)?.name}
+      />
+      <ListGroup>
+        <ListRow
+          icon="trophy"
+          title={tournament.name}
+          subtitle={`${tournament.venue.name}, ${tournament.venue.city}`}
+          onPress={() => router.navigate(tournamentHref)}
+        />
+        <ListRow
+          icon="scoreboard"
+          title={formatScoring(match.scoring)}
+          subtitle={formatScoringCap(match.scoring)}
+        />
+        {playingTime !== null && <ListRow icon="clock" title={playingTime} />}
+      </ListGroup>
+      {players.length > 0 && (
+        <Section title="Players">
+          <ListGroup>
+            {players.map((player, index) => (
+              <PlayerRow key={index} player={player} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function MatchScreen({ matchId }: { matchId: string }): ReactElement {
+  return (
+    <MatchLoader matchId={matchId} title="Match">
+      {(detail) => <MatchView {...detail} />}
+    </MatchLoader>
+  );
+}
