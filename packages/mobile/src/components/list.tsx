@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -48,6 +48,8 @@ export function List<Item>({
       ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl(onRefresh)}
+      // A keyboard user must be able to scroll a list whose rows hold no control.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

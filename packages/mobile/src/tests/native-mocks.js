@@ -13,7 +13,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-jest.mock('expo-haptics');
+
+// An automock of an Expo package would reload Expo's runtime, which replaces the mocked `fetch`.
+jest.mock('expo-haptics', () => ({
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+  ImpactFeedbackStyle: {},
+  NotificationFeedbackType: {},
+}));
 
 jest.mock('expo-secure-store', () => {
   const values = new Map();
