@@ -12,6 +12,7 @@ import { queryClient } from '@/api/query-client';
 import type { Entry, EntryInput, LiveEvent, PlayerChoice } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { createUploadOptions } from '@/api/upload';
+import type { Period } from '@/components/period-list-screen';
 import {
   getTournamentKey,
   refetchFromNow,
@@ -21,12 +22,10 @@ import {
 import { playSuccessHaptic } from '@/platform/haptics';
 import { usePaymentDraftStore } from './payment-draft';
 
-export type EntryPeriod = 'upcoming' | 'past';
-
 const entryKeys = {
   all: ['entries'],
   lists: ['entries', 'list'],
-  list: (period: EntryPeriod, tournamentId?: string) => [...entryKeys.lists, period, tournamentId],
+  list: (period: Period, tournamentId?: string) => [...entryKeys.lists, period, tournamentId],
   detail: (id: string) => ['entries', 'detail', id],
 };
 
@@ -39,7 +38,7 @@ function cacheEntry(entry: Entry): void {
   queryClient.setQueryData(entryKeys.detail(entry.id), entry);
 }
 
-export function useOwnEntries(period: EntryPeriod, tournamentId?: string): PagedQuery<Entry> {
+export function useOwnEntries(period: Period, tournamentId?: string): PagedQuery<Entry> {
   return usePagedQuery({
     queryKey: entryKeys.list(period, tournamentId),
     enabled: useIsSignedIn(),

@@ -4,12 +4,20 @@ import { useState, type ReactElement } from 'react';
 import type { DeskEntry } from '@/api/schema';
 import { confirmAction } from '@/components/confirm-dialog';
 import { MenuSheet, type MenuItem } from '@/components/menu-sheet';
+import { DrawEditSheet } from '@/features/draws/draw-edit-sheet';
 import { showToast } from '@/platform/toast';
+import { canCheckIn } from './check-in-filters';
 import { useSetCheckedIn } from './desk-queries';
 import { confirmWithdrawal } from './entry-confirmations';
 import { useEntryCommand } from './entry-queries';
 import { getPartnerActionTitle, PartnerSheet } from './partner-sheet';
 import { PlaceholderSheet, type Placeholder } from './placeholder-sheet';
+
+/** A change that goes through the draw, which previews the walkovers that follow from it. */
+interface AbsenceEdit {
+  type: 'markNoShow' | 'reinstate' | 'withdraw';
+  entry: DeskEntry;
+}
 
 interface DeskEntryMenu {
   openMenu: (entry: DeskEntry) => void;
@@ -22,6 +30,7 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
   const [menuEntry, setMenuEntry] = useState<DeskEntry | null>(null);
   const [entryToPartner, setEntryToPartner] = useState<DeskEntry | null>(null);
   const [placeholder, setPlaceholder] = useState<Placeholder | null>(null);
+  const [absenceEdit, setAbsenceEdit] = useState<AbsenceEdit | null>(null);
   const { mutate: setCheckedIn } = useSetCheckedIn(tournamentId);
   const { mutate: sendCommand } = useEntryCommand(tournamentId);
 
@@ -39,6 +48,7 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
   }
 
   async function withdrawEntry(entry: DeskEntry): Promise<void> {
+    if (entry.isDrawn) return setAbsenceEdit({ type: 'withdraw', entry });
     if (!(await confirmWithdrawal(entry))) return;
     sendCommand(
       { id: entry.id, command: 'withdraw' },
@@ -63,6 +73,8 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
         icon: 'undo',
         onPress: () => setCheckedIn({ entryIds: [id], checkedIn: false }),
       },
+      canCheckIn(entry) && !entry.needsPartner && { title: 'Mark as a no-show', icon: 'accountOff', onPress: () => setAbsenceEdit({ type: 'markNoShow', entry }) },
+      entry.noShow && { title: 'Clear the no-show', icon: 'undo', onPress: () => setAbsenceEdit({ type: 'reinstate', entry }) },
       status !== 'approved' &&
         entry.feePaise > 0 && {
           title: 'Paid in cash',
@@ -110,6 +122,7 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
           onClose={() => setPlaceholder(null)}
         />
       )}
+      {absenceEdit && <DrawEditSheet tournamentId={tournamentId} categoryId={absenceEdit.entry.categoryId} edit={{ type: absenceEdit.type, entryId: absenceEdit.entry.id }} onClose={() => setAbsenceEdit(null)} />}
     </>
   );
   return { openMenu: setMenuEntry, sheets };
