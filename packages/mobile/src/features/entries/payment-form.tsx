@@ -16,6 +16,7 @@ import { usePaymentDraftStore } from './payment-draft';
 import { ScreenshotField } from './screenshot-field';
 import { UpiCard } from './upi-card';
 
+const FEW_SLOTS_THRESHOLD = 3;
 const MISSING_SCREENSHOT_MESSAGE = 'Add the screenshot of your payment.';
 
 function describeFailure(error: Error): string {
@@ -51,6 +52,7 @@ export function PaymentForm({
   }
 
   const isRejected = entry.status === 'rejected';
+  const isFillingUp = category.cap - category.approvedCount - category.submittedCount <= FEW_SLOTS_THRESHOLD;
   const stepCount = countEntrySteps({ type: category.type, feePaise: entry.feePaise });
   const submitTitle = isRejected ? 'Resubmit entry' : 'Submit entry';
   return (
@@ -118,7 +120,7 @@ export function PaymentForm({
         returnKeyType="done"
         {...IDENTIFIER_INPUT}
       />
-      {upiId !== null && <Notice tone="warning" text={formatSlots(category)} />}
+      {upiId !== null && <Notice tone={isFillingUp ? 'warning' : 'neutral'} text={formatSlots(category)} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { buildUpiLink, formatRupees } from '@shuttle-adda/domain';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import type { Entry } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -44,13 +44,13 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
       </Column>
       <Button icon="openExternal" title="Pay with a UPI app" onPress={openUpiApp} />
       <Divider />
-      <Row>
+      <Row isWrapping justify="center">
         <QrCode value={link} label="UPI payment QR code" size={QR_CODE_SIZE} />
-        <Column gap="none" align="flex-start" isFlexible>
+        <Column gap="none" align="flex-start" style={styles.details}>
           <Text variant="caption" color="textSecondary">
             Or scan, or pay to this UPI ID
           </Text>
-          <Text variant="button" selectable style={{ maxWidth: '100%' }}>
+          <Text variant="button" selectable style={styles.upiId}>
             {upiId}
           </Text>
           <Button variant="text" icon="copy" title="Copy UPI ID" isCompact onPress={copyUpiId} />
@@ -59,3 +59,9 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a narrow phone the ID moves below the QR code instead of breaking in the middle.
+  details: { flexGrow: 1, flexBasis: 176 },
+  upiId: { maxWidth: '100%' },
+});
