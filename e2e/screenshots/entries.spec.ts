@@ -94,11 +94,11 @@ test('desk payments, check-in and money', async ({ server, openApp }) => {
   await captureScreen(page, 'desk-payments');
   await pressButton(page, /^Same reference/);
   await captureState(page, 'desk-duplicate-sheet');
+  await pressButton(page, 'Close');
   await pressButton(page, /^View the screenshot/);
   await pressButton(page, 'Zoom in');
   await captureState(page, 'desk-screenshot-viewer');
   await pressButton(page, 'Close screenshot');
-  await pressButton(page, 'Close');
   await pressButton(page, /^Reject /);
   await captureState(page, 'desk-reject-sheet');
   await pressButton(page, 'Close');

@@ -26,7 +26,10 @@ function EntryList({ period }: { period: Period }): ReactElement {
 
 export function MyEntriesScreen(): ReactElement {
   return (
-    <PeriodListScreen title="My entries" signInMessage="Your tournament entries and passes are kept here.">
+    <PeriodListScreen
+      title="My entries"
+      signInMessage="Your tournament entries and passes are kept here."
+    >
       {(period) => <EntryList period={period} />}
     </PeriodListScreen>
   );

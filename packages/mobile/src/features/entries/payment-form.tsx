@@ -52,7 +52,8 @@ export function PaymentForm({
   }
 
   const isRejected = entry.status === 'rejected';
-  const isFillingUp = category.cap - category.approvedCount - category.submittedCount <= FEW_SLOTS_THRESHOLD;
+  const isFillingUp =
+    category.cap - category.approvedCount - category.submittedCount <= FEW_SLOTS_THRESHOLD;
   const stepCount = countEntrySteps({ type: category.type, feePaise: entry.feePaise });
   const submitTitle = isRejected ? 'Resubmit entry' : 'Submit entry';
   return (
@@ -120,7 +121,9 @@ export function PaymentForm({
         returnKeyType="done"
         {...IDENTIFIER_INPUT}
       />
-      {upiId !== null && <Notice tone={isFillingUp ? 'warning' : 'neutral'} text={formatSlots(category)} />}
+      {upiId !== null && (
+        <Notice tone={isFillingUp ? 'warning' : 'neutral'} text={formatSlots(category)} />
+      )}
     </Screen>
   );
 }

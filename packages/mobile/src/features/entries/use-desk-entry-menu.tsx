@@ -73,8 +73,17 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
         icon: 'undo',
         onPress: () => setCheckedIn({ entryIds: [id], checkedIn: false }),
       },
-      canCheckIn(entry) && !entry.needsPartner && { title: 'Mark as a no-show', icon: 'accountOff', onPress: () => setAbsenceEdit({ type: 'markNoShow', entry }) },
-      entry.noShow && { title: 'Clear the no-show', icon: 'undo', onPress: () => setAbsenceEdit({ type: 'reinstate', entry }) },
+      canCheckIn(entry) &&
+        !entry.needsPartner && {
+          title: 'Mark as a no-show',
+          icon: 'accountOff',
+          onPress: () => setAbsenceEdit({ type: 'markNoShow', entry }),
+        },
+      entry.noShow && {
+        title: 'Clear the no-show',
+        icon: 'undo',
+        onPress: () => setAbsenceEdit({ type: 'reinstate', entry }),
+      },
       status !== 'approved' &&
         entry.feePaise > 0 && {
           title: 'Paid in cash',
@@ -122,7 +131,14 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
           onClose={() => setPlaceholder(null)}
         />
       )}
-      {absenceEdit && <DrawEditSheet tournamentId={tournamentId} categoryId={absenceEdit.entry.categoryId} edit={{ type: absenceEdit.type, entryId: absenceEdit.entry.id }} onClose={() => setAbsenceEdit(null)} />}
+      {absenceEdit && (
+        <DrawEditSheet
+          tournamentId={tournamentId}
+          categoryId={absenceEdit.entry.categoryId}
+          edit={{ type: absenceEdit.type, entryId: absenceEdit.entry.id }}
+          onClose={() => setAbsenceEdit(null)}
+        />
+      )}
     </>
   );
   return { openMenu: setMenuEntry, sheets };

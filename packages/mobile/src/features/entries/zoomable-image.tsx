@@ -1,8 +1,17 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  Animated,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
+import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { RemoteImage } from '@/components/remote-image';
+import { spacing, useColors } from '@/theme';
 import { applyZoomChange, measureTouches, type TouchSample, type ZoomChange } from './zoom';
 
 const BUTTON_ZOOM_FACTOR = 1.6;
@@ -11,6 +20,8 @@ const BUTTON_ZOOM_FACTOR = 1.6;
 export function ZoomableImage({ path, label }: { path: string; label: string }): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
   const [offset] = useState(() => new Animated.ValueXY());
+  const colors = useColors();
+  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const zoom = useRef({ scale: 1, x: 0, y: 0 });
   const frame = useRef({ width: 0, height: 0 });
   const previousSample = useRef<TouchSample | null>(null);
@@ -33,6 +44,16 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
     });
   }
 
+  if (loadState === 'failed') {
+    const retryButton = (
+      <Button variant="text" title="Retry" isCompact onPress={() => setLoadState('loading')} />
+    );
+    return (
+      <View style={styles.failure}>
+        <Notice tone="danger" icon="cloudOff" text="The image did not load." action={retryButton} />
+      </View>
+    );
+  }
   return (
     <>
       <View
@@ -45,8 +66,22 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
         <Animated.View
           style={[styles.content, { transform: [...offset.getTranslateTransform(), { scale }] }]}
         >
-          <RemoteImage path={path} label={label} contentFit="contain" style={styles.content} />
+          <RemoteImage
+            path={path}
+            label={label}
+            contentFit="contain"
+            onLoad={() => setLoadState('loaded')}
+            onError={() => setLoadState('failed')}
+            style={styles.content}
+          />
         </Animated.View>
+        {loadState === 'loading' && (
+          <ActivityIndicator
+            aria-label="Loading the image"
+            color={colors.onCourt}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       <Row gap="xxl" justify="center">
         <IconButton
@@ -68,5 +103,6 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  failure: { flex: 1, justifyContent: 'center', padding: spacing.lg },
   content: { flex: 1, pointerEvents: 'none' },
 });
