@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { findHoursOverlap, getBusinessDate, isOpenDuring } from './hours';
+import {
+  findHoursOverlap,
+  findOpeningSlot,
+  getBusinessDate,
+  getBusinessInstant,
+  isOpenDuring,
+} from './hours';
 import { formatWeekdays, getOpenStatus } from './schedule-format';
 import { buildHours, buildInstant, buildInterval, FRIDAY, SATURDAY } from './test-venue';
 
@@ -44,6 +50,28 @@ describe('getBusinessDate', () => {
     ['02:00', SATURDAY],
   ])('counts Saturday %s towards %s at a venue that closes at 2 am', (clockTime, expected) => {
     expect(getBusinessDate(FRIDAY_NIGHT, buildInstant(SATURDAY, clockTime))).toBe(expected);
+  });
+});
+
+describe('getBusinessInstant', () => {
+  it.each([
+    ['01:00', SATURDAY],
+    ['19:00', FRIDAY],
+  ])('puts %s of a Friday that closes at 2 am on %s', (clockTime, expectedDate) => {
+    expect(getBusinessInstant(FRIDAY_NIGHT, FRIDAY, clockTime)).toEqual(
+      buildInstant(expectedDate, clockTime),
+    );
+  });
+});
+
+describe('findOpeningSlot', () => {
+  it.each([
+    ['07:40', FRIDAY, '07:30'],
+    ['12:00', FRIDAY, '16:00'],
+    ['22:00', SATURDAY, '06:00'],
+  ])('moves Friday %s to %s %s', (clockTime, expectedDate, expectedTime) => {
+    const slot = findOpeningSlot(SPLIT_HOURS, buildInstant(FRIDAY, clockTime));
+    expect(slot).toEqual(buildInstant(expectedDate, expectedTime));
   });
 });
 

@@ -4,12 +4,14 @@ import {
   getIndiaDate,
   getWeekday,
   MINUTES_PER_DAY,
+  parseClockTime,
   WEEKDAY_NAMES,
   type PlainDate,
 } from '../common';
 import {
   coversMinuteOfWeek,
   doWeeklyRangesOverlap,
+  floorToSlot,
   getMinuteOfWeek,
   listSlotMinutes,
   listSlotStarts,
@@ -74,4 +76,28 @@ export function getBusinessDay(hours: OpeningPeriod[], date: PlainDate): TimeInt
 export function getBusinessDate(hours: OpeningPeriod[], instant: Date): PlainDate {
   const date = getIndiaDate(instant);
   return instant < getBusinessDayStart(hours, date) ? addDays(date, -1) : date;
+}
+
+/** The instant of `clockTime` on business day `date`, which may be after midnight. */
+export function getBusinessInstant(
+  hours: OpeningPeriod[],
+  date: PlainDate,
+  clockTime: string,
+): Date {
+  const minuteOfDay = parseClockTime(clockTime);
+  const nextDayInstant = createIndiaInstant(date, minuteOfDay + MINUTES_PER_DAY);
+  const isAfterMidnight = nextDayInstant < getBusinessDay(hours, date).end;
+  return isAfterMidnight ? nextDayInstant : createIndiaInstant(date, minuteOfDay);
+}
+
+/** The slot of `instant` if the venue is open then, and otherwise its next opening within a week. */
+export function findOpeningSlot(hours: OpeningPeriod[], instant: Date): Date {
+  const currentSlot = floorToSlot(instant);
+  const firstDate = getBusinessDate(hours, instant);
+  const openSlots = Array.from({ length: 8 }, (_item, dayOffset) =>
+    addDays(firstDate, dayOffset),
+  ).flatMap((date) =>
+    listOpenMinutes(hours, getWeekday(date)).map((minute) => createIndiaInstant(date, minute)),
+  );
+  return openSlots.find((slot) => slot >= currentSlot) ?? currentSlot;
 }

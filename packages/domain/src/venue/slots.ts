@@ -12,6 +12,7 @@ import type { MinuteRange, TimeInterval } from './types';
 /** Hours, prices and bookings all use slots of this length. */
 export const SLOT_MINUTES = 30;
 export const SLOT_TIME_PATTERN = /^([01]\d|2[0-3]):[03]0$/;
+export const SLOT_TIME_MESSAGE = 'Use a full or half hour, such as 10:00 or 10:30.';
 
 const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;

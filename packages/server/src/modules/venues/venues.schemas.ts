@@ -12,6 +12,7 @@ import {
   MAX_PRICE_RULES,
   MAX_VENUE_COURT_NAME_LENGTH,
   MAX_VENUE_COURTS,
+  SLOT_TIME_MESSAGE,
   SLOT_TIME_PATTERN,
   type Coordinates,
 } from '@shuttle-adda/domain';
@@ -28,9 +29,7 @@ function createDegreesSchema(axis: keyof Coordinates): z.ZodNumber {
 
 const weekdaySchema = z.int().min(0).max(6);
 const surfaceSchema = z.enum(COURT_SURFACES);
-const slotTimeSchema = z
-  .string()
-  .regex(SLOT_TIME_PATTERN, 'Use a full or half hour, such as 22:00 or 22:30.');
+const slotTimeSchema = z.string().regex(SLOT_TIME_PATTERN, SLOT_TIME_MESSAGE);
 
 // Overlaps are looked for only in a list that is otherwise valid, and so of bounded length.
 const WHEN_VALID = { when: ({ issues }: z.core.ParsePayload) => issues.length === 0 };

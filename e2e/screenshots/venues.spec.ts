@@ -1,0 +1,133 @@
+import { addDays, formatDate, getIndiaDate } from '@shuttle-adda/domain';
+import type { Page } from '@playwright/test';
+import { createUser } from '../../packages/server/tests/support/users';
+import {
+  createBooking,
+  createPublishedVenue,
+  getSlotStart,
+} from '../../packages/server/tests/support/venues';
+import { getField, getText, pressButton, selectOption, selectTab } from '../support/locators';
+import {
+  captureFetchStates,
+  captureScreen,
+  captureState,
+  signInAsSeedUser,
+  test,
+} from '../support/screenshots';
+
+async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await captureState(page, name);
+  await pressButton(page, 'Close');
+}
+
+test('booking a court', async ({ server, openApp }) => {
+  const page = await openApp('/me/bookings', await signInAsSeedUser(server, 'ananya'));
+  await captureScreen(page, 'my-bookings');
+  await pressButton(page, /^Lakeview Shuttle Arena/);
+  await captureScreen(page, 'booking');
+  await pressButton(page, 'Lakeview Shuttle Arena');
+  await getText(page, 'Pick a day').waitFor();
+  await captureScreen(page, 'venue');
+  await selectOption(page, formatDate(addDays(getIndiaDate(new Date()), 1)));
+  await selectOption(page, /^9:30 pm/);
+  await getText(page, 'Hours and prices').scrollIntoViewIfNeeded();
+  await captureState(page, 'venue-selected');
+  await captureSheet(page, /^Booking for/, 'venue-contact');
+  await captureSheet(page, 'Hours and prices', 'venue-prices');
+  await captureSheet(page, 'Courts', 'venue-courts');
+  await captureFetchStates(page, 'venue');
+});
+
+test('a cancelled booking', async ({ server, openApp }) => {
+  const [owner, player] = [await createUser(server), await createUser(server)];
+  const venue = await createPublishedVenue(owner, {
+    name: 'Sri Venkateswara Indoor Badminton Academy and Sports Complex',
+    city: 'Warangal',
+  });
+  const { id } = await createBooking(player, venue, { start: getSlotStart(server, '11:30') });
+  await owner.post(`/bookings/${id}/cancel`, { reason: 'Power cut until 2 pm. Sorry!' });
+  const page = await openApp(`/bookings/${id}`, player);
+  await getText(page, 'Booking cancelled').waitFor();
+  await captureScreen(page, 'booking-cancelled');
+  await captureFetchStates(page, 'booking');
+});
+
+test('lists without items', async ({ server, openApp }) => {
+  const user = await createUser(server);
+  for (const name of ['bookings', 'venues']) {
+    const page = await openApp(`/me/${name}`, user);
+    await getText(page, /^(Find a court|List a venue)$/).waitFor();
+    await captureState(page, `my-${name}-empty`);
+    await captureFetchStates(page, `my-${name}`);
+    const guestPage = await openApp(`/me/${name}`);
+    await getText(guestPage, 'Sign in to continue').waitFor();
+    await captureState(guestPage, `my-${name}-signed-out`);
+  }
+});
+
+test('venue setup', async ({ server, openApp }) => {
+  const page = await openApp('/me/venues', await signInAsSeedUser(server, 'suresh'));
+  await getText(page, 'Lakeview Annexe').waitFor();
+  await captureScreen(page, 'my-venues');
+  await pressButton(page, 'List a venue');
+  await getField(page, 'Latitude').waitFor();
+  await captureScreen(page, 'venue-new');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Lakeview Annexe/);
+  await getText(page, 'steps done').waitFor();
+  await captureScreen(page, 'venue-desk-setup');
+  await selectTab(page, 'Prices');
+  await captureState(page, 'venue-desk-prices-empty');
+  await selectTab(page, 'Setup');
+  await pressButton(page, /^Location/);
+  await getField(page, 'Latitude').waitFor();
+  await captureScreen(page, 'venue-edit');
+});
+
+test('the day sheet', async ({ server, openApp }) => {
+  const page = await openApp('/me/venues', await signInAsSeedUser(server, 'suresh'));
+  await pressButton(page, /^Lakeview Shuttle Arena/);
+  await getText(page, 'To collect').waitFor();
+  await captureScreen(page, 'venue-desk-sheet');
+  await captureSheet(page, /Go to a date$/, 'venue-desk-date');
+  await captureSheet(page, 'Venue settings', 'venue-desk-menu');
+  await pressButton(page, 'Next day');
+  await pressButton(page, /, Court 1, 8:00 – 10:00 pm/);
+  await captureState(page, 'venue-desk-booking');
+  await pressButton(page, 'Move');
+  await captureState(page, 'venue-desk-move');
+  await pressButton(page, 'Go back');
+  await captureSheet(page, 'Cancel booking', 'venue-desk-cancel');
+
+  await pressButton(page, 'Free: Court 1, 7:00 pm');
+  await captureScreen(page, 'venue-desk-walk-in');
+  await selectTab(page, 'Weekly');
+  await pressButton(page, 'Increase length');
+  await getText(page, 'is skipped').waitFor();
+  await captureState(page, 'venue-desk-weekly');
+  await selectTab(page, 'Block');
+  await captureState(page, 'venue-desk-block');
+  await pressButton(page, 'Back');
+  await captureFetchStates(page, 'venue-desk');
+});
+
+test('the editors of the desk', async ({ server, openApp }) => {
+  const page = await openApp('/me/venues', await signInAsSeedUser(server, 'suresh'));
+  await pressButton(page, /^Lakeview Shuttle Arena/);
+  await selectTab(page, 'Courts');
+  await captureScreen(page, 'venue-desk-courts');
+  await captureSheet(page, 'Add courts', 'venue-desk-add-courts');
+  await captureSheet(page, 'Court 1, Wood', 'venue-desk-court');
+  await selectTab(page, 'Prices');
+  await captureScreen(page, 'venue-desk-prices');
+  await captureSheet(page, /^₹600 an hour/, 'venue-desk-price-rule');
+  await selectTab(page, 'Hours');
+  await captureScreen(page, 'venue-desk-hours');
+  await pressButton(page, 'Change the whole week');
+  await getField(page, 'Closes').fill('22:00');
+  await captureState(page, 'venue-desk-hours-sheet');
+  await pressButton(page, 'Save');
+  await getText(page, 'This affects').waitFor();
+  await captureState(page, 'venue-desk-affected');
+});

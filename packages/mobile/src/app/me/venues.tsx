@@ -1,0 +1,1 @@
+export { MyVenuesScreen as default } from '@/features/venues/my-venues-screen';

@@ -1,0 +1,101 @@
+import { formatRupees, getBusinessDate, getSheetRange } from '@shuttle-adda/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Venue } from '@/api/schema';
+import { Column } from '@/components/layout';
+import { QueryState } from '@/components/query-state';
+import { ScrollBody } from '@/components/screen';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { StatRow } from '@/components/stat-row';
+import { StateMessage } from '@/components/state-message';
+import { spacing } from '@/theme';
+import { selectDeskTab } from '../desk-navigation';
+import { useDaySheet, type ParsedDaySheet } from '../desk-queries';
+import { BookingSheet } from './booking-sheet';
+import { DateBar } from './date-bar';
+import { SheetGrid } from './sheet-grid';
+
+interface DaySheetTabProps {
+  venue: Venue;
+  /** Null follows the current time. */
+  shownInstant: Date | null;
+  now: Date;
+}
+
+function DaySheetSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={68} shape="card" />
+      <SkeletonBlock height={360} shape="card" />
+    </Skeleton>
+  );
+}
+
+function listStats({ totals }: ParsedDaySheet): { label: string; value: string }[] {
+  return [
+    { label: 'Booked', value: `${totals.occupancyPercent}%` },
+    { label: 'Paid', value: formatRupees(totals.paidPaise) },
+    { label: 'To collect', value: formatRupees(totals.toCollectPaise) },
+  ];
+}
+
+function EmptyDay({ venue }: { venue: Venue }): ReactElement {
+  return venue.missingItems.includes('court') ? (
+    <StateMessage
+      icon="court"
+      title="No courts yet"
+      message="Each court gets a column on the day sheet."
+      action={{ title: 'Add courts', onPress: () => selectDeskTab('courts') }}
+    />
+  ) : (
+    <StateMessage
+      icon="clock"
+      title="Closed on this day"
+      message="The day sheet runs from opening to closing time."
+      action={{ title: 'Edit hours', onPress: () => selectDeskTab('hours') }}
+    />
+  );
+}
+
+export function DaySheetTab({ venue, shownInstant, now }: DaySheetTabProps): ReactElement {
+  const date = getBusinessDate(venue.hours, shownInstant ?? now);
+  const query = useDaySheet(venue.id, date);
+  const [openBookingId, setOpenBookingId] = useState<string | null>(null);
+  const sheet = query.data;
+  const openBooking = sheet?.bookings.find(({ id }) => id === openBookingId);
+  const range = sheet && getSheetRange(venue.hours, date, sheet.bookings);
+
+  return (
+    <Column gap="none" isFlexible>
+      <DateBar hours={venue.hours} date={date} now={now} />
+      {sheet && range && venue.courts.length > 0 ? (
+        <>
+          <Column style={styles.totals}>
+            <StatRow stats={listStats(sheet)} />
+          </Column>
+          <SheetGrid
+            key={shownInstant?.getTime() ?? date}
+            venue={venue}
+            date={date}
+            range={range}
+            bookings={sheet.bookings}
+            initialInstant={shownInstant ?? now}
+            now={now}
+            onOpenBooking={setOpenBookingId}
+          />
+        </>
+      ) : (
+        <ScrollBody>
+          <QueryState query={query} skeleton={<DaySheetSkeleton />}>
+            {() => <EmptyDay venue={venue} />}
+          </QueryState>
+        </ScrollBody>
+      )}
+      {openBooking && (
+        <BookingSheet venue={venue} booking={openBooking} onClose={() => setOpenBookingId(null)} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.lg } });

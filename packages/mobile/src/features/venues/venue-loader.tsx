@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { hasUsableData } from '@/api/query-view';
+import type { Venue } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session-store';
+import { NotAllowedState, SignedOutState } from '@/components/error-state';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
+import { VENUE_PHOTO_HEIGHT } from './venue-photo';
+import { useVenue } from './venue-queries';
+
+interface VenueLoaderProps {
+  venueId: string;
+  /** The title until the venue has loaded. */
+  title: string;
+  isOwnerOnly?: boolean;
+  /** Renders the whole screen. */
+  children: (venue: Venue) => ReactElement;
+}
+
+/** Shows the loading, error and access states of a screen about one venue. */
+export function VenueLoader({
+  venueId,
+  title,
+  isOwnerOnly,
+  children,
+}: VenueLoaderProps): ReactElement {
+  const query = useVenue(venueId);
+  const isSignedIn = useIsSignedIn();
+  const venue = hasUsableData(query) ? query.data : null;
+  if (venue && (venue.isOwner || !isOwnerOnly)) return children(venue);
+
+  return (
+    <Screen title={title} parentHref={isOwnerOnly ? '/me/venues' : '/'}>
+      {isOwnerOnly && !isSignedIn ? (
+        <SignedOutState message="Sign in as the owner to manage this venue." />
+      ) : (
+        <QueryState query={query} skeleton={<CardsSkeleton heroHeight={VENUE_PHOTO_HEIGHT} />}>
+          {() => <NotAllowedState message="Only the owner of this venue can manage it." />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
