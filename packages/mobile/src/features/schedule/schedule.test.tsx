@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 
 async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) fireEvent.press(await screen.findByLabelText(name));
 }
 
 function expectLastWrite(route: string, body: unknown) {
