@@ -124,7 +124,7 @@ test('a call, and a match without a court', async ({ server, openApp }) => {
       }),
     ),
   );
-  await getText(page, 'Page').waitFor();
+  await getText(page, 'Court 5').waitFor({ state: 'attached' });
   await captureScreen(page, 'display-six-tiles');
   // Leaves the seed's tournament as the only live one for the other captures.
   await requireSuccess(organiser.post(`/tournaments/${tournament.id}/cancel`));

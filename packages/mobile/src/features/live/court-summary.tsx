@@ -67,8 +67,10 @@ export function CourtSummary({
   return (
     <>
       <Row>
-        <Row isFlexible isWrapping gap="none" align="baseline" style={styles.title}>
-          <Text variant="cardTitle">{court?.name ?? 'On court'}</Text>
+        <Row isFlexible isWrapping gap="none" align="baseline">
+          <Text variant="cardTitle" style={styles.title}>
+            {court?.name ?? 'On court'}
+          </Text>
           {match && (
             <Text variant="caption" color="textSecondary">
               {formatStage(match, categories)}
@@ -97,7 +99,7 @@ export function CourtSummary({
 }
 
 const useStyles = createStyles((colors) => ({
-  title: { columnGap: spacing.sm },
+  title: { marginRight: spacing.sm },
   fixedWidth: { flexShrink: 0 },
   idle: {
     flexGrow: 1,

@@ -67,6 +67,7 @@ function SideRow({ side, ...props }: MatchScoreProps & { side: Side }): ReactEle
   const styles = useStyles();
   const { entryId, isServing, earlierGames, currentGame } = getSideScore(props.match, side);
   const isWinner = entryId !== null && props.match.winner === entryId;
+  const name = formatSideName(entryId, props.entries);
   return (
     <Row gap="xs">
       <Row isFlexible>
@@ -75,7 +76,7 @@ function SideRow({ side, ...props }: MatchScoreProps & { side: Side }): ReactEle
           color={getNameColor(props, entryId)}
           numberOfLines={3}
         >
-          {stackLongPair(formatSideName(entryId, props.entries))}
+          {currentGame ? stackLongPair(name) : name}
         </Text>
         {isServing && <Icon name="shuttle" size={16} color="primary" />}
       </Row>
@@ -112,7 +113,7 @@ function SideRow({ side, ...props }: MatchScoreProps & { side: Side }): ReactEle
 /** Both sides with their game scores and the serving mark. */
 export function MatchScore(props: MatchScoreProps): ReactElement {
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {SIDES.map((side) => (
         <SideRow key={side} side={side} {...props} />
       ))}

@@ -1,7 +1,7 @@
 /** The sizes, in points, at which the theme's type and spacing fit without scaling. */
 const BASE_LANDSCAPE = { width: 960, height: 540 };
 const BASE_PORTRAIT = { width: 390, height: 800 };
-const BASE_TILE = { width: 300, height: 140 };
+const BASE_TILE = { width: 300, height: 155 };
 const BASE_MARGIN_HEIGHT = 90;
 const BASE_MARGIN_WIDTH = 40;
 export const BASE_PANEL = { width: 240, height: 240 };
