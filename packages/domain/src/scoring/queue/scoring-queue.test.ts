@@ -94,6 +94,15 @@ describe('storage', () => {
     expect(storedItems.size).toBe(0);
   });
 
+  it('keeps only unsent events when synced matches are removed', async () => {
+    const queue = await openQueueWith(RALLY_A);
+    await queue.sync();
+    queue.recordEvent({ ...LOG, matchId: 'match-2' }, RALLY_B);
+    queue.removeSyncedMatches();
+    await queue.waitForStorage();
+    expect([...(await openQueue()).getSnapshot().matches.keys()]).toEqual(['match-2']);
+  });
+
   it("does not load another account's events", async () => {
     await openQueueWith(RALLY_A);
     expect((await openQueue({ userId: 'user-2' })).getSnapshot().matches.size).toBe(0);

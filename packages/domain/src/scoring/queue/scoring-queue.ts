@@ -72,6 +72,13 @@ export class ScoringQueue {
     if (this.snapshot.matches.get(matchId)?.refusalMessage) this.saveMatch(matchId, undefined);
   }
 
+  /** For sign-out: deletes the records that only repeat what the server has. */
+  removeSyncedMatches(): void {
+    for (const { matchId, pendingEvents } of this.snapshot.matches.values()) {
+      if (pendingEvents.length === 0) this.saveMatch(matchId, undefined);
+    }
+  }
+
   /** Resolves when every change so far has been written to storage. */
   waitForStorage(): Promise<void> {
     return this.lastWrite;

@@ -42,6 +42,7 @@ export function openScoringQueue(userId: string): () => void {
   });
   return () => {
     isClosed = true;
+    useScoringStore.getState().queue?.removeSyncedMatches();
     useScoringStore.setState(useScoringStore.getInitialState());
   };
 }

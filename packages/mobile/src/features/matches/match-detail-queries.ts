@@ -28,7 +28,7 @@ function findCachedTournamentId(matchId: string): string | undefined {
     ?.tournamentId;
 }
 
-/** Needs a request only after a deep link: any screen that lists the match has cached it. */
+/** Needs a request only after a deep link, since a screen that lists the match has cached it. */
 export function useMatchTournamentId(matchId: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['matches', matchId, 'tournament-id'],
