@@ -147,8 +147,8 @@ describe('match options', () => {
     await openCourt({ events: [buildSetScore([21, 18], [5, 9])] });
     await pressButton('More');
     await pressButton(/Record a retirement/);
-    await pressButton('Arjun R');
-    expect(screen.getByText(/Manoj J: 18–21, 21–5, 21–0/)).toBeOnTheScreen();
+    fireEvent.press(screen.getByLabelText('Arjun R'));
+    expect(await screen.findByText(/Manoj J: 18–21, 21–5, 21–0/)).toBeOnTheScreen();
     await pressButton('Retire');
     expect(getRallyButton('Arjun')).toHaveTextContent(/Retired/);
   });

@@ -17,10 +17,10 @@ export function GamesField<Values extends FieldValues, Output>({
   name,
   sideNames,
 }: ControlProps<Values, Output> & { sideNames: Record<Side, string> }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const games: GameInput[] = field.value;
   const gameErrors = games.map((_, index): string | undefined =>
-    get(fieldState.error, `${index}.message`),
+    get(formState.errors, `${name}.${index}.message`),
   );
   const error = fieldState.error?.message ?? gameErrors.find(Boolean);
   const changePoints = (gameIndex: number, side: Side, text: string): void =>
