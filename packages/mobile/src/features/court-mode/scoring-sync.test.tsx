@@ -23,10 +23,6 @@ import { signIn } from '@/tests/render-screen';
 import { buildScoresheet } from '@/tests/scoring-builders';
 import { MatchesToScoreScreen } from './matches-to-score-screen';
 
-jest.mock('@/platform/haptics', () => ({
-  playLightHaptic: jest.fn(),
-  playSuccessHaptic: jest.fn(),
-}));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 beforeEach(setUpCourtMode);
