@@ -22,7 +22,7 @@ const BENEFITS = [
 export function GuestWelcome(): ReactElement {
   return (
     <>
-      <BrandHero message="Your games, entries and results, all in one place." />
+      <BrandHero message="Where badminton regulars meet." />
       <Button title="Sign in" onPress={() => router.push('/sign-in?afterSetup=play')} />
       <ListGroup>
         {BENEFITS.map(({ icon, ...row }) => (

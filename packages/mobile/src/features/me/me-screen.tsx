@@ -12,6 +12,7 @@ import { NextMatchCard } from '@/features/schedule/next-match-card';
 import { ActivityLinks } from './activity-links';
 import { GuestWelcome } from './guest-welcome';
 import { ProfileCard } from './profile-card';
+import { UpcomingSection } from './upcoming-section';
 
 function MemberContent(): ReactElement {
   return (
@@ -20,6 +21,7 @@ function MemberContent(): ReactElement {
         <>
           <ProfileCard account={account} />
           <NextMatchCard />
+          <UpcomingSection />
           <ActivityLinks />
         </>
       )}

@@ -23,7 +23,7 @@ const CONSEQUENCES: Consequence[] = [
     key: 'activeEntryCount',
     icon: 'ticket',
     noun: ['tournament entry', 'tournament entries'],
-    outcome: 'You are withdrawn. Ask the organiser about a refund first.',
+    outcome: 'Withdrawn. Ask about any refund first.',
   },
   {
     key: 'hostedGameCount',

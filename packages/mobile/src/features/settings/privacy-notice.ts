@@ -46,7 +46,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     icon: 'phoneDevice',
     title: 'On your device',
     paragraphs: [
-      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both. Scores that you record stay on the device until they are sent.',
+      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both. Scores that you record, and a payment reference that you type, stay on the device until they are sent.',
     ],
   },
   {
@@ -54,7 +54,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     title: 'Deleting your account',
     paragraphs: [
       'Delete it in Settings at any time. That erases your profile, photo, email, sign-in details, payment screenshots and references, UPI ID and booking contact details at once.',
-      'Past matches, and ranking points with the city where they counted, stay under “Deleted player”. Tournaments, games and venues that others took part in keep their names and addresses.',
+      'Past matches, and ranking points with the city where they counted, stay under “Deleted player”. The names and addresses of your venues, games and published tournaments are kept, without your own name.',
     ],
   },
 ];

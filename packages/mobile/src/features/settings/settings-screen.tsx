@@ -12,6 +12,8 @@ import { Section } from '@/components/section';
 import { RowsSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { signOut } from '@/features/auth/auth-queries';
+import { ReminderSwitch } from '@/features/games/reminder-switch';
+import { LocationSwitch } from '@/features/play/location-switch';
 import { goBack } from '@/platform/navigation';
 import { showToast } from '@/platform/toast';
 import { AccountSettings } from './account-settings';
@@ -50,6 +52,10 @@ export function SettingsScreen(): ReactElement {
           />
         </ListGroup>
       )}
+      <Section title="On this device">
+        <LocationSwitch />
+        {isSignedIn && <ReminderSwitch />}
+      </Section>
       <Section title="About">
         <ListGroup>
           <ListRow

@@ -13,6 +13,8 @@ import { PasscodeScreen } from './passcode-screen';
 import { PrivacyNoticeScreen } from './privacy-notice-screen';
 import { SettingsScreen } from './settings-screen';
 
+jest.mock('expo-notifications', () => ({}));
+
 const findRequest = (route: string) => mockApi({}).find((request) => request.route === route);
 
 describe('SettingsScreen', () => {
