@@ -7,14 +7,14 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { PlayerLink } from '@/features/players/player-link';
 import { createStyles, radius, spacing } from '@/theme';
+import { PodiumStep } from './podium-step';
 import { describeRank, formatRankedName } from './ranking-labels';
 
 export const TOP_THREE_HEIGHT = 216;
-const STEP_HEIGHTS = [72, 52, 40];
 /** Indexes into the rows from left to right, with the leader in the middle. */
 const STEP_ORDER = [1, 0, 2];
 
-function Step({ row: { rank, player, points } }: { row: RankingRow }): ReactElement {
+function TopPlayer({ row: { rank, player, points } }: { row: RankingRow }): ReactElement {
   const styles = useStyles();
   return (
     <PlayerLink player={player} label={describeRank(rank, player, points)} style={styles.column}>
@@ -28,11 +28,7 @@ function Step({ row: { rank, player, points } }: { row: RankingRow }): ReactElem
       <Text variant="caption" color="onHeroSecondary" isTabular>
         {points} pts
       </Text>
-      <View style={[styles.step, { minHeight: STEP_HEIGHTS[rank - 1] }]}>
-        <Text variant="heading" color="onHero" isTabular>
-          {rank}
-        </Text>
-      </View>
+      <PodiumStep rank={rank} />
     </PlayerLink>
   );
 }
@@ -44,7 +40,11 @@ export function TopThree({ rows }: { rows: RankingRow[] }): ReactElement {
     <HeroCard contentStyle={styles.content}>
       {STEP_ORDER.map((index) => {
         const row = rows[index];
-        return row ? <Step key={index} row={row} /> : <View key={index} style={styles.column} />;
+        return row ? (
+          <TopPlayer key={index} row={row} />
+        ) : (
+          <View key={index} style={styles.column} />
+        );
       })}
     </HeroCard>
   );
@@ -66,14 +66,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 2,
     borderRadius: radius.full,
     borderColor: colors.onHero,
-  },
-  step: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: spacing.xs,
-    borderTopLeftRadius: radius.field,
-    borderTopRightRadius: radius.field,
-    backgroundColor: colors.heroOverlay,
   },
 }));
