@@ -87,6 +87,6 @@ export const useFieldStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalidBox: { borderColor: colors.danger },
+  invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   value: { flex: 1, paddingVertical: spacing.sm },
 }));

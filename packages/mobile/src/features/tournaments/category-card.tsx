@@ -8,6 +8,7 @@ import { Column, Divider, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { useOwnEntries } from '@/features/entries/entry-queries';
 import { CategoryHeading, CategoryRules } from './category-summary';
 import { countFreeSlots } from './tournament-labels';
 
@@ -17,6 +18,11 @@ interface CategoryCardProps {
 }
 
 function EntryAction({ tournament, category }: CategoryCardProps): ReactElement | null {
+  const { data: ownEntries = [] } = useOwnEntries('upcoming', tournament.id);
+  const isEntered = ownEntries.some(
+    (entry) => entry.category.id === category.id && entry.status !== 'withdrawn' && !entry.actions.includes('accept'),
+  );
+  if (isEntered) return <Tag text="Entered" tone="success" icon="check" />;
   if (category.isDrawn) return <Tag text="Draw made" tone="primary" />;
   if (tournament.status !== 'open') return null;
   if (countFreeSlots(category) === 0) return <Tag text="Full" />;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CategoryInput } from '@/api/schema';
+import type { Category } from '@/api/schema';
 import { Column, Row } from '@/components/layout';
 import { LevelTag, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -7,7 +7,9 @@ import { FactRow } from './fact-row';
 import { describeRoundScoring } from './scoring-summary';
 import { CATEGORY_FORMAT_LABELS, CATEGORY_TYPE_LABELS, formatFee } from './tournament-labels';
 
-export function CategoryHeading({ category }: { category: CategoryInput }): ReactElement {
+type CategorySettings = Pick<Category, 'name' | 'level' | 'type' | 'feePaise' | 'cap' | 'format' | 'poolSize' | 'roundScoring'>;
+
+export function CategoryHeading({ category }: { category: CategorySettings }): ReactElement {
   return (
     <Row align="flex-start" gap="md">
       <Column gap="sm" isFlexible>
@@ -31,7 +33,7 @@ export function CategoryHeading({ category }: { category: CategoryInput }): Reac
   );
 }
 
-export function CategoryRules({ category }: { category: CategoryInput }): ReactElement {
+export function CategoryRules({ category }: { category: CategorySettings }): ReactElement {
   const poolText = category.format === 'groupsKnockout' ? ` · pools of ${category.poolSize}` : '';
   return (
     <Column gap="xs">

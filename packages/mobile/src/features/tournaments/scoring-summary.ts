@@ -1,5 +1,5 @@
 import {
-  formatRound,
+  countPools, QUALIFIERS_PER_POOL, formatRound,
   formatScoring,
   KNOCKOUT_ROUNDS,
   resolveRoundScoring,
@@ -11,14 +11,14 @@ import {
 interface CategoryShape {
   format: CategoryFormat;
   cap: number;
+  poolSize: number;
   roundScoring: RoundScoring[];
 }
 
-/** The rounds that a full category can have, in order of play. */
-export function listPossibleRounds({ format, cap }: Omit<CategoryShape, 'roundScoring'>): Round[] {
+/** The rounds that a full category has, in order of play. */
+export function listPossibleRounds({ format, cap, poolSize }: Omit<CategoryShape, 'roundScoring'>): Round[] {
   const hasGroups = format === 'groupsKnockout';
-  // Two of every three entries go through at most.
-  const maxKnockoutEntries = hasGroups ? Math.max(2, 2 * Math.floor(cap / 3)) : cap;
+  const maxKnockoutEntries = hasGroups ? QUALIFIERS_PER_POOL * countPools(cap, poolSize) : cap;
   const knockoutRounds = KNOCKOUT_ROUNDS.slice(
     0,
     Math.ceil(Math.log2(maxKnockoutEntries)),

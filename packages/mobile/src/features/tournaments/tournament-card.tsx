@@ -20,7 +20,7 @@ interface TournamentCardProps {
 export function TournamentCard({ tournament, onPress }: TournamentCardProps): ReactElement {
   const { id, name, startDate, endDate, venue, categories, prizePaise } = tournament;
   const statusTag = getStatusTag(tournament);
-  const levels = new Set(categories.map((category) => category.level));
+  const levels = new Set(categories.map(({ level }) => level).filter((level) => level !== 'Other'));
   const types = new Set(categories.map((category) => category.type));
   return (
     <Card

@@ -14,7 +14,7 @@ export const DEFAULT_ROUND_SCORING: RoundScoring[] = [
 ];
 
 export const SCORING_PRESETS: { label: string; value: RoundScoring[] }[] = [
-  { label: 'One game, then best of 3 from the quarterfinals', value: DEFAULT_ROUND_SCORING },
+  { label: 'Best of 3 from the quarterfinals', value: DEFAULT_ROUND_SCORING },
   { label: 'One game to 21', value: [{ round: 'final', bestOf: 1, points: 21 }] },
   { label: 'Best of 3 to 21', value: [{ round: 'final', bestOf: 3, points: 21 }] },
   { label: 'BWF 3×15', value: [{ round: 'final', bestOf: 3, points: 15, cap: 21 }] },

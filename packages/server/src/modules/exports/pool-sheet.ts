@@ -4,7 +4,7 @@ import type { PoolRecord } from '../draws/draws.schemas';
 import type { DrawnCategory, TournamentSnapshot } from './tournament-snapshot.service';
 
 function renderPool(
-  { category, matches }: DrawnCategory,
+  { category, matches, standings }: DrawnCategory,
   pool: PoolRecord,
   { getEntryName }: TournamentSnapshot,
 ): Html {
@@ -21,6 +21,14 @@ function renderPool(
     </td>`;
   }
 
+  function renderPlacing(entryId: string): Html {
+    const table = standings.pools.find(({ poolIndex }) => poolIndex === pool.index);
+    const finalRows = table?.unresolvedMatchCount === 0 ? table.rows : [];
+    const rowIndex = finalRows.findIndex((row) => row.entryId === entryId);
+    const row = finalRows[rowIndex];
+    return html`<td class="centre">${row?.wins ?? ''}</td><td class="centre">${row ? rowIndex + 1 : ''}</td>`;
+  }
+
   const getNumber = (entryId: string | null): number => pool.entryIds.indexOf(entryId ?? '') + 1;
   const orderOfPlay = poolMatches.map(
     (match) => `${getNumber(match.entryA)} v ${getNumber(match.entryB)}`,
@@ -30,8 +38,7 @@ function renderPool(
       html`<tr>
         <td>${getNumber(entryId)}. ${getEntryName(entryId)}</td>
         ${pool.entryIds.map((otherId) => renderCell(entryId, otherId))}
-        <td></td>
-        <td></td>
+        ${renderPlacing(entryId)}
       </tr>`,
   );
   return html`<section>

@@ -1,7 +1,7 @@
 import { createMatchConverter, formatMatchName, indexById, ROUNDS } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
-import type { CategoryDraw } from '../draws/draws.schemas';
-import { getDraw } from '../draws/draws.service';
+import type { CategoryDraw, CategoryStandings } from '../draws/draws.schemas';
+import { getDraw, getStandings } from '../draws/draws.service';
 import { listNamedEntries } from '../entries/entry-names.service';
 import type { Match } from '../matches/matches.schemas';
 import { listMatches } from '../matches/matches.service';
@@ -14,6 +14,7 @@ export type NamedMatch = Match & { name: string; categoryName: string };
 export interface DrawnCategory {
   category: Category;
   draw: CategoryDraw;
+  standings: CategoryStandings;
   /** From the groups to the final. */
   matches: NamedMatch[];
 }
@@ -44,7 +45,7 @@ export async function loadSnapshot(
         categoryName: category.name,
       }))
       .sort((first, second) => ROUNDS.indexOf(second.round) - ROUNDS.indexOf(first.round));
-    drawnCategories.push({ category, draw, matches });
+    drawnCategories.push({ category, draw, matches, standings: await getStandings(context, category.id) });
   }
   return {
     tournament,
