@@ -56,6 +56,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       publicUrl: `http://${publicHost}:${port}`,
       corsOrigins: options.corsOrigins ?? [],
       trustedProxyCount: 0,
+      maxRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+      maxLiveSockets: Number.MAX_SAFE_INTEGER,
       webDirectory: options.webDirectory ?? null,
       passcodeCost: 8,
       google: google.settings,

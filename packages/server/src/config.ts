@@ -13,6 +13,8 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string(),
   TRUSTED_PROXY_COUNT: z.string().transform(Number).pipe(z.int().min(0)),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
+  MAX_LIVE_SOCKETS: z.coerce.number().int().min(1).default(20_000),
   HOST: z.string().optional(),
   CORS_ORIGINS: z
     .string()
@@ -87,6 +89,8 @@ export function readConfig(): Config {
       publicUrl: environment.PUBLIC_URL,
       corsOrigins: environment.CORS_ORIGINS,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+      maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
+      maxLiveSockets: environment.MAX_LIVE_SOCKETS,
       webDirectory: WEB_DIRECTORY ? path.resolve(WEB_DIRECTORY) : null,
       passcodeCost: PASSCODE_COST,
       google: createGoogleSettings(environment),

@@ -20,6 +20,10 @@ export interface Settings {
   /** Origins besides `publicUrl` whose pages may call the API. */
   corsOrigins: string[];
   trustedProxyCount: number;
+  /** Per client address and process. */
+  maxRequestsPerMinute: number;
+  /** Per process. */
+  maxLiveSockets: number;
   /** The web export to serve under `/app`, or null to serve the API alone. */
   webDirectory: string | null;
   passcodeCost: number;

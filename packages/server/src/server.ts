@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Context } from './context';
@@ -23,13 +23,27 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Lets the system notice a phone that vanished without closing its socket.
+const TCP_KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelay: 60_000 };
+const IDLE_CHECK_INTERVAL_MS = 50;
+const DRAIN_TIMEOUT_MS = 20_000;
+
+async function drainRequests(httpServer: Server): Promise<void> {
+  // `close` ends only the connections that are idle at that moment.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(drainTimer);
+}
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, port, host, ...dependencies } = options;
   const pool = createPool(databaseUrl, dependencies.logger);
   const passcodeHasher = createPasscodeHasher(dependencies.settings.passcodeCost);
   const context: Context = { ...dependencies, db: pool, passcodeHasher };
 
-  const httpServer = createServer(createApp(context));
+  const httpServer = createServer(TCP_KEEP_ALIVE, createApp(context));
   const liveHub = await startLiveHub({
     context,
     databaseUrl,
@@ -42,7 +56,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (httpServer.address() as AddressInfo).port,
     context,
     async stop() {
-      await Promise.all([once(httpServer.close(), 'close'), liveHub.stop()]);
+      await Promise.all([drainRequests(httpServer), liveHub.stop()]);
       await Promise.all([pool.end(), passcodeHasher.close()]);
     },
   };

@@ -1,7 +1,13 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { z } from 'zod';
+import { startLiveHub } from '../src/modules/live/live.hub';
+import { publishChange } from '../src/modules/live/live.service';
 import { connectViewer } from './support/live-viewer';
-import { startTestServer } from './support/test-server';
+import { sendRallies } from './support/scoring';
+import { createFinal } from './support/scoring-setup';
 import { createDraftTournament, createTournament } from './support/tournaments';
 import { useTestServer } from './support/use-test-server';
 import { createUser } from './support/users';
@@ -9,17 +15,27 @@ import { createUser } from './support/users';
 const server = await useTestServer();
 const organiser = await createUser(server);
 
+function waitForScore(viewer) {
+  return viewer.waitForRecord('match.updated', ({ status }) => status === 'live').then(({ games }) => games);
+}
+
+/** A second hub whose podium events are large enough to fill a socket's buffers quickly. */
+async function startHubWithLargeEvents() {
+  const httpServer = createServer();
+  const loadRecord = async (_context, id) => ({ id, padding: 'x'.repeat(256 * 1024) });
+  const sources = [{ type: 'podium.updated', record: z.unknown(), loadRecord }];
+  const hub = await startLiveHub({ context: server.context, databaseUrl: server.databaseUrl, httpServer, sources });
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(async () => void (await Promise.all([hub.stop(), once(httpServer.close(), 'close')])));
+  return httpServer;
+}
+
 describe('/live', () => {
-  it('delivers a change made on another server', async () => {
-    const otherServer = await startTestServer(server.databaseUrl);
-    onTestFinished(otherServer.stop);
+  it('sends the changed record with its version', async () => {
     const { id } = await createTournament(organiser);
-    const viewer = await connectViewer(otherServer, id);
+    const viewer = await connectViewer(server, id);
     await organiser.put(`/tournaments/${id}/status`, { status: 'closed' });
-    const record = await viewer.waitForRecord(
-      'tournament.updated',
-      ({ status }) => status === 'closed',
-    );
+    const record = await viewer.waitForRecord('tournament.updated', ({ status }) => status === 'closed');
     expect(record).toEqual({ id, status: 'closed', version: 3 });
   });
 
@@ -28,13 +44,41 @@ describe('/live', () => {
     await expect(connectViewer(server, id)).rejects.toThrow('404');
   });
 
-  it('makes viewers reconnect after the LISTEN connection was lost', async () => {
-    const viewer = await connectViewer(server, (await createTournament(organiser)).id);
+  it('lets a viewer catch up after the LISTEN connection was lost', async () => {
+    const match = await createFinal(organiser);
+    const viewer = await connectViewer(server, match.tournamentId);
+    const closing = once(viewer.socket, 'close');
     await server.context.db.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
        WHERE datname = current_database() AND application_name = 'live-listener'`,
     );
-    const [closeCode] = await once(viewer.socket, 'close');
-    expect(closeCode).toBe(1012);
+    await sendRallies(organiser, match, 'A');
+    expect((await closing)[0]).toBe(1012);
+
+    const reconnectedViewer = await connectViewer(server, match.tournamentId);
+    await sendRallies(organiser, match, 'B');
+    expect(await waitForScore(reconnectedViewer)).toEqual([{ a: 1, b: 1 }]);
+  });
+
+  it('serves 1,000 viewers that connect at once', async () => {
+    const match = await createFinal(organiser);
+    const viewers = await Promise.all(Array.from({ length: 1000 }, () => connectViewer(server, match.tournamentId)));
+    await sendRallies(organiser, match, 'A');
+    expect(await Promise.all(viewers.map(waitForScore))).toEqual(Array(1000).fill([{ a: 1, b: 0 }]));
+  });
+
+  it('drops a viewer that stops reading, and keeps the others', async () => {
+    const tournamentId = (await createTournament(organiser)).id;
+    const httpServer = await startHubWithLargeEvents();
+    const hub = { url: `http://127.0.0.1:${httpServer.address().port}` };
+    const readingViewer = await connectViewer(hub, tournamentId);
+    (await connectViewer(hub, tournamentId)).socket.pause();
+
+    // 25 MB exceeds the kernel's socket buffers and the hub's own limit together.
+    for (let index = 0; index < 100; index++) {
+      await publishChange(server.context, { type: 'podium.updated', tournamentId, recordId: String(index) });
+      await readingViewer.waitForRecord('podium.updated', ({ id }) => id === String(index));
+    }
+    expect(await promisify(httpServer.getConnections).call(httpServer)).toBe(1);
   });
 });

@@ -3,7 +3,7 @@ import openApiDocument from '../openapi.json';
 import { LIVE_EVENT_TYPES } from '../src/modules/live/live.schemas';
 import type { ApiClient } from './support/api-client';
 import { createPrivacyScenario } from './support/privacy-scenario';
-import { TEST_DEVICE_ID } from './support/scoring';
+import { expandIds, READ_REQUESTS } from './support/read-requests';
 import { useTestServer } from './support/use-test-server';
 
 const server = await useTestServer({
@@ -12,71 +12,8 @@ const server = await useTestServer({
 const { viewers, secrets, ids, privatePlayerId, rejectedEntryId, liveViewers } =
   await createPrivacyScenario(server);
 
-/**
- * Every GET operation, with the query string that it needs. `{id}` is replaced by each of the
- * scenario's records of that kind. A new route needs a line here, and data in the scenario.
- */
-const REQUESTS = [
-  '/health',
-  '/client-config',
-  '/.well-known/assetlinks.json',
-  '/.well-known/apple-app-site-association',
-  '/cities?q=hyd',
-  '/search?q=lakeview',
-  '/games',
-  '/games/{id}',
-  '/venues',
-  '/venues/{id}',
-  '/venues/{id}/photo',
-  '/venues/{id}/availability?date=2027-01-11',
-  '/venues/{id}/day-sheet?date=2027-01-11',
-  '/bookings/{id}',
-  '/tournaments',
-  '/tournaments/{id}',
-  '/tournaments/{id}/staff',
-  '/tournaments/{id}/entries',
-  '/tournaments/{id}/desk-entries',
-  '/tournaments/{id}/matches',
-  '/tournaments/{id}/schedule',
-  '/tournaments/{id}/sheets/pools',
-  '/tournaments/{id}/sheets/brackets',
-  '/tournaments/{id}/sheets/order-of-play',
-  '/tournaments/{id}/entries.csv',
-  '/tournaments/{id}/results.csv',
-  '/entries/{id}',
-  '/entries/{id}/screenshot',
-  '/categories/{id}/draw',
-  '/categories/{id}/standings',
-  '/categories/{id}/podium',
-  '/categories/{id}/history',
-  '/matches/{id}',
-  `/matches/{id}/scoresheet?deviceId=${TEST_DEVICE_ID}`,
-  '/rankings?level=Open',
-  '/players/{id}',
-  '/players/{id}/awards',
-  '/players/{id}/photo',
-  '/me',
-  '/me/games',
-  '/me/venues',
-  '/me/bookings',
-  '/me/tournaments',
-  '/me/entries',
-  `/me/scoresheets?deviceId=${TEST_DEVICE_ID}`,
-  '/me/next-matches',
-  '/me/rank?level=Open',
-  '/me/deletion-preview',
-  '/me/notifications',
-  '/me/notifications/unread-count',
-];
-
-function expandIds(request: string): string[] {
-  if (!request.includes('{id}')) return [request];
-  const resourceName = request.split('/')[1] as keyof typeof ids;
-  return ids[resourceName].map((id) => request.replace('{id}', id));
-}
-
 function fetchAll(viewer: ApiClient, request: string) {
-  return Promise.all(expandIds(request).map((path) => viewer.get(path)));
+  return Promise.all(expandIds(request, ids).map((path) => viewer.get(path)));
 }
 
 function findSecrets(content: unknown): string[] {
@@ -91,13 +28,13 @@ describe('the list of requests', () => {
     const paths = Object.entries(openApiDocument.paths)
       .filter(([path, operations]) => 'get' in operations && path !== '/live')
       .map(([path]) => path);
-    const coveredPaths = REQUESTS.map((request) =>
+    const coveredPaths = READ_REQUESTS.map((request) =>
       request.split('?')[0].replace(/sheets\/.*/, 'sheets/{sheet}'),
     );
     expect(paths.filter((path) => !coveredPaths.includes(path))).toEqual([]);
   });
 
-  it.each(REQUESTS)('gets an answer to %s for some viewer', async (request) => {
+  it.each(READ_REQUESTS)('gets an answer to %s for some viewer', async (request) => {
     const responses = await Promise.all(
       Object.values(viewers).map((viewer) => fetchAll(viewer, request)),
     );
@@ -117,7 +54,7 @@ describe('all GET operations together', () => {
     ['organiser', ['eventsProfile', 'privateProfile', 'payment']],
   ] as const)('reveal to the %s exactly %j', async (viewerName, expected) => {
     const responses = await Promise.all(
-      REQUESTS.map((request) => fetchAll(viewers[viewerName], request)),
+      READ_REQUESTS.map((request) => fetchAll(viewers[viewerName], request)),
     );
     expect(findSecrets(responses.flat().map(({ body }) => body))).toEqual(expected);
   });

@@ -51,6 +51,8 @@ export async function startTestServer(
       publicUrl: 'https://shuttleadda.example',
       corsOrigins: [],
       trustedProxyCount: 0,
+      maxRequestsPerMinute: Number.MAX_SAFE_INTEGER,
+      maxLiveSockets: Number.MAX_SAFE_INTEGER,
       webDirectory: null,
       passcodeCost: 4,
       google: null,

@@ -1,4 +1,4 @@
-import type { IncomingMessage, Server } from 'node:http';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../../context';
@@ -24,10 +24,15 @@ function parseTournamentId(request: IncomingMessage): string | null {
   return path === '/live' && id.success ? id.data : null;
 }
 
+function refuseUpgrade(socket: Duplex, status: number): void {
+  socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () => socket.destroy());
+}
+
 /** Serves `/live?tournamentId=`, reading and serialising each changed record once per process. */
 export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): Promise<void> }> {
   const { context, databaseUrl, httpServer, sources } = options;
   const rooms = new Map<string, LiveRoom>();
+  let socketCount = 0;
   const socketServer = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -65,16 +70,16 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     socket: Duplex,
     head: Buffer,
   ): Promise<void> {
+    if (socketCount > context.settings.maxLiveSockets) return refuseUpgrade(socket, 503);
     const tournamentId = parseTournamentId(request);
     const tournament = tournamentId && (await findPublicTournament(context.db, tournamentId));
-    if (!tournament) {
-      socket.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n');
-      return;
-    }
+    if (!tournament) return refuseUpgrade(socket, 404);
     socketServer.handleUpgrade(request, socket, head, (viewer) => addViewer(viewer, tournament.id));
   }
 
   httpServer.on('upgrade', (request, socket, head) => {
+    socketCount++;
+    socket.once('close', () => socketCount--);
     socket.on('error', () => socket.destroy());
     upgradeConnection(request, socket, head).catch((error: unknown) => {
       logError(error);
