@@ -15,8 +15,17 @@ async function restoreDump(databaseUrl: string) {
   const restoredDatabase = await createTemporaryDatabase('template0');
   onTestFinished(() => rm(directory, { recursive: true }));
   onTestFinished(restoredDatabase.drop);
-  await runPostgresProgram('pg_dump', ['--format=custom', `--file=${directory}/backup`, databaseUrl]);
-  await runPostgresProgram('pg_restore', ['--no-owner', '--exit-on-error', `--dbname=${restoredDatabase.url}`, `${directory}/backup`]);
+  await runPostgresProgram('pg_dump', [
+    '--format=custom',
+    `--file=${directory}/backup`,
+    databaseUrl,
+  ]);
+  await runPostgresProgram('pg_restore', [
+    '--no-owner',
+    '--exit-on-error',
+    `--dbname=${restoredDatabase.url}`,
+    `${directory}/backup`,
+  ]);
   return restoredDatabase.url;
 }
 
@@ -27,8 +36,12 @@ it('answers every read the same after a restore from pg_dump', async () => {
   const paths = READ_REQUESTS.flatMap((request) => expandIds(request, ids));
 
   async function readAll(serverUrl: string) {
-    const clients = [viewers.organiser, viewers.venueOwner].map(({ token }) => createApiClient(serverUrl, token));
-    const responses = await Promise.all(clients.flatMap((client) => paths.map((path) => client.get(path))));
+    const clients = [viewers.organiser, viewers.venueOwner].map(({ token }) =>
+      createApiClient(serverUrl, token),
+    );
+    const responses = await Promise.all(
+      clients.flatMap((client) => paths.map((path) => client.get(path))),
+    );
     return responses.map(({ status, body }) => ({ status, body }));
   }
   expect(await readAll(restoredServer.url)).toEqual(await readAll(server.url));

@@ -32,7 +32,11 @@ async function startProcess(databaseUrl: string, port = 0) {
 async function scoreWithRetries(user, match, onAcknowledgement: () => void) {
   let sequence = 1;
   for (let attempt = 0; sequence <= RALLIES.length && attempt < MAX_SEND_ATTEMPTS; attempt++) {
-    const batch = { ...buildBatchHeader(match), firstSequence: sequence, events: [RALLIES[sequence - 1]] };
+    const batch = {
+      ...buildBatchHeader(match),
+      firstSequence: sequence,
+      events: [RALLIES[sequence - 1]],
+    };
     const response = await user.post(`/matches/${match.id}/rallies`, batch).catch(() => null);
     if (response?.status === 200) {
       sequence++;
@@ -52,7 +56,9 @@ async function scoreThroughFault(server, injectFault: () => Promise<unknown>) {
   const countAcknowledgement = () => {
     if (++acknowledgedCount === 30) fault = injectFault();
   };
-  await Promise.all(matches.map((match) => scoreWithRetries(organiser, match, countAcknowledgement)));
+  await Promise.all(
+    matches.map((match) => scoreWithRetries(organiser, match, countAcknowledgement)),
+  );
   await fault;
   return Promise.all(matches.map(async (match) => (await getScoresheet(organiser, match)).events));
 }
@@ -80,7 +86,10 @@ describe('every acknowledged rally is stored exactly once', () => {
 describe('two processes on one database', () => {
   it('deliver a rally scored on one to a viewer of the other', async () => {
     const databaseUrl = await createDatabaseUrl();
-    const [scoringServer, viewingServer] = await Promise.all([startProcess(databaseUrl), startProcess(databaseUrl)]);
+    const [scoringServer, viewingServer] = await Promise.all([
+      startProcess(databaseUrl),
+      startProcess(databaseUrl),
+    ]);
     const organiser = await createUser(scoringServer);
     const match = await createFinal(organiser);
     const viewer = await connectViewer(viewingServer, match.tournamentId);

@@ -25,22 +25,40 @@ describe('the server refuses', () => {
   });
 
   it('an image over 50 megapixels', async () => {
-    const image = await sharp({ create: { width: 7200, height: 7000, channels: 3, background: 'white' } }).png().toBuffer();
-    expect((await user.put('/me/photo', createUploadForm('photo', image))).body.message).toMatch(/too many pixels/);
+    const image = await sharp({
+      create: { width: 7200, height: 7000, channels: 3, background: 'white' },
+    })
+      .png()
+      .toBuffer();
+    expect((await user.put('/me/photo', createUploadForm('photo', image))).body.message).toMatch(
+      /too many pixels/,
+    );
   });
 
   it('a page of more than 100 items', async () => {
-    expect((await user.get('/tournaments?limit=101')).body.fields).toEqual({ limit: 'Enter 100 or less.' });
+    expect((await user.get('/tournaments?limit=101')).body.fields).toEqual({
+      limit: 'Enter 100 or less.',
+    });
   });
 
   it('an oversized batch of rallies', async () => {
-    const batch = { ...buildBatchHeader(match), firstSequence: 1, events: toRallyEvents('A'.repeat(1000)) };
-    expect(Object.keys((await user.post(`/matches/${match.id}/rallies`, batch)).body.fields)).toEqual(['events']);
+    const batch = {
+      ...buildBatchHeader(match),
+      firstSequence: 1,
+      events: toRallyEvents('A'.repeat(1000)),
+    };
+    expect(
+      Object.keys((await user.post(`/matches/${match.id}/rallies`, batch)).body.fields),
+    ).toEqual(['events']);
   });
 
   it('requests over the rate limit', async () => {
     const { guest } = await startLimitedServer({ maxRequestsPerMinute: 2 });
-    const responses = [await guest.get('/health'), await guest.get('/health'), await guest.get('/health')];
+    const responses = [
+      await guest.get('/health'),
+      await guest.get('/health'),
+      await guest.get('/health'),
+    ];
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 429]);
   });
 

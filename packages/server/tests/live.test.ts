@@ -16,7 +16,9 @@ const server = await useTestServer();
 const organiser = await createUser(server);
 
 function waitForScore(viewer) {
-  return viewer.waitForRecord('match.updated', ({ status }) => status === 'live').then(({ games }) => games);
+  return viewer
+    .waitForRecord('match.updated', ({ status }) => status === 'live')
+    .then(({ games }) => games);
 }
 
 /** A second hub whose podium events are large enough to fill a socket's buffers quickly. */
@@ -24,9 +26,16 @@ async function startHubWithLargeEvents() {
   const httpServer = createServer();
   const loadRecord = async (_context, id) => ({ id, padding: 'x'.repeat(256 * 1024) });
   const sources = [{ type: 'podium.updated', record: z.unknown(), loadRecord }];
-  const hub = await startLiveHub({ context: server.context, databaseUrl: server.databaseUrl, httpServer, sources });
+  const hub = await startLiveHub({
+    context: server.context,
+    databaseUrl: server.databaseUrl,
+    httpServer,
+    sources,
+  });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(async () => void (await Promise.all([hub.stop(), once(httpServer.close(), 'close')])));
+  onTestFinished(
+    async () => void (await Promise.all([hub.stop(), once(httpServer.close(), 'close')])),
+  );
   return httpServer;
 }
 
@@ -35,7 +44,10 @@ describe('/live', () => {
     const { id } = await createTournament(organiser);
     const viewer = await connectViewer(server, id);
     await organiser.put(`/tournaments/${id}/status`, { status: 'closed' });
-    const record = await viewer.waitForRecord('tournament.updated', ({ status }) => status === 'closed');
+    const record = await viewer.waitForRecord(
+      'tournament.updated',
+      ({ status }) => status === 'closed',
+    );
     expect(record).toEqual({ id, status: 'closed', version: 3 });
   });
 
@@ -62,9 +74,13 @@ describe('/live', () => {
 
   it('serves 1,000 viewers that connect at once', async () => {
     const match = await createFinal(organiser);
-    const viewers = await Promise.all(Array.from({ length: 1000 }, () => connectViewer(server, match.tournamentId)));
+    const viewers = await Promise.all(
+      Array.from({ length: 1000 }, () => connectViewer(server, match.tournamentId)),
+    );
     await sendRallies(organiser, match, 'A');
-    expect(await Promise.all(viewers.map(waitForScore))).toEqual(Array(1000).fill([{ a: 1, b: 0 }]));
+    expect(await Promise.all(viewers.map(waitForScore))).toEqual(
+      Array(1000).fill([{ a: 1, b: 0 }]),
+    );
   });
 
   it('drops a viewer that stops reading, and keeps the others', async () => {
@@ -76,7 +92,11 @@ describe('/live', () => {
 
     // 25 MB exceeds the kernel's socket buffers and the hub's own limit together.
     for (let index = 0; index < 100; index++) {
-      await publishChange(server.context, { type: 'podium.updated', tournamentId, recordId: String(index) });
+      await publishChange(server.context, {
+        type: 'podium.updated',
+        tournamentId,
+        recordId: String(index),
+      });
       await readingViewer.waitForRecord('podium.updated', ({ id }) => id === String(index));
     }
     expect(await promisify(httpServer.getConnections).call(httpServer)).toBe(1);

@@ -12,14 +12,22 @@ const stream = new Writable({
     done();
   },
 });
-const server = await useTestServer({ logger: createLogger('info').clear().add(new winston.transports.Stream({ stream })) });
+const server = await useTestServer({
+  logger: createLogger('info').clear().add(new winston.transports.Stream({ stream })),
+});
 
 it('logs failed requests without their token, passcode or coordinates', async () => {
   const user = await createUser(server);
   await server.context.db.query('DROP TABLE games, rate_limits CASCADE');
   await user.get('/games?near=17.4483,78.3915');
-  await user.post('/auth/password', { mode: 'login', username: user.username, passcode: TEST_PASSCODE });
+  await user.post('/auth/password', {
+    mode: 'login',
+    username: user.username,
+    passcode: TEST_PASSCODE,
+  });
 
   expect(logLines.map((line) => JSON.parse(line).path)).toEqual(['/games', '/auth/password']);
-  expect([user.token, TEST_PASSCODE, '17.44'].filter((secret) => logLines.join().includes(secret))).toEqual([]);
+  expect(
+    [user.token, TEST_PASSCODE, '17.44'].filter((secret) => logLines.join().includes(secret)),
+  ).toEqual([]);
 });

@@ -10,7 +10,11 @@ import { createTemporaryDatabase } from './support/database';
 import { connectViewer } from './support/live-viewer';
 import { sendRallies } from './support/scoring';
 import { createFinal } from './support/scoring-setup';
-import { buildServerEnvironment, SERVER_DIRECTORY, startServerProcess } from './support/server-process';
+import {
+  buildServerEnvironment,
+  SERVER_DIRECTORY,
+  startServerProcess,
+} from './support/server-process';
 import { createUser } from './support/users';
 
 const BUNDLE_NAME = `entry-${'0'.repeat(32)}.js`;
@@ -26,7 +30,10 @@ function runNpm(args: string[], environment = {}) {
 
 const isSource = (sourcePath: string) => !/\/(node_modules|dist|tests|bench)$/.test(sourcePath);
 await cp(SERVER_DIRECTORY, directory, { recursive: true, filter: isSource });
-await cp(path.join(SERVER_DIRECTORY, '../domain'), path.join(copyDirectory, 'domain'), { recursive: true, filter: isSource });
+await cp(path.join(SERVER_DIRECTORY, '../domain'), path.join(copyDirectory, 'domain'), {
+  recursive: true,
+  filter: isSource,
+});
 await mkdir(webDirectory);
 await writeFile(path.join(webDirectory, 'index.html'), '<html><head></head></html>');
 await writeFile(path.join(webDirectory, BUNDLE_NAME), 'app');
@@ -35,7 +42,11 @@ await writeFile(path.join(webDirectory, `${BUNDLE_NAME}.br`), brotliCompressSync
 await runNpm(['ci', '--omit=dev', '--prefer-offline']);
 await runNpm(['run', 'build']);
 await runNpm(['run', 'migrate']);
-const server = await startServerProcess(database.url, { directory, args: ['dist/main.mjs'], environment: { WEB_DIRECTORY: webDirectory } });
+const server = await startServerProcess(database.url, {
+  directory,
+  args: ['dist/main.mjs'],
+  environment: { WEB_DIRECTORY: webDirectory },
+});
 const guest = createApiClient(server.url);
 
 afterAll(async () => {
@@ -50,12 +61,19 @@ describe('the production build of a clean copy', () => {
     const match = await createFinal(organiser);
     const viewer = await connectViewer(server, match.tournamentId);
     await sendRallies(organiser, match, 'A');
-    expect((await viewer.waitForRecord('match.updated', ({ status }) => status === 'live')).games).toEqual([{ a: 1, b: 0 }]);
+    expect(
+      (await viewer.waitForRecord('match.updated', ({ status }) => status === 'live')).games,
+    ).toEqual([{ a: 1, b: 0 }]);
   });
 
   it('serves a web bundle compressed and cacheable', async () => {
-    const { headers } = await guest.get(`/app/${BUNDLE_NAME}`, undefined, { 'accept-encoding': 'br' });
-    expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual(['br', 'public, max-age=31536000, immutable']);
+    const { headers } = await guest.get(`/app/${BUNDLE_NAME}`, undefined, {
+      'accept-encoding': 'br',
+    });
+    expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual([
+      'br',
+      'public, max-age=31536000, immutable',
+    ]);
   });
 
   it('redirects the root to the web app', async () => {

@@ -29,7 +29,8 @@ async function createMoveAndRally() {
   const batch = { ...buildBatchHeader(match), firstSequence: 1, events: toRallyEvents('A') };
   return {
     tournamentId: tournament.id,
-    moveEntry: () => organiser.put(`/categories/${categoryId}/draw`, { version: draw.version, edit }),
+    moveEntry: () =>
+      organiser.put(`/categories/${categoryId}/draw`, { version: draw.version, edit }),
     sendRally: () => organiser.post(`/matches/${match.id}/rallies`, batch),
   };
 }
@@ -38,7 +39,11 @@ describe('concurrent requests', () => {
   it('log one of two confirmations of a match', async () => {
     const match = await createFinal(organiser);
     await sendEvents(organiser, match, [{ type: 'setScore', games: [{ a: 21, b: 5 }] }]);
-    const confirm = () => organiser.post(`/matches/${match.id}/confirm`, { ...buildBatchHeader(match), lastSequence: 1 });
+    const confirm = () =>
+      organiser.post(`/matches/${match.id}/confirm`, {
+        ...buildBatchHeader(match),
+        lastSequence: 1,
+      });
     const responses = await race(match.tournamentId, confirm, confirm);
     expect(responses.map(({ body }) => body.lastSequence)).toEqual([2, 2]);
   });

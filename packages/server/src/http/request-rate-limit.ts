@@ -9,7 +9,12 @@ export function createRequestRateLimit(maxRequestsPerMinute: number): RequestHan
     limiter.consume(request.ip ?? '').then(
       () => next(),
       ({ msBeforeNext }: RateLimiterRes) => {
-        next(new TooManyRequestsError('Too many requests from your network. Try again in a minute.', Math.ceil(msBeforeNext / 1000)));
+        next(
+          new TooManyRequestsError(
+            'Too many requests from your network. Try again in a minute.',
+            Math.ceil(msBeforeNext / 1000),
+          ),
+        );
       },
     );
   };

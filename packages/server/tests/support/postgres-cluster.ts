@@ -12,7 +12,10 @@ const NOBODY = { uid: 65_534, gid: 65_534 };
 
 export async function runPostgresProgram(name: string, args: string[]): Promise<void> {
   const binDirectory = (await runProgram('pg_config', ['--bindir'])).stdout.trim();
-  await runProgram(path.join(binDirectory, name), args, { cwd: tmpdir(), ...(process.getuid?.() === 0 && NOBODY) });
+  await runProgram(path.join(binDirectory, name), args, {
+    cwd: tmpdir(),
+    ...(process.getuid?.() === 0 && NOBODY),
+  });
 }
 
 /** A directory that `runPostgresProgram` can write to. */
@@ -44,11 +47,22 @@ export async function startPostgresCluster(): Promise<PostgresCluster> {
   const port = await findFreePort();
   const controlCluster = (action: string): Promise<void> =>
     runPostgresProgram('pg_ctl', [
-      action, '--wait', '--mode=immediate', `--pgdata=${dataDirectory}`, `--log=${directory}/server.log`,
+      action,
+      '--wait',
+      '--mode=immediate',
+      `--pgdata=${dataDirectory}`,
+      `--log=${directory}/server.log`,
       `--options=-p ${port} -k ${directory} -c listen_addresses=127.0.0.1`,
     ]);
 
-  await runPostgresProgram('initdb', [dataDirectory, '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync']);
+  await runPostgresProgram('initdb', [
+    dataDirectory,
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--locale=C',
+    '--no-sync',
+  ]);
   await controlCluster('start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

@@ -62,4 +62,3 @@ export function expandIds(request: string, ids: Record<string, string[]>): strin
   const resourceName = request.split('/')[1]!;
   return ids[resourceName]!.map((id) => request.replace('{id}', id));
 }
-

@@ -7,7 +7,10 @@ export interface RowLock {
 }
 
 /** Holds a tournament's lock, so that requests queue behind it in a known order. */
-export async function lockTournamentRow(databaseUrl: string, tournamentId: string): Promise<RowLock> {
+export async function lockTournamentRow(
+  databaseUrl: string,
+  tournamentId: string,
+): Promise<RowLock> {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   await client.query('BEGIN');
@@ -15,7 +18,9 @@ export async function lockTournamentRow(databaseUrl: string, tournamentId: strin
 
   async function countBlockedSessions(): Promise<number> {
     await client.query('SELECT pg_stat_clear_snapshot()');
-    const result = await client.query(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+    const result = await client.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
     return result.rowCount ?? 0;
   }
 

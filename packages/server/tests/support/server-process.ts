@@ -38,7 +38,10 @@ export function buildServerEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
 }
 
 /** Starts the production entry point as a process of its own, on loopback. */
-export async function startServerProcess(databaseUrl: string, options: ServerProcessOptions = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  databaseUrl: string,
+  options: ServerProcessOptions = {},
+): Promise<ServerProcess> {
   const { args = ['--import', 'tsx', 'src/main.ts'], directory = SERVER_DIRECTORY } = options;
   const child = spawn(process.execPath, args, {
     cwd: directory,

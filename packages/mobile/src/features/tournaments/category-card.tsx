@@ -20,7 +20,10 @@ interface CategoryCardProps {
 function EntryAction({ tournament, category }: CategoryCardProps): ReactElement | null {
   const { data: ownEntries = [] } = useOwnEntries('upcoming', tournament.id);
   const isEntered = ownEntries.some(
-    (entry) => entry.category.id === category.id && entry.status !== 'withdrawn' && !entry.actions.includes('accept'),
+    (entry) =>
+      entry.category.id === category.id &&
+      entry.status !== 'withdrawn' &&
+      !entry.actions.includes('accept'),
   );
   if (isEntered) return <Tag text="Entered" tone="success" icon="check" />;
   if (category.isDrawn) return <Tag text="Draw made" tone="primary" />;

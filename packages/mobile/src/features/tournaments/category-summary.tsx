@@ -7,7 +7,10 @@ import { FactRow } from './fact-row';
 import { describeRoundScoring } from './scoring-summary';
 import { CATEGORY_FORMAT_LABELS, CATEGORY_TYPE_LABELS, formatFee } from './tournament-labels';
 
-type CategorySettings = Pick<Category, 'name' | 'level' | 'type' | 'feePaise' | 'cap' | 'format' | 'poolSize' | 'roundScoring'>;
+type CategorySettings = Pick<
+  Category,
+  'name' | 'level' | 'type' | 'feePaise' | 'cap' | 'format' | 'poolSize' | 'roundScoring'
+>;
 
 export function CategoryHeading({ category }: { category: CategorySettings }): ReactElement {
   return (

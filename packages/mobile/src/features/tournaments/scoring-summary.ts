@@ -1,5 +1,7 @@
 import {
-  countPools, QUALIFIERS_PER_POOL, formatRound,
+  countPools,
+  QUALIFIERS_PER_POOL,
+  formatRound,
   formatScoring,
   KNOCKOUT_ROUNDS,
   resolveRoundScoring,
@@ -16,7 +18,11 @@ interface CategoryShape {
 }
 
 /** The rounds that a full category has, in order of play. */
-export function listPossibleRounds({ format, cap, poolSize }: Omit<CategoryShape, 'roundScoring'>): Round[] {
+export function listPossibleRounds({
+  format,
+  cap,
+  poolSize,
+}: Omit<CategoryShape, 'roundScoring'>): Round[] {
   const hasGroups = format === 'groupsKnockout';
   const maxKnockoutEntries = hasGroups ? QUALIFIERS_PER_POOL * countPools(cap, poolSize) : cap;
   const knockoutRounds = KNOCKOUT_ROUNDS.slice(

@@ -26,7 +26,8 @@ function renderPool(
     const finalRows = table?.unresolvedMatchCount === 0 ? table.rows : [];
     const rowIndex = finalRows.findIndex((row) => row.entryId === entryId);
     const row = finalRows[rowIndex];
-    return html`<td class="centre">${row?.wins ?? ''}</td><td class="centre">${row ? rowIndex + 1 : ''}</td>`;
+    return html`<td class="centre">${row?.wins ?? ''}</td>
+      <td class="centre">${row ? rowIndex + 1 : ''}</td>`;
   }
 
   const getNumber = (entryId: string | null): number => pool.entryIds.indexOf(entryId ?? '') + 1;
@@ -37,8 +38,7 @@ function renderPool(
     (entryId) =>
       html`<tr>
         <td>${getNumber(entryId)}. ${getEntryName(entryId)}</td>
-        ${pool.entryIds.map((otherId) => renderCell(entryId, otherId))}
-        ${renderPlacing(entryId)}
+        ${pool.entryIds.map((otherId) => renderCell(entryId, otherId))} ${renderPlacing(entryId)}
       </tr>`,
   );
   return html`<section>

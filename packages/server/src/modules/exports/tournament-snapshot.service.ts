@@ -45,7 +45,12 @@ export async function loadSnapshot(
         categoryName: category.name,
       }))
       .sort((first, second) => ROUNDS.indexOf(second.round) - ROUNDS.indexOf(first.round));
-    drawnCategories.push({ category, draw, matches, standings: await getStandings(context, category.id) });
+    drawnCategories.push({
+      category,
+      draw,
+      matches,
+      standings: await getStandings(context, category.id),
+    });
   }
   return {
     tournament,
