@@ -54,6 +54,8 @@ test('draw, standings and podium', async ({ server, openApp }) => {
   await captureScreen(page, 'draw-knockout');
   await selectTab(page, 'Pools');
   await captureScreen(page, 'draw-pools');
+  await selectOption(page, 'Elite Doubles');
+  await captureWhenShown(page, 'Semifinals', 'draw-doubles');
   await selectTab(page, 'Podium');
   await captureWhenShown(page, 'No places decided yet', 'podium-empty');
   await selectTab(page, 'Standings');
@@ -116,7 +118,6 @@ test('draw editor', async ({ server, openApp }) => {
   await pressButton(page, 'Add a pool');
   await captureWhenShown(page, 'Continue with', 'draw-editor-new-pool');
   await pressButton(page, 'Close');
-  await captureState(page, 'draw-editor-end');
   await captureFetchStates(page, 'draw-editor');
 });
 

@@ -25,8 +25,14 @@ function getLoadError({ isPaused, error }: QueryView<unknown>): Error | null {
 /** Shows what `edit` would change, or why it is refused, and saves it on request. */
 export function DrawEditSheet({ edit, onClose, ...scope }: DrawEditSheetProps): ReactElement {
   const viewQuery = useDrawView(scope);
-  const previewQuery = useDrawPreview(scope, edit, viewQuery.data?.draw.version);
   const editDraw = useEditDraw(scope);
+  // The save's own live event can arrive before its response, and must not start another preview.
+  const isSaving = editDraw.isPending || editDraw.isSuccess;
+  const previewQuery = useDrawPreview(
+    scope,
+    edit,
+    isSaving ? undefined : viewQuery.data?.draw.version,
+  );
   const view = viewQuery.data;
   const preview = previewQuery.data;
   const labels = view && getEditLabels(edit, view);

@@ -1,5 +1,5 @@
-import { formatRound, formatScoring, isMatchResolved, type Round } from '@shuttle-adda/domain';
-import type { CategoryDraw, Match, NamedEntry, TournamentCourt } from '@/api/schema';
+import { formatRound, isMatchResolved, type Round } from '@shuttle-adda/domain';
+import type { CategoryDraw, Match, NamedEntry } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 
 /** `Quarterfinals`, `Final`, `Round of 16`. */
@@ -19,28 +19,6 @@ export function getAbsenceTag(
   return entry && draw.retiredEntryIds.includes(entry.id)
     ? { text: 'Retired', tone: 'warning' }
     : null;
-}
-
-function formatResultKind(match: Match): string {
-  const kinds = [match.retiredSide && 'Retired', match.isCorrected && 'Corrected'];
-  return kinds.filter(Boolean).join(' · ') || 'Finished';
-}
-
-export function formatMatchCaption(match: Match, courts: readonly TournamentCourt[]): string {
-  const courtName = courts.find((court) => court.id === match.courtId)?.name;
-  switch (match.status) {
-    case 'done':
-      return formatResultKind(match);
-    case 'walkover':
-      return match.winner ? 'Walkover' : 'Both absent';
-    case 'pendingConfirm':
-      return 'Awaiting confirmation';
-    case 'live':
-      return courtName ? `Live · ${courtName}` : 'Live';
-    case 'scheduled':
-      if (!courtName) return formatScoring(match.scoring);
-      return match.calledAt ? `Called to ${courtName}` : courtName;
-  }
 }
 
 export function formatPlayedCount(matches: readonly Match[]): string {

@@ -12,10 +12,11 @@ import type { StageProps } from './bracket/bracket-canvas';
 import { CategoryTab, type CategoryProps } from './category-tab';
 import { PoolCard } from './pool-card';
 import { useDrawView } from './use-draw-view';
+import { useMatchCaption } from './use-match-caption';
 
 const STAGE_OPTIONS = createOptions(['Pools', 'Knockout'] as const);
 
-function PoolList({ view, courts, onRefresh }: StageProps): ReactElement {
+function PoolList({ view, getCaption, onRefresh }: StageProps): ReactElement {
   const [expansionByPool, setExpansionByPool] = useState<Record<string, boolean>>({});
   const { pools } = view.draw;
   const isExpanded = (pool: DrawPool): boolean =>
@@ -30,7 +31,7 @@ function PoolList({ view, courts, onRefresh }: StageProps): ReactElement {
         <PoolCard
           pool={pool}
           view={view}
-          courts={courts}
+          getCaption={getCaption}
           isExpanded={isExpanded(pool)}
           onToggle={() => setExpansionByPool({ ...expansionByPool, [pool.id]: !isExpanded(pool) })}
         />
@@ -58,11 +59,19 @@ function Stages(props: StageProps): ReactElement {
   );
 }
 
-function CategoryDrawView({ tournament, scope }: CategoryProps): ReactNode {
+function CategoryDrawView({ tournament, category, scope }: CategoryProps): ReactNode {
   const query = useDrawView(scope);
+  const getCaption = useMatchCaption(tournament);
   return (
     <BodyQueryState query={query}>
-      {(view) => <Stages view={view} courts={tournament.courts} onRefresh={query.refetch} />}
+      {(view) => (
+        <Stages
+          view={view}
+          getCaption={getCaption}
+          isDoubles={category.type === 'doubles'}
+          onRefresh={query.refetch}
+        />
+      )}
     </BodyQueryState>
   );
 }

@@ -1,5 +1,6 @@
 import { applyDrawEdit, deriveDraw, type Draw } from '@shuttle-adda/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildCategory, buildNamedEntry, buildTournament } from '@/tests/builders';
 import {
   buildDraw,
@@ -15,6 +16,9 @@ import { DeskDrawsTab } from './desk-draws-tab';
 import { DrawTab } from './draw-tab';
 import { PodiumTab } from './podium-tab';
 import { StandingsTab } from './standings-tab';
+
+// Positions are computed from the text size, which the presets set to 200%.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
 /** Confirms one game for each `[winner, loser, losingScore]`, by entry number. */
 function playMatches(initialDraw: Draw, results: number[][]): Draw {
@@ -55,6 +59,24 @@ describe('DrawTab', () => {
   it('advances an entry that has a bye', async () => {
     renderScreen(<DrawTab tournament={mockDrawApi(buildDraw(3, 'knockout'))} />);
     expect(await screen.findByLabelText(/^Sameer versus Winner of SF 2/)).toBeOnTheScreen();
+  });
+
+  it("shows a match's court and estimated time", async () => {
+    const queued = {
+      matchId: 'final-k-0',
+      upNextCourtId: 'court-2',
+      estimatedStartAt: '2027-01-10T06:10:00Z',
+      blocker: null,
+    };
+    mockApi({
+      'GET /tournaments/tournament-1/schedule': {
+        tournamentId: 'tournament-1',
+        version: 1,
+        queue: [queued],
+      },
+    });
+    renderScreen(<DrawTab tournament={mockDrawApi(buildDraw(2, 'knockout'))} />);
+    expect(await screen.findByText('Court 2 · about 11:40 am')).toBeOnTheScreen();
   });
 
   it('opens a match from the bracket', async () => {

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DrawSlot } from '@/api/schema';
 import { Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatEntryName, type EntriesById } from '@/features/tournaments/named-entry-queries';
+import { spacing } from '@/theme';
 import { buildBracketRounds, type BracketSide } from './bracket/bracket-nodes';
 
 const MAX_PAIR_COUNT = 8;
@@ -19,12 +21,13 @@ export function FirstRoundSummary({
   const nodes = buildBracketRounds(slots, [])[0]?.nodes ?? [];
   const formatSide = (side: BracketSide | null): string =>
     side?.label || formatEntryName(entries.get(side?.entryId ?? ''));
+  const hasNames = slots.some((slot) => slot && !slot.qualifier);
   return (
-    <Row gap="md" isWrapping>
+    <Row isWrapping style={styles.pairs}>
       {nodes.slice(0, MAX_PAIR_COUNT).map(({ position, sideA, sideB }) => (
-        <Row key={position} gap="xs" isWrapping style={{ maxWidth: '100%' }}>
+        <Row key={position} gap="xs" isWrapping style={hasNames && styles.fullWidth}>
           <Tag tone="primary" text={formatSide(sideA ?? sideB)} />
-          <Text color="textSecondary">{sideA && sideB ? 'vs' : 'bye'}</Text>
+          <Text color="textSecondary">{sideA && sideB ? 'vs' : 'has a bye'}</Text>
           {sideA && sideB && <Tag text={formatSide(sideB)} />}
         </Row>
       ))}
@@ -34,3 +37,8 @@ export function FirstRoundSummary({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  pairs: { columnGap: spacing.xxl },
+  fullWidth: { width: '100%' },
+});

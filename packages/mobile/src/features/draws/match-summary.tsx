@@ -1,12 +1,11 @@
 import { formatGames, isMatchResolved, type Side } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Match, NamedEntry, TournamentCourt } from '@/api/schema';
+import type { Match, NamedEntry } from '@/api/schema';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { formatEntryName } from '@/features/tournaments/named-entry-queries';
 import type { ColorName } from '@/theme';
-import { formatMatchCaption } from './draw-labels';
 
 export interface SideSummary {
   entry: NamedEntry | undefined;
@@ -20,7 +19,9 @@ export interface MatchSummaryProps {
   /** Undefined for a bye. */
   match: Match | undefined;
   sides: Record<Side, SideSummary>;
-  courts: readonly TournamentCourt[];
+  caption: string;
+  /** Such as `QF 2`, by which the next round refers to the match. */
+  shortName?: string;
 }
 
 function getNameColor(entry: NamedEntry | undefined, hasLost: boolean): ColorName {
@@ -65,28 +66,29 @@ function SideLine({ match, sides, side }: MatchSummaryProps & { side: Side }): R
 }
 
 /** What a screen reader says for a match. */
-export function describeMatch({ match, sides, courts }: MatchSummaryProps): string {
+export function describeMatch({ match, sides, caption }: MatchSummaryProps): string {
   const names = [sides.A, sides.B].map(({ entry, placeholder }) =>
     formatEntryName(entry, placeholder),
   );
-  return [
-    names.join(' versus '),
-    match && formatMatchCaption(match, courts),
-    match && formatGames(match.games),
-  ]
+  return [names.join(' versus '), caption, match && formatGames(match.games)]
     .filter(Boolean)
     .join(', ');
 }
 
 /** A match in three lines: its state, then each side with its points. */
 export function MatchSummary(props: MatchSummaryProps): ReactElement {
-  const { match, courts } = props;
+  const { match, caption, shortName } = props;
   const isLive = match?.status === 'live';
   return (
     <Column gap="xs">
-      <Text variant="caption" color={isLive ? 'danger' : 'textSecondary'} numberOfLines={1}>
-        {match ? `${isLive ? '● ' : ''}${formatMatchCaption(match, courts)}` : 'No match'}
-      </Text>
+      <Row justify="space-between">
+        <Text variant="caption" color={isLive ? 'danger' : 'textSecondary'} numberOfLines={1}>
+          {isLive ? `● ${caption}` : caption}
+        </Text>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {shortName}
+        </Text>
+      </Row>
       <SideLine {...props} side="A" />
       <SideLine {...props} side="B" />
     </Column>

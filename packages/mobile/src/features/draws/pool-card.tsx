@@ -1,7 +1,7 @@
 import { formatCount } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import type { DrawPool, TournamentCourt } from '@/api/schema';
+import type { DrawPool } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -14,11 +14,12 @@ import { formatPlayedCount } from './draw-labels';
 import { EntryName } from './entry-name';
 import { describeMatch, MatchSummary } from './match-summary';
 import type { DrawView } from './use-draw-view';
+import type { GetMatchCaption } from './use-match-caption';
 
 interface PoolCardProps {
   pool: DrawPool;
   view: DrawView;
-  courts: readonly TournamentCourt[];
+  getCaption: GetMatchCaption;
   isExpanded: boolean;
   onToggle: () => void;
 }
@@ -27,7 +28,7 @@ interface PoolCardProps {
 export function PoolCard({
   pool,
   view,
-  courts,
+  getCaption,
   isExpanded,
   onToggle,
 }: PoolCardProps): ReactElement {
@@ -66,15 +67,16 @@ export function PoolCard({
             A: { entry: entries.get(match.entryA ?? '') },
             B: { entry: entries.get(match.entryB ?? '') },
           };
+          const summary = { match, sides, caption: getCaption(match) };
           return (
             <Fragment key={match.id}>
               <Divider />
               <Touchable
-                label={describeMatch({ match, sides, courts })}
+                label={describeMatch(summary)}
                 onPress={() => router.push(`/matches/${match.id}`)}
                 style={styles.match}
               >
-                <MatchSummary match={match} sides={sides} courts={courts} />
+                <MatchSummary {...summary} />
               </Touchable>
             </Fragment>
           );

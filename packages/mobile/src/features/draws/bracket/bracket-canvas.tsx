@@ -1,18 +1,19 @@
 import { Fragment, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { TournamentCourt } from '@/api/schema';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useRefreshControl } from '@/components/use-refresh-control';
 import { createStyles, spacing } from '@/theme';
 import { formatRoundHeading } from '../draw-labels';
 import type { DrawView } from '../use-draw-view';
+import type { GetMatchCaption } from '../use-match-caption';
 import { useLayoutScale, useScrollWindow } from '../use-scroll-window';
 import { BracketCard } from './bracket-card';
 import type { BracketNode, BracketRound } from './bracket-nodes';
 
-const CARD_WIDTH = 224;
+const SINGLES_CARD_WIDTH = 220;
+const DOUBLES_CARD_WIDTH = 288;
 const CARD_HEIGHT = 86;
 const ROW_GAP = spacing.lg;
 const COLUMN_GAP = spacing.xxxl;
@@ -20,7 +21,8 @@ const LINE_WIDTH = 1.5;
 
 export interface StageProps {
   view: DrawView;
-  courts: readonly TournamentCourt[];
+  getCaption: GetMatchCaption;
+  isDoubles: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -52,7 +54,8 @@ function Connector({ left, startY, endY }: ConnectorProps): ReactElement {
 export function BracketCanvas({
   rounds,
   view,
-  courts,
+  getCaption,
+  isDoubles,
   onRefresh,
 }: StageProps & { rounds: BracketRound[] }): ReactElement {
   const styles = useStyles();
@@ -61,7 +64,7 @@ export function BracketCanvas({
   const scrollView = useRef<ScrollView>(null);
   const hasScrolledToViewer = useRef(false);
 
-  const width = CARD_WIDTH * scale;
+  const width = (isDoubles ? DOUBLES_CARD_WIDTH : SINGLES_CARD_WIDTH) * scale;
   const height = CARD_HEIGHT * scale;
   const rowHeight = height + ROW_GAP;
   const getCentreY = (columnIndex: number, position: number): number =>
@@ -100,7 +103,7 @@ export function BracketCanvas({
           <BracketCard
             node={node}
             entries={view.entries}
-            courts={courts}
+            getCaption={getCaption}
             hasLabels={view.draw.pools.length > 0}
           />
         </View>

@@ -2,17 +2,17 @@ import { isMatchResolved } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { TournamentCourt } from '@/api/schema';
 import { Card } from '@/components/card';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing } from '@/theme';
 import { describeMatch, MatchSummary, type SideSummary } from '../match-summary';
+import type { GetMatchCaption } from '../use-match-caption';
 import type { BracketNode, BracketSide } from './bracket-nodes';
 
 interface BracketCardProps {
   node: BracketNode;
   entries: EntriesById;
-  courts: readonly TournamentCourt[];
+  getCaption: GetMatchCaption;
   hasLabels: boolean;
 }
 
@@ -20,7 +20,7 @@ interface BracketCardProps {
 export const BracketCard = memo(function BracketCard({
   node,
   entries,
-  courts,
+  getCaption,
   hasLabels,
 }: BracketCardProps): ReactElement {
   const styles = useStyles();
@@ -30,7 +30,12 @@ export const BracketCard = memo(function BracketCard({
     placeholder: side?.placeholder ?? 'Bye',
     label: hasLabels ? (side?.label ?? '') : undefined,
   });
-  const summary = { match, courts, sides: { A: toSummary(node.sideA), B: toSummary(node.sideB) } };
+  const summary = {
+    match,
+    caption: match ? getCaption(match) : 'Goes straight through',
+    shortName: match && node.shortName,
+    sides: { A: toSummary(node.sideA), B: toSummary(node.sideB) },
+  };
 
   if (!match) {
     return (

@@ -17,6 +17,8 @@ export interface BracketSide {
 
 export interface BracketNode {
   position: number;
+  /** `QF 2` or `M5`; empty for the final. */
+  shortName: string;
   /** Undefined if a side is a bye. */
   match: Match | undefined;
   /** Null is a bye. */
@@ -30,9 +32,9 @@ export interface BracketRound {
   nodes: BracketNode[];
 }
 
-const ROUND_ABBREVIATIONS: Partial<Record<KnockoutRound, string>> = {
-  semifinal: 'SF',
-  quarterfinal: 'QF',
+const ROUND_PREFIXES: Partial<Record<KnockoutRound, string>> = {
+  semifinal: 'SF ',
+  quarterfinal: 'QF ',
 };
 
 function toFirstRoundSide(slot: DrawSlot | null): BracketSide | null {
@@ -43,14 +45,10 @@ function toFirstRoundSide(slot: DrawSlot | null): BracketSide | null {
   return { entryId, label: formatQualifier(qualifier), placeholder };
 }
 
-function getAdvancingSide(
-  round: KnockoutRound,
-  { position, match, sideA, sideB }: BracketNode,
-): BracketSide | null {
+function getAdvancingSide({ shortName, match, sideA, sideB }: BracketNode): BracketSide | null {
   if (!sideA || !sideB) return sideA ?? sideB;
   if (!match || !isMatchResolved(match)) {
-    const placeholder = `Winner of ${ROUND_ABBREVIATIONS[round] ?? 'match'} ${position + 1}`;
-    return { entryId: null, label: '', placeholder };
+    return { entryId: null, label: '', placeholder: `Winner of ${shortName}` };
   }
   if (!match.winner) return { entryId: null, label: '', placeholder: 'No opponent' };
   return match.winner === match.entryA ? sideA : sideB;
@@ -70,12 +68,13 @@ export function buildBracketRounds(
     const round = getKnockoutRound(Math.log2(sides.length) - 1);
     const nodes = Array.from({ length: sides.length / 2 }, (_, position) => ({
       position,
+      shortName: round === 'final' ? '' : `${ROUND_PREFIXES[round] ?? 'M'}${position + 1}`,
       match: matchesByKey.get(getKnockoutMatchKey(round, position)),
       sideA: sides[2 * position] ?? null,
       sideB: sides[2 * position + 1] ?? null,
     }));
     rounds.push({ round, nodes: nodes.filter((node) => node.sideA ?? node.sideB) });
-    sides = nodes.map((node) => getAdvancingSide(round, node));
+    sides = nodes.map(getAdvancingSide);
   }
   return rounds;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { CategoryDraw } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Tag, type TagProps } from '@/components/tag';
 import { Text } from '@/components/text';
 import { createStyles, spacing } from '@/theme';
@@ -13,6 +13,8 @@ import type { BoardLayout, SectionFrame } from './board-layout';
 import type { BoardRow } from './board-model';
 import { DragHandle } from './drag-handle';
 import type { DragControls } from './use-board-drag';
+
+const MIN_WIDTH_FOR_TAGS = 380;
 
 export interface BoardActions {
   onOpenMenu: (row: BoardRow) => void;
@@ -35,6 +37,31 @@ function getRowTag({ entry, hasPlayed }: BoardRow, draw: CategoryDraw): TagProps
   return entry?.checkedIn
     ? { text: 'In', tone: 'success' }
     : { text: 'Not checked in', tone: 'warning' };
+}
+
+function NameAndStatus({ name, status }: { name: string; status: TagProps }): ReactElement {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_WIDTH_FOR_TAGS) {
+    return (
+      <Column gap="none" style={styles.name}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="caption" color={status.tone ?? 'neutral'} numberOfLines={1}>
+          {status.text}
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <>
+      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Tag {...status} />
+    </>
+  );
 }
 
 function EntryRow({
@@ -62,12 +89,7 @@ function EntryRow({
           <Text variant="caption" color="textSecondary" isTabular style={styles.number}>
             #{entry.number}
           </Text>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-            {entry.name}
-          </Text>
-          <View style={styles.tag}>
-            <Tag {...getRowTag(row, props.draw)} />
-          </View>
+          <NameAndStatus name={entry.name} status={getRowTag(row, props.draw)} />
           <IconButton
             icon="moreVertical"
             label={`Options for ${entry.name}`}
@@ -125,9 +147,8 @@ export function BoardCard(props: BoardCardProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   padded: { paddingHorizontal: spacing.lg },
   divided: { borderTopWidth: 1, borderColor: colors.surfaceVariant },
-  dragged: { opacity: 0.3 },
+  dragged: { opacity: 0 },
   target: { backgroundColor: colors.primaryContainer },
   number: { minWidth: 24 },
-  name: { flex: 1 },
-  tag: { maxWidth: '32%' },
+  name: { flex: 1, minWidth: 0 },
 }));

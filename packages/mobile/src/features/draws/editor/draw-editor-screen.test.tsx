@@ -1,5 +1,8 @@
+// Installs the gesture-handler and reanimated mocks, so it must load before either library.
+import 'expo-router/testing-library';
 import type { Draw } from '@shuttle-adda/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildPage, buildPlayer } from '@/tests/builders';
@@ -8,6 +11,9 @@ import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { HistoryScreen } from '../history-screen';
 import { DrawEditorScreen } from './draw-editor-screen';
+
+// Positions are computed from the text size, which the presets set to 200%.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
 const PREVIEW_ROUTE = 'POST /categories/category-1/draw/preview';
 const SAVE_ROUTE = 'PUT /categories/category-1/draw';
