@@ -6,13 +6,12 @@ import { HeroCard } from '@/components/hero-card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { PodiumStep } from '@/features/rankings/podium-step';
 import { formatEntryName } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing } from '@/theme';
 
-const STEP_HEIGHTS = { 1: 84, 2: 60, 3: 44 };
-
 interface StepProps {
-  rank: keyof typeof STEP_HEIGHTS;
+  rank: number;
   entries: NamedEntry[];
   isComplete: boolean;
 }
@@ -42,11 +41,7 @@ function Step({ rank, entries, isComplete }: StepProps): ReactElement {
           To be decided
         </Text>
       )}
-      <View style={[styles.step, { minHeight: STEP_HEIGHTS[rank] }]}>
-        <Text variant="heading" color="onHero">
-          {rank}
-        </Text>
-      </View>
+      <PodiumStep rank={rank} />
     </Column>
   );
 }
@@ -76,14 +71,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 2,
     borderRadius: radius.full,
     borderColor: colors.onHero,
-  },
-  step: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginTop: spacing.xs,
-    borderTopLeftRadius: radius.field,
-    borderTopRightRadius: radius.field,
-    backgroundColor: colors.heroOverlay,
   },
 }));
