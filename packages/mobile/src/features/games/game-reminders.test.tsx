@@ -29,6 +29,8 @@ jest.mock('expo-notifications', () => ({
 
 const notifications = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 
+const getSwitch = () => screen.getByLabelText('Game reminders');
+
 async function renderReminders() {
   const app = renderScreen(
     <>
@@ -41,7 +43,7 @@ async function renderReminders() {
 }
 
 async function switchReminders(isEnabled: boolean) {
-  await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', isEnabled));
+  await act(async () => fireEvent(getSwitch(), 'valueChange', isEnabled));
 }
 
 async function scheduleReminder() {
@@ -118,13 +120,13 @@ describe('game reminders', () => {
     notifications.requestPermissionsAsync.mockResolvedValue(PERMISSIONS.denied);
     await renderReminders();
     await switchReminders(true);
-    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(getSwitch().props.value).toBe(false);
   });
 
   it('offer the settings when permission is permanently denied', async () => {
     notifications.getPermissionsAsync.mockResolvedValue(PERMISSIONS.blocked);
     await renderReminders();
-    await act(async () => void fireEvent(screen.getByRole('switch'), 'valueChange', true));
+    await act(async () => void fireEvent(getSwitch(), 'valueChange', true));
     expect(await screen.findByText('Open settings')).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAccount } from '@/api/account';
 import type { VenueSummary } from '@/api/schema';
 import { Screen } from '@/components/screen';
@@ -14,8 +14,12 @@ function NewGameForm(props: GamePreset & { venue: VenueSummary | null }): ReactE
 
 /** A venue that does not load, or is no longer listed, leaves the field empty. */
 function VenueGameForm({ venueId, ...preset }: GamePreset & { venueId: string }): ReactElement {
-  const { data: venue, isLoading, isFetched } = useVenue(venueId);
-  if (isLoading && !isFetched) {
+  const { data: venue, isPending, isPaused } = useVenue(venueId);
+  // Once open, the form stays, so that a later refetch does not discard the input.
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  if (!isFormOpen && (!isPending || isPaused)) setIsFormOpen(true);
+
+  if (!isFormOpen) {
     return (
       <Screen title="Create game" parentHref="/">
         <CardsSkeleton />

@@ -9,6 +9,7 @@ import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { useLocationStore } from './play-location';
 
+jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(),

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_VENUE_ADDRESS_LENGTH, MAX_VENUE_AREA_LENGTH, MAX_VENUE_NAME_LENGTH } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,10 +10,6 @@ import { Sheet } from '@/components/sheet';
 import { CityField } from '@/features/cities/city-field';
 import { usePlayLocation, type PlayCity } from '@/features/play/play-location';
 import { getListedVenueId, type ChosenVenue, type TypedVenue } from './chosen-venue';
-
-const MAX_VENUE_NAME_LENGTH = 80;
-const MAX_VENUE_ADDRESS_LENGTH = 200;
-const MAX_VENUE_AREA_LENGTH = 60;
 
 const typedVenueSchema = z.object({
   name: createTextSchema(MAX_VENUE_NAME_LENGTH).min(1, 'Enter the name of the venue.'),
