@@ -32,13 +32,13 @@ const GAME_SHAPES = [
   { hour: 7, durationMin: 120, slots: 12, playerCount: 7, costPerPlayerPaise: 20_000 },
   { hour: 21, durationMin: 60, slots: 2, playerCount: 1, costPerPlayerPaise: 0 },
 ];
-const GAME_COUNT = 36;
+const GAME_COUNT = 26;
 const GAMES_PER_DAY = 3;
 const PAST_DAY_COUNT = 2;
 
 /** Three games a day, from two days ago onwards. The test player is in every seventh. */
 export async function seedGames(context: Context, users: SeedUsers): Promise<void> {
-  const { items } = await listVenues(context, { city: 'Hyderabad', limit: 12 });
+  const { items } = await listVenues(context, { city: 'Hyderabad', limit: 7 });
   const venues = [...items.map(({ id }): VenueChoice => ({ kind: 'existing', id })), TYPED_VENUE];
   const firstDate = addDays(getIndiaDate(context.clock.now()), -PAST_DAY_COUNT);
   const pastContext = { ...context, clock: { now: () => createIndiaInstant(firstDate) } };

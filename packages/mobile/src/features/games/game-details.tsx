@@ -10,11 +10,11 @@ import { ListGroup, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { StatRow } from '@/components/stat-row';
-import { LevelTag, Tag } from '@/components/tag';
+import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { DirectionsButton } from '@/features/venues/directions-button';
 import { formatAddress, formatLocality } from '@/features/venues/venue-labels';
-import { spacing } from '@/theme';
+import { LEVEL_TONES, spacing } from '@/theme';
 import { describeGameTime, getCurrentStatus, getGameStatusTag, ROLE_LABELS } from './game-labels';
 import { GamePlayers } from './game-players';
 import { ReminderSwitch } from './reminder-switch';
@@ -31,15 +31,18 @@ export function GameDetails({ game, now }: { game: Game; now: Date }): ReactElem
       {status === 'done' && <Notice icon="history" text="This game has already started." />}
       <HeroCard>
         <Row isWrapping style={styles.tags}>
-          <LevelTag level={game.level} />
+          <Tag text={`${game.level} level`} tone={LEVEL_TONES[game.level]} />
           <Tag {...getGameStatusTag(game, now)} />
           {role && <Tag text={role} tone="success" icon="check" />}
         </Row>
         <Text variant="heading" color="onHero" role="heading">
           {describeGameTime(game, now)}
         </Text>
-        <Text variant="bodyStrong" color="onHeroSecondary">
-          {`${venue.name} · ${formatLocality(venue)}`}
+        <Text variant="bodyStrong" color="onHero">
+          {venue.name}
+        </Text>
+        <Text variant="caption" color="onHeroSecondary">
+          {formatLocality(venue)}
         </Text>
       </HeroCard>
       <StatRow
@@ -75,4 +78,4 @@ export function GameDetails({ game, now }: { game: Game; now: Date }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ tags: { marginBottom: spacing.xxl } });
+const styles = StyleSheet.create({ tags: { marginBottom: spacing.lg } });

@@ -10,6 +10,7 @@ import {
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { GameInput } from '@/api/schema';
 import { Card } from '@/components/card';
 import { FormChoiceField } from '@/components/form/choice-field';
@@ -32,8 +33,8 @@ function StartFields({ control }: { control: GameControl }): ReactElement {
   const now = new Date();
   return (
     <Column gap="xs">
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
+      <Row gap="md" align="flex-start" isWrapping>
+        <Column style={styles.startField}>
           <DateField
             label="Day"
             value={field.value.date}
@@ -42,7 +43,7 @@ function StartFields({ control }: { control: GameControl }): ReactElement {
             onChange={(date) => field.onChange({ ...field.value, date })}
           />
         </Column>
-        <Column isFlexible>
+        <Column style={styles.startField}>
           <TimeField
             label="Start time"
             value={field.value.time}
@@ -109,3 +110,5 @@ export function GameFields(props: { control: GameControl; playerCount: number })
     </>
   );
 }
+
+const styles = StyleSheet.create({ startField: { flexGrow: 1, flexBasis: 140 } });

@@ -120,7 +120,7 @@ describe('game reminders', () => {
     notifications.requestPermissionsAsync.mockResolvedValue(PERMISSIONS.denied);
     await renderReminders();
     await switchReminders(true);
-    expect(getSwitch().props.value).toBe(false);
+    expect(useReminderStore.getState().isEnabled).toBe(false);
   });
 
   it('offer the settings when permission is permanently denied', async () => {

@@ -109,7 +109,7 @@ describe('location', () => {
   async function shareLocation() {
     signIn();
     await renderPlay();
-    await act(async () => fireEvent.press(screen.getByText('Share')));
+    await act(async () => void fireEvent.press(screen.getByText('Share')));
   }
 
   it('is not asked for or read before Share', async () => {
@@ -127,7 +127,7 @@ describe('location', () => {
   it('stays out of the stored cache, which holds the nearby list', async () => {
     await shareLocation();
     await screen.findByText('1.2 km');
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
     const cache = await AsyncStorage.getItem('query-cache');
     expect(cache).toContain('"distanceKm":1.2');
     expect(cache).not.toContain('17.44,');

@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_VENUE_ADDRESS_LENGTH, MAX_VENUE_AREA_LENGTH, MAX_VENUE_NAME_LENGTH } from '@shuttle-adda/domain';
+import {
+  MAX_VENUE_ADDRESS_LENGTH,
+  MAX_VENUE_AREA_LENGTH,
+  MAX_VENUE_NAME_LENGTH,
+} from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -8,7 +12,7 @@ import { createTextSchema } from '@/components/form/field-schemas';
 import { FormTextField } from '@/components/form/text-field';
 import { Sheet } from '@/components/sheet';
 import { CityField } from '@/features/cities/city-field';
-import { usePlayLocation, type PlayCity } from '@/features/play/play-location';
+import type { PlayCity } from '@/features/play/play-location';
 import { getListedVenueId, type ChosenVenue, type TypedVenue } from './chosen-venue';
 
 const typedVenueSchema = z.object({
@@ -24,9 +28,8 @@ type TypedVenueForm = UseFormReturn<
   z.output<typeof typedVenueSchema>
 >;
 
-/** Starts from `venue` if that was typed in, and otherwise from the user's city. */
+/** Starts from `venue` if that was typed in. */
 export function useTypedVenueForm(venue: ChosenVenue | null): TypedVenueForm {
-  const { city } = usePlayLocation();
   const typedVenue = getListedVenueId(venue) ? null : venue;
   return useForm({
     resolver: zodResolver(typedVenueSchema),
@@ -34,7 +37,7 @@ export function useTypedVenueForm(venue: ChosenVenue | null): TypedVenueForm {
       name: typedVenue?.name ?? '',
       address: typedVenue?.address ?? '',
       area: typedVenue?.area ?? '',
-      city: typedVenue ? { city: typedVenue.city, state: typedVenue.state } : city,
+      city: typedVenue ? { city: typedVenue.city, state: typedVenue.state } : null,
     },
   });
 }

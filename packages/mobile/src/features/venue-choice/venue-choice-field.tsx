@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { PickerField } from '@/components/form/field';
 import { Column } from '@/components/layout';
 import { Notice } from '@/components/notice';
+import { usePlayLocation } from '@/features/play/play-location';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { getListedVenueId, type ChosenVenue } from './chosen-venue';
 import { TypedVenueSheet, useTypedVenueForm } from './typed-venue-sheet';
@@ -17,10 +18,10 @@ interface VenueChoiceFieldProps {
 
 /** Picks a listed venue for a game or tournament, or takes one that is typed in. */
 export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'list' | 'typed' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'list' | 'typed' | 'booking' | null>(null);
   // The form outlives its sheet, so that closing the sheet loses no typed text.
   const typedVenueForm = useTypedVenueForm(value);
-  const listedVenueId = getListedVenueId(value);
+  const { city } = usePlayLocation();
   const closeSheet = (): void => setOpenSheet(null);
 
   function selectVenue(venue: ChosenVenue): void {
@@ -28,8 +29,16 @@ export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldPro
     onChange(venue);
   }
 
+  /** Opens a listed venue's booking screen, and otherwise asks which venue to book. */
+  function openBooking(venue: ChosenVenue | null): void {
+    const venueId = getListedVenueId(venue);
+    if (venueId) router.push(`/venues/${venueId}`);
+    else setOpenSheet('booking');
+  }
+
   function openTypedVenueSheet(searchText: string): void {
     if (searchText) typedVenueForm.setValue('name', searchText);
+    if (!typedVenueForm.getValues('city')) typedVenueForm.setValue('city', city);
     setOpenSheet('typed');
   }
 
@@ -50,14 +59,25 @@ export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldPro
             isCompact
             title="Book"
             label="Book a court"
-            onPress={() => router.push(listedVenueId ? `/venues/${listedVenueId}` : '/?tab=courts')}
+            onPress={() => openBooking(value)}
           />
         }
       />
       {openSheet === 'list' && (
         <VenueListSheet
+          title="Choose a venue"
           onSelect={selectVenue}
           onTypeVenue={openTypedVenueSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'booking' && (
+        <VenueListSheet
+          title="Book a court"
+          onSelect={(venue) => {
+            selectVenue(venue);
+            openBooking(venue);
+          }}
           onClose={closeSheet}
         />
       )}

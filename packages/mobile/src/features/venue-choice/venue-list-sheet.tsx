@@ -25,7 +25,7 @@ function VenueRows({ venues, onSelect }: VenueRowsProps): ReactElement | ReactEl
   if (venues.length === 0) {
     return (
       <Text color="textSecondary" align="center" style={styles.empty}>
-        No listed venue found. You can type one in.
+        No listed venue found.
       </Text>
     );
   }
@@ -61,25 +61,28 @@ function MatchingVenues({ text, onSelect }: { text: string; onSelect: OnSelect }
 }
 
 interface VenueListSheetProps {
+  title: string;
   onSelect: OnSelect;
-  onTypeVenue: (searchText: string) => void;
+  onTypeVenue?: (searchText: string) => void;
   onClose: () => void;
 }
 
 export function VenueListSheet(props: VenueListSheetProps): ReactElement {
-  const { onSelect, onTypeVenue, onClose } = props;
+  const { title, onSelect, onTypeVenue, onClose } = props;
   const [text, setText] = useState('');
   const searchText = text.trim();
   return (
-    <Sheet title="Choose a venue" isTall onClose={onClose}>
+    <Sheet title={title} isTall onClose={onClose}>
       <SearchField label="Search venues" value={text} onChangeText={setText} />
       <View style={styles.rows}>
-        <ListRow
-          icon="edit"
-          title="Type in a venue"
-          subtitle="For a hall or club that is not listed"
-          onPress={() => onTypeVenue(searchText)}
-        />
+        {onTypeVenue && (
+          <ListRow
+            icon="edit"
+            title="Type in a venue"
+            subtitle="For a hall or club that is not listed"
+            onPress={() => onTypeVenue(searchText)}
+          />
+        )}
         {searchText === '' ? (
           <SuggestedVenues onSelect={onSelect} />
         ) : (
