@@ -13,7 +13,7 @@ import { SignInScreen } from './sign-in-screen';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
-  const crypto = require('node:crypto');
+  const crypto = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: {},
     CryptoEncoding: {},
@@ -25,7 +25,10 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: require('../../../app.config').default },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: jest.requireActual('../../../app.config').default,
+  },
 }));
 
 // expo-auth-session calls fetch with a URL, and the API client with a Request.
