@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { buildCategory, buildPage, buildTournament } from '@/tests/builders';
 import { buildEntry, buildMember, buildPayment } from '@/tests/entry-builders';
+import { pressButton } from '@/tests/form-actions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { EnterScreen } from './enter-screen';
@@ -25,8 +26,6 @@ const approvedEntry = buildEntry({
   actions: ['withdraw'],
   passText: 'shuttleadda:pass:code',
 });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderEntry(entry, replies = {}) {
   signIn();
