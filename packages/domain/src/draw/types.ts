@@ -1,9 +1,8 @@
 import type { GameScore, MatchStatus } from '../scoring';
 import type { CategoryFormat, Round, RoundScoring, TieBreak } from '../tournament';
 
-export const ABSENCES = ['noShow', 'withdrawn', 'retired'] as const;
 /** The reason why an entry's unplayed matches are walkovers. */
-export type Absence = (typeof ABSENCES)[number];
+export type Absence = 'noShow' | 'withdrawn' | 'retired';
 
 export interface DrawEntry {
   id: string;
