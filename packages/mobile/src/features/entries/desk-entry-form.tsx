@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatRupees, getItemAt, isCategoryFull } from '@shuttle-adda/domain';
-import type { ReactElement } from 'react';
+import { formatRupees, getIndiaDate, getItemAt, isCategoryFull } from '@shuttle-adda/domain';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { Tournament } from '@/api/schema';
@@ -45,7 +45,7 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
       categoryId: categories.length === 1 ? getItemAt(categories, 0).id : '',
       player: EMPTY_PLAYER,
       partner: EMPTY_PLAYER,
-      checkedIn: true,
+      checkedIn: tournament.startDate <= getIndiaDate(new Date()),
     },
   });
   const { control } = form;
@@ -55,13 +55,18 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
   const isFull = category !== undefined && isCategoryFull(category);
   useLeaveGuard(!isDraftEmpty(player));
 
+  // A hidden partner field must neither be sent nor fail validation.
+  useEffect(() => {
+    if (!isDoubles) form.setValue('partner', EMPTY_PLAYER);
+  }, [form, isDoubles]);
+
   const addEntry = createSubmitHandler(
     form,
     async ({ categoryId, player, partner, checkedIn }) => {
       await createEntry.mutateAsync({
         categoryId,
         checkedIn,
-        players: isDoubles && partner ? [player, partner] : [player],
+        players: partner ? [player, partner] : [player],
       });
       showToast(`${form.getValues('player').text.trim()} added to ${category?.name}`);
       form.reset({ categoryId, checkedIn, player: EMPTY_PLAYER, partner: EMPTY_PLAYER });

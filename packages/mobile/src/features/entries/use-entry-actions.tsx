@@ -45,18 +45,18 @@ export function useEntryActions(entry: Entry): EntryActions {
         title: 'Leave this pair',
         icon: 'signOut',
         isDestructive: true,
-        onPress: leaveEntry,
+        onPress: () => void leaveEntry(),
       },
     actions.includes('withdraw') && {
       title: 'Withdraw entry',
       icon: 'closeCircle',
       isDestructive: true,
-      onPress: withdrawEntry,
+      onPress: () => void withdrawEntry(),
     },
   ];
   return {
     items: items.filter((item) => item !== false),
-    leaveEntry,
+    leaveEntry: () => void leaveEntry(),
     sheet: isPartnerSheetOpen && (
       <PartnerSheet
         tournamentId={tournament.id}
