@@ -77,6 +77,18 @@ test('shared location sorts by distance, also after a reload', async ({ server, 
   await expect(firstGame).toHaveAccessibleName(/Brahmaputra Courts, 1.1 km away/);
 });
 
+test('the device stores the nearby list but not the position', async ({ server, openApp }) => {
+  await createVenueIn(server, 'Stored Courts', {});
+  const page = await openApp('/', null, {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 17.321, longitude: 78.123 },
+  });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await pressButton(page, 'Share location');
+  await expect.poll(readStorage).toMatch(/distanceKm\\":\d/);
+  expect(await readStorage()).not.toContain('78.123');
+});
+
 test('a misspelt former city name finds its courts', async ({ server, openApp }) => {
   await createVenueIn(server, 'Marina Shuttlers', { city: 'Chennai', state: 'Tamil Nadu' });
   const page = await openApp('/');
