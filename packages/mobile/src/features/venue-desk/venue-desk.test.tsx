@@ -1,7 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Redirect } from 'expo-router';
 import AddBookingRoute from '@/app/venues/[id]/add-booking';
 import VenueDeskRoute from '@/app/venues/[id]/desk';
+import { fillField } from '@/tests/form-actions';
+import { captureBody, pickTime, press } from '@/tests/interactions';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import {
@@ -15,9 +17,6 @@ import {
 const SHEET_ROUTE = 'GET /venues/venue-1/day-sheet';
 const SAVED_EDIT = { venue: buildVenue({ isOwner: true }), affectedCount: 0, affectedBookings: [] };
 
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 function renderDesk(venueOverrides = {}, bookings = [buildDeskBooking()]) {
   signIn();
   mockApi({
@@ -28,25 +27,6 @@ function renderDesk(venueOverrides = {}, bookings = [buildDeskBooking()]) {
     'venues/[id]/desk': VenueDeskRoute,
     'venues/[id]/add-booking': AddBookingRoute,
   });
-}
-
-/** Answers `route` with `reply`, and returns a function that waits for the request's body. */
-function captureBody(route, reply) {
-  const requests = mockApi({ [route]: reply });
-  return () => waitFor(() => requests.find((request) => request.route === route).body);
-}
-
-async function pickTime(fieldLabel, clockTime) {
-  await press(fieldLabel);
-  fireEvent(
-    screen.getByTestId('system-picker'),
-    'valueChange',
-    {},
-    new Date(buildHour(clockTime).start),
-  );
-  // The iOS picker is confirmed in a sheet; Android's dialog closes by itself.
-  const doneButton = screen.queryByLabelText('Done');
-  if (doneButton) fireEvent.press(doneButton);
 }
 
 describe('the checklist', () => {
@@ -143,7 +123,7 @@ describe('adding a booking', () => {
   it('takes the court and time of the tapped cell, at the listed price', async () => {
     await openFreeCell();
     const getBody = captureBody('POST /venues/venue-1/walk-ins', { id: 'booking-2' });
-    await type('Name', 'Ramesh');
+    await fillField('Name', 'Ramesh');
     await press('Add to day sheet');
     expect(await getBody()).toEqual({
       courtId: 'court-2',
@@ -158,7 +138,7 @@ describe('adding a booking', () => {
   it('shows an overlap and keeps what was typed', async () => {
     await openFreeCell();
     mockApi({ 'POST /venues/venue-1/walk-ins': refuse(409, 'That overlaps a booking.') });
-    await type('Name', 'Ramesh');
+    await fillField('Name', 'Ramesh');
     await press('Add to day sheet');
     await screen.findByText('That overlaps a booking.');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ramesh');
@@ -181,7 +161,7 @@ describe('adding a booking', () => {
     const getBody = captureBody('POST /venues/venue-1/weekly-bookings', { id: 'booking-2' });
     await openFreeCell();
     await press('Weekly');
-    await type('Name', 'Junior batch');
+    await fillField('Name', 'Junior batch');
     await screen.findByText('Sun 17 Jan is skipped');
     await press('Add to day sheet');
     expect(await getBody()).toMatchObject({ skippedStarts: [takenWeek.start] });
@@ -191,7 +171,7 @@ describe('adding a booking', () => {
     await openFreeCell();
     const getBody = captureBody('POST /venues/venue-1/blocks', { id: 'booking-2' });
     await press('Block');
-    await type('Reason', 'Floor repair');
+    await fillField('Reason', 'Floor repair');
     await press('All courts');
     await press('Add to day sheet');
     expect(await getBody()).toMatchObject({
@@ -235,7 +215,7 @@ describe('the editors', () => {
     renderDesk();
     await press('Prices');
     await press('Add a price rule');
-    await type('Price per hour', '₹ 1,200');
+    await fillField('Price per hour', '₹ 1,200');
     expect(await screen.findByText('₹1,200/hr')).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '@/tests/builders';
+import { fillField } from '@/tests/form-actions';
 import { mockApi } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { buildVenue } from '@/tests/venue-builders';
@@ -7,8 +8,6 @@ import { MyVenuesScreen } from './my-venues-screen';
 import { EditVenueScreen, NewVenueScreen } from './venue-form-screens';
 
 jest.mock('react-native-maps', () => ({}));
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 beforeEach(() => {
   signIn();
@@ -19,7 +18,7 @@ describe('NewVenueScreen', () => {
   it("saves a draft without a location in the owner's city, and opens its desk", async () => {
     const requests = mockApi({ 'POST /venues': buildVenue({ status: 'draft' }) });
     const app = renderScreen(<NewVenueScreen />);
-    await type('Venue name', ' Lakeview ');
+    await fillField('Venue name', ' Lakeview ');
     fireEvent.press(screen.getByLabelText('Save and continue'));
     await waitFor(() => expect(app.getPathname()).toBe('/venues/venue-1/desk'));
     const { body } = requests.find(({ route }) => route === 'POST /venues');
@@ -28,13 +27,13 @@ describe('NewVenueScreen', () => {
 
   it('fills both coordinates from a pasted position', async () => {
     renderScreen(<NewVenueScreen />);
-    await type('Latitude', '17.4483, 78.3915');
+    await fillField('Latitude', '17.4483, 78.3915');
     expect(await screen.findByLabelText('Longitude')).toHaveDisplayValue('78.3915');
   });
 
   it('names a coordinate that is out of range', async () => {
     renderScreen(<NewVenueScreen />);
-    await type('Latitude', '78.39');
+    await fillField('Latitude', '78.39');
     fireEvent.press(screen.getByLabelText('Save and continue'));
     expect(await screen.findByText('In India, latitude is from 6 to 38.')).toBeOnTheScreen();
   });
