@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '{acceptance,flows}/*.spec.ts' },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 300_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
 });

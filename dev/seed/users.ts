@@ -96,7 +96,8 @@ export async function seedUsers(context: Context): Promise<SeedUsers> {
     community.push(
       await createUser(context, name, `${firstName}${index + 1}`, {
         ...getItemAt(CITIES, index % CITIES.length),
-        level: getItemAt(PLAYER_LEVELS, index % PLAYER_LEVELS.length),
+        // The first players are the strongest in the seeded tournaments.
+        level: getItemAt(PLAYER_LEVELS, Math.max(0, 4 - Math.floor((index + 4) / 8))),
         visibility: VISIBILITY_BY_INDEX[index] ?? 'public',
       }),
     );
