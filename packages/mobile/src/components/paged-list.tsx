@@ -25,7 +25,7 @@ export function PagedList<Item>({
   const nextPageFooter = query.isFetchNextPageError ? (
     <Button variant="tonal" title="Load more" onPress={loadNextPage} />
   ) : (
-    <CardsSkeleton count={1} />
+    <CardsSkeleton count={1} label="Loading more" />
   );
   return (
     <List

@@ -5,8 +5,13 @@ import { Card } from './card';
 import { Column, Row } from './layout';
 import { USE_NATIVE_DRIVER, useReducedMotion } from './motion';
 
+interface SkeletonProps {
+  label?: string;
+  children: ReactNode;
+}
+
 /** Pulses the blocks inside it, and tells a screen reader that content is loading. */
-export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+export function Skeleton({ label = 'Loading', children }: SkeletonProps): ReactElement {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionReduced = useReducedMotion();
 
@@ -23,7 +28,7 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
     <Animated.View
       accessible
       role="progressbar"
-      aria-label="Loading"
+      aria-label={label}
       style={[styles.skeleton, { opacity }]}
     >
       {children}
@@ -52,12 +57,14 @@ export function SkeletonBlock({
 export function CardsSkeleton({
   count = 3,
   heroHeight,
+  label,
 }: {
   count?: number;
   heroHeight?: number;
+  label?: string;
 }): ReactElement {
   return (
-    <Skeleton>
+    <Skeleton label={label}>
       {heroHeight !== undefined && <SkeletonBlock height={heroHeight} shape="card" />}
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
