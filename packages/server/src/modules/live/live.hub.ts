@@ -52,10 +52,10 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     return Buffer.from(JSON.stringify({ type, record: source.record.parse(record) }));
   }
 
-  function addViewer(viewer: WebSocket, tournamentId: string): void {
+  function addViewer(viewer: WebSocket, socket: Duplex, tournamentId: string): void {
     const room = rooms.get(tournamentId) ?? new LiveRoom(loadMessage, logError);
     rooms.set(tournamentId, room);
-    room.viewers.add(viewer);
+    room.viewers.set(viewer, socket);
     viewer.on('error', () => viewer.terminate());
     // Browsers cannot send ping frames, so the app tests its connection with a message.
     viewer.once('message', function answerPing() {
@@ -76,7 +76,7 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     const tournamentId = parseTournamentId(request);
     const tournament = tournamentId && (await findPublicTournament(context.db, tournamentId));
     if (!tournament) return refuseUpgrade(socket, 404);
-    socketServer.handleUpgrade(request, socket, head, (viewer) => addViewer(viewer, tournament.id));
+    socketServer.handleUpgrade(request, socket, head, (viewer) => addViewer(viewer, socket, tournament.id));
   }
 
   httpServer.on('upgrade', (request, socket, head) => {

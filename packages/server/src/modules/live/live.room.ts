@@ -1,15 +1,18 @@
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import type { LiveChange } from './live.schemas';
 
 const CLOSE_CODE_RESTART = 1012;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+const TEXT_FRAME = { binary: false };
 
 /** Resolves with the serialised event, or null if there is nothing to send. */
 type LoadMessage = (change: LiveChange) => Promise<Buffer | null>;
 
 /** The viewers of one tournament on this process. */
 export class LiveRoom {
-  readonly viewers = new Set<WebSocket>();
+  /** Each viewer, with the connection that it was upgraded from. */
+  readonly viewers = new Map<WebSocket, Duplex>();
   private readonly pendingChanges = new Map<string, LiveChange>();
   private isFlushing = false;
 
@@ -26,7 +29,7 @@ export class LiveRoom {
 
   /** Viewers refetch when they reconnect, which recovers any event that they missed. */
   disconnectViewers(): void {
-    for (const viewer of this.viewers) viewer.close(CLOSE_CODE_RESTART);
+    for (const viewer of this.viewers.keys()) viewer.close(CLOSE_CODE_RESTART);
   }
 
   private async flush(): Promise<void> {
@@ -46,9 +49,15 @@ export class LiveRoom {
   }
 
   private broadcast(messages: Buffer[]): void {
-    for (const viewer of this.viewers) {
-      if (viewer.bufferedAmount > MAX_BUFFERED_BYTES) viewer.terminate();
-      else for (const message of messages) viewer.send(message, { binary: false });
+    for (const [viewer, socket] of this.viewers) {
+      if (viewer.bufferedAmount > MAX_BUFFERED_BYTES) {
+        viewer.terminate();
+        continue;
+      }
+      // Corking makes the batch one system call, which is most of the cost of a delivery.
+      socket.cork();
+      for (const message of messages) viewer.send(message, TEXT_FRAME);
+      socket.uncork();
     }
   }
 }

@@ -70,7 +70,7 @@ export function findSummaries(
   const conditions = [getPhaseCondition(filter.phase, today), ...getCategoryConditions(filter)];
   if (filter.from) conditions.push(sql`end_date >= ${filter.from}`);
   if (filter.to) conditions.push(sql`start_date <= ${filter.to}`);
-  if (filter.city) conditions.push(sql`city = ${filter.city}`);
+  if (filter.city) conditions.push(sql`venue_city = ${filter.city}`);
   if (filter.minPrizePaise) conditions.push(sql`prize_paise >= ${filter.minPrizePaise}`);
   return queryPage(db, conditions, filter, filter.phase === 'finished');
 }
