@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildCategoryInput, createDraftTournament, createTournament } from './support/tournaments';
+import { requireSuccess } from './support/api-client';
+import { buildCategoryInput, buildTournamentInput, createDraftTournament, createTournament } from './support/tournaments';
 import { useTestServer } from './support/use-test-server';
 import { createUser } from './support/users';
+import { buildVenueInput, createPublishedVenue } from './support/venues';
 
 const server = await useTestServer();
 const organiser = await createUser(server);
@@ -35,6 +37,8 @@ describe('GET /tournaments', () => {
     ['maxFeePaise=25000', ['February']],
     ['minPrizePaise=100', ['February']],
     ['phase=live', []],
+    ['city=Hyderabad', ['January', 'February']],
+    ['city=Pune', []],
   ])('answers the filter "%s" with %j', async (query, expected) => {
     expect(await listNames(query)).toEqual(expected);
   });
@@ -62,5 +66,30 @@ describe('GET /me/tournaments', () => {
   it('includes drafts', async () => {
     const { body } = await organiser.get('/me/tournaments');
     expect(body.items.map(({ name }) => name)).toEqual(['February', 'January', 'Draft']);
+  });
+});
+
+describe('the city filter', () => {
+  async function createVenue(owner, city: string) {
+    const { id } = await createPublishedVenue(owner, { city, state: 'Maharashtra' });
+    return { kind: 'existing', id } as const;
+  }
+
+  it('follows a tournament to its new venue', async () => {
+    const owner = await createUser(server);
+    const { id } = await createTournament(owner);
+    const venue = await createVenue(owner, 'Mumbai');
+    const input = buildTournamentInput(server.clock.now(), { name: 'Moved', venue });
+    await requireSuccess(owner.put(`/tournaments/${id}`, input));
+    expect(await listNames('city=Mumbai')).toEqual(['Moved']);
+  });
+
+  it("follows a correction of the venue's city", async () => {
+    const owner = await createUser(server);
+    const venue = await createVenue(owner, 'Thane');
+    await createTournament(owner, { name: 'Corrected', venue });
+    const input = buildVenueInput({ city: 'Nagpur', state: 'Maharashtra' });
+    await requireSuccess(owner.put(`/venues/${venue.id}`, input));
+    expect(await listNames('city=Nagpur')).toEqual(['Corrected']);
   });
 });
