@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { requireSuccess } from './support/api-client';
-import { buildCategoryInput, buildTournamentInput, createDraftTournament, createTournament } from './support/tournaments';
+import {
+  buildCategoryInput,
+  buildTournamentInput,
+  createDraftTournament,
+  createTournament,
+} from './support/tournaments';
 import { useTestServer } from './support/use-test-server';
 import { createUser } from './support/users';
 import { buildVenueInput, createPublishedVenue } from './support/venues';

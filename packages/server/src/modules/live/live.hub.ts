@@ -76,7 +76,9 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     const tournamentId = parseTournamentId(request);
     const tournament = tournamentId && (await findPublicTournament(context.db, tournamentId));
     if (!tournament) return refuseUpgrade(socket, 404);
-    socketServer.handleUpgrade(request, socket, head, (viewer) => addViewer(viewer, socket, tournament.id));
+    socketServer.handleUpgrade(request, socket, head, (viewer) =>
+      addViewer(viewer, socket, tournament.id),
+    );
   }
 
   httpServer.on('upgrade', (request, socket, head) => {
