@@ -58,7 +58,7 @@ export async function captureState(page: Page, name: string): Promise<void> {
 
 /** Saves a loaded screen in light and dark, and at widths 320 and 1280. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await captureState(page, name);
   for (const viewport of OTHER_VIEWPORTS) {
     await page.setViewportSize(viewport);
