@@ -2,6 +2,8 @@ import { normaliseSearchText, sumBy, type IndianState } from '@shuttle-adda/doma
 import type { City } from './cities.schemas';
 import { getCityList } from './city-list';
 
+export { CITY_ALIASES } from './city-names';
+
 const MAX_RESULT_COUNT = 20;
 
 /** Cities whose name or former name matches `text`: exactly, then by prefix, then anywhere. */

@@ -1,6 +1,6 @@
 import { normaliseSearchText } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
-import { CITY_ALIASES } from '../cities/city-names';
+import { CITY_ALIASES } from '../cities/cities.service';
 import * as queries from './search.queries';
 import type { SearchQuery, SearchResults } from './search.schemas';
 
