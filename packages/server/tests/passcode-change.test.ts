@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { addEmail, createEmail, requestCode, signInWithEmail } from './support/accounts';
 import { createApiClient } from './support/api-client';
 import { useTestServer } from './support/use-test-server';
@@ -98,5 +98,28 @@ describe('POST /auth/password/reset', () => {
 
   it('creates no account for an unknown address', async () => {
     expect((await resetPasscode(createEmail())).body.code).toBe('email_unknown');
+  });
+});
+
+describe('a reset during the verification of the old passcode', () => {
+  async function createUserWithPendingReset() {
+    const user = await createUser(server);
+    const email = await addEmail(server, user);
+    vi.spyOn(server.context.passcodeHasher, 'verifyPasscode').mockImplementationOnce(async () => {
+      await resetPasscode(email);
+      return true;
+    });
+    return user;
+  }
+
+  it('refuses that sign-in', async () => {
+    const user = await createUserWithPendingReset();
+    expect((await signIn(user.username, TEST_PASSCODE)).status).toBe(401);
+  });
+
+  it('is not overwritten by that passcode change', async () => {
+    const user = await createUserWithPendingReset();
+    await user.put('/me/passcode', { ...change, passcode: 'another-passcode' });
+    expect((await signIn(user.username, NEW_PASSCODE)).status).toBe(200);
   });
 });

@@ -11,19 +11,22 @@ import { findEmailUser } from './identities.queries';
 import * as queries from './passcode.queries';
 import { createSession, revokeUserSessions } from './sessions.service';
 
-async function replacePasscode(
+function createWrongPasscodeError(): InvalidFieldsError {
+  return new InvalidFieldsError({ currentPasscode: 'That is not your current passcode.' });
+}
+
+function replacePasscodeHash(
   context: Context,
   userId: string,
-  passcode: string,
+  passcodeHash: string,
   keptToken?: string,
 ): Promise<void> {
-  const passcodeHash = await context.passcodeHasher.hashPasscode(passcode);
-  await runInTransaction(context, async (context) => {
+  return runInTransaction(context, async (context) => {
     await queries.updatePasscodeHash(context.db, userId, passcodeHash);
     await revokeUserSessions(context, userId, keptToken);
+    const { username } = await queries.getCredentials(context.db, userId);
+    if (username) await resetRateLimit(context, PASSCODE_LIMIT, username);
   });
-  const { username } = await queries.getCredentials(context.db, userId);
-  if (username) await resetRateLimit(context, PASSCODE_LIMIT, username);
 }
 
 /** An account without a passcode sets its first one without `currentPasscode`. */
@@ -38,11 +41,17 @@ export async function changePasscode(
     // Keyed by id, because the holder of a session token can change the username.
     await consumeRateLimit(context, PASSCODE_LIMIT, userId);
     if (!(await context.passcodeHasher.verifyPasscode(currentPasscode, passcodeHash))) {
-      throw new InvalidFieldsError({ currentPasscode: 'That is not your current passcode.' });
+      throw createWrongPasscodeError();
     }
     await resetRateLimit(context, PASSCODE_LIMIT, userId);
   }
-  await replacePasscode(context, userId, passcode, token);
+  const newPasscodeHash = await context.passcodeHasher.hashPasscode(passcode);
+  await runInTransaction(context, async (context) => {
+    // A reset that finished during the verification must not be overwritten.
+    if (!(await queries.lockPasscode(context.db, userId, passcodeHash)))
+      throw createWrongPasscodeError();
+    await replacePasscodeHash(context, userId, newPasscodeHash, token);
+  });
   return getAccount(context, userId);
 }
 
@@ -56,6 +65,7 @@ export async function resetPasscode(context: Context, input: PasscodeReset): Pro
       'No account has this email. Try the one you added in Settings.',
     );
   }
-  await replacePasscode(context, user.id, input.passcode);
+  const passcodeHash = await context.passcodeHasher.hashPasscode(input.passcode);
+  await replacePasscodeHash(context, user.id, passcodeHash);
   return createSession(context, user.id);
 }

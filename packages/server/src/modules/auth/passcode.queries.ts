@@ -26,6 +26,20 @@ export function findPasscodeUser(
   );
 }
 
+/** Returns false if the passcode has changed. If not, it cannot change until the transaction ends. */
+export async function lockPasscode(
+  db: Database,
+  userId: string,
+  passcodeHash: string | null,
+): Promise<boolean> {
+  const rowCount = await execute(
+    db,
+    sql`SELECT FROM users WHERE id = ${userId} AND passcode_hash IS NOT DISTINCT FROM ${passcodeHash}
+        FOR NO KEY UPDATE`,
+  );
+  return rowCount === 1;
+}
+
 export function getCredentials(
   db: Database,
   userId: string,
