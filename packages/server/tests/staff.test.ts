@@ -41,4 +41,13 @@ describe('tournament staff', () => {
     await organiser.delete(`${path}/staff/${(await scorer.get(path)).body.viewerStaffId}`);
     expect((await scorer.get(path)).body.viewerRole).toBe('viewer');
   });
+
+  it('throttles an organiser after 100 additions in an hour', async () => {
+    const busyOrganiser = await createUser(server);
+    const { id } = await createTournament(busyOrganiser);
+    const addScorer = () =>
+      busyOrganiser.post(`/tournaments/${id}/staff`, { username: scorer.username });
+    await Promise.all(Array.from({ length: 100 }, addScorer));
+    expect((await addScorer()).status).toBe(429);
+  });
 });

@@ -102,4 +102,17 @@ describe('tournament status', () => {
     await organiser.delete(`/tournaments/${id}`);
     expect((await organiser.get(`/tournaments/${id}`)).status).toBe(404);
   });
+
+  it('does not publish a draft whose entries are being closed', async () => {
+    const { id } = await createDraftTournament(organiser);
+    await organiser.put(`/tournaments/${id}/status`, { status: 'closed' });
+    expect((await server.guest.get(`/tournaments/${id}`)).status).toBe(404);
+  });
+
+  it('refuses to publish a draft whose dates have passed', async () => {
+    const { id } = await createDraftTournament(organiser);
+    server.clock.set(new Date('2027-02-01T04:30:00Z'));
+    const { body } = await organiser.put(`/tournaments/${id}/status`, { status: 'open' });
+    expect(body.fields).toEqual({ endDate: 'Choose today or a later date.' });
+  });
 });

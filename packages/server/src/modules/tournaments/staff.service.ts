@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { InvalidFieldsError } from '../../http/errors';
+import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import { notifyUsers } from '../notifications/notifications.service';
 import { getUserIdByUsername, loadPlayers } from '../players/players.service';
 import * as queries from './staff.queries';
@@ -9,6 +10,9 @@ import { getOwnTournament, lockOwnTournament } from './tournament-access.service
 import { publishTournamentChange } from './tournament-status.service';
 
 const MAX_STAFF_COUNT = 60;
+
+/** Bounds the items that one user can put in other people's inboxes. */
+const ADD_SCORER_LIMIT: RateLimit = { name: 'add-scorer', maxAttempts: 100, windowSeconds: 3600 };
 
 /** The id of the user's staff record in the tournament, or null if they are not a scorer. */
 export async function findStaffId(
@@ -35,13 +39,14 @@ export async function listStaff(
   return staff.map(({ id, number, userId }) => ({ id, number, player: getPlayer(userId) }));
 }
 
-export function addScorer(
+export async function addScorer(
   context: Context,
   userId: string,
   tournamentId: string,
   username: string,
 ): Promise<void> {
-  return runInTransaction(context, async (context) => {
+  await consumeRateLimit(context, ADD_SCORER_LIMIT, userId);
+  await runInTransaction(context, async (context) => {
     const tournament = await lockOwnTournament(context, userId, tournamentId);
     if (tournament.status === 'draft')
       throw new InvalidFieldsError({ username: 'Publish the tournament first.' });

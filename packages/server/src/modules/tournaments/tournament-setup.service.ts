@@ -1,4 +1,3 @@
-import { getIndiaDate } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { createOnce, type Creator } from '../../database/idempotency';
 import { runInTransaction } from '../../database/transaction';
@@ -7,15 +6,13 @@ import { callNextMatches } from '../schedule/court-queue.service';
 import { resolveVenueChoice } from '../venues/venue-choice.service';
 import { replaceCategories } from './categories.service';
 import { lockOwnTournament } from './tournament-access.service';
-import { publishTournamentChange, requirePublishable } from './tournament-status.service';
+import {
+  publishTournamentChange,
+  requireCurrentDates,
+  requirePublishable,
+} from './tournament-status.service';
 import * as queries from './tournaments.queries';
 import type { TournamentInput } from './tournaments.schemas';
-
-function requireCurrentDates(context: Context, input: TournamentInput): void {
-  if (input.endDate < getIndiaDate(context.clock.now())) {
-    throw new InvalidFieldsError({ endDate: 'Choose today or a later date.' });
-  }
-}
 
 /** Creates a draft and returns its id. */
 export function createTournament(

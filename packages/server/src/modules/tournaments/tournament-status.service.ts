@@ -1,4 +1,4 @@
-import type { TournamentStatus } from '@shuttle-adda/domain';
+import { getIndiaDate, type PlainDate, type TournamentStatus } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError, InvalidFieldsError } from '../../http/errors';
@@ -44,6 +44,12 @@ export async function setTournamentStatus(
   await publishTournamentChange(context, tournamentId);
 }
 
+export function requireCurrentDates(context: Context, { endDate }: { endDate: PlainDate }): void {
+  if (endDate < getIndiaDate(context.clock.now())) {
+    throw new InvalidFieldsError({ endDate: 'Choose today or a later date.' });
+  }
+}
+
 export function requirePublishable(upiId: string | null, categories: { feePaise: number }[]): void {
   if (categories.length === 0)
     throw new InvalidFieldsError({ categories: 'Add at least one category.' });
@@ -66,6 +72,12 @@ export function changeEntryStatus(
         'tournament_live',
         'Play has started, so only desk entries are possible.',
       );
+    }
+    if (tournament.status === 'draft') {
+      if (status === 'closed') {
+        throw new ConflictError('tournament_draft', 'This is still a draft. Publish it first.');
+      }
+      requireCurrentDates(context, tournament);
     }
     requirePublishable(tournament.upiId, await listCategories(context, [tournamentId]));
     await setTournamentStatus(context, tournamentId, status);
