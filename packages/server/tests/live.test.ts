@@ -51,6 +51,17 @@ describe('/live', () => {
     expect(record).toEqual({ id, status: 'closed', version: 3 });
   });
 
+  it('sends a change whose request had the id in upper case', async () => {
+    const { id } = await createTournament(organiser);
+    const viewer = await connectViewer(server, id);
+    await organiser.post(`/tournaments/${id.toUpperCase()}/cancel`);
+    const record = await viewer.waitForRecord(
+      'tournament.updated',
+      ({ status }) => status === 'cancelled',
+    );
+    expect(record.id).toBe(id);
+  });
+
   it('refuses a draft', async () => {
     const { id } = await createDraftTournament(organiser);
     await expect(connectViewer(server, id)).rejects.toThrow('404');

@@ -13,7 +13,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Remove the unusual characters.');
 }
 
-export const idSchema = z.uuid();
+// PostgreSQL accepts an id in either case, but the code compares ids as strings.
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const plainDateSchema = z.iso
