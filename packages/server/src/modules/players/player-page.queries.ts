@@ -34,7 +34,8 @@ export function getProfileDetails(
 /** Counts the user's played matches: all of them, or those against `opponentId`. */
 export function countResults(db: Database, userId: string, opponentId?: string): Promise<WinLoss> {
   const isAgainstOpponent = sql`
-    AND opponent_entry_id IN (SELECT entry_id FROM entry_players WHERE user_id = ${opponentId})`;
+    AND opponent_entry_id IN (
+      SELECT entry_id FROM entry_players WHERE user_id = ${opponentId} AND is_accepted)`;
   return queryRow(
     db,
     sql`SELECT count(*) FILTER (WHERE is_win) AS win_count,
