@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { computeEntryTotals, getRefundReason } from './money';
+import { computeEntryTotals, getRefundReason, normaliseTxnRef } from './money';
 
 const PAID_ENTRY = {
   status: 'approved',
@@ -13,6 +13,22 @@ const PAID_ENTRY = {
 const SUBMITTED_ENTRY = { ...PAID_ENTRY, status: 'submitted', paymentMethod: null } as const;
 const OPEN_CATEGORY = { cap: 8, approvedCount: 7 };
 const FULL_CATEGORY = { cap: 8, approvedCount: 8 };
+
+describe('normaliseTxnRef', () => {
+  it.each([
+    '4015 2233 8871',
+    '\u202a401522338871\u202c',
+    'UTR: 401522338871',
+    'UPI Ref No. 401522338871',
+    'UPI transaction ID\n401522338871',
+  ])('extracts the reference from %j', (text) =>
+    expect(normaliseTxnRef(text)).toBe('401522338871'),
+  );
+
+  it('keeps the letters of a reference in another format', () => {
+    expect(normaliseTxnRef('t2701101405123456789')).toBe('T2701101405123456789');
+  });
+});
 
 describe('getRefundReason', () => {
   it('owes nothing to an approved entry in a full category', () => {

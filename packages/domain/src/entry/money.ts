@@ -3,9 +3,16 @@ import type { TournamentStatus } from '../tournament/types';
 import { isCategoryFull, type CategoryCapacity } from './actions';
 import type { EntryStatus, PaymentMethod, RefundOutcome, RefundReason } from './types';
 
-/** People copy references with spaces and in either case; equal references must compare equal. */
+/** The label that a UPI app or a bank's SMS puts before a 12-digit reference. */
+const TXN_REF_LABEL_PATTERN =
+  /^(?:UPI|UTR|RRN|REFERENCE|REF|TRANSACTION|TXN|NUMBER|NO|ID|[.:#-])+(?=\d{12}$)/;
+
+/** People copy references with spaces, labels and in either case; equal ones must compare equal. */
 export function normaliseTxnRef(text: string): string {
-  return text.replace(/\s/g, '').toUpperCase();
+  return text
+    .replace(/[\s\p{Cf}]/gu, '')
+    .toUpperCase()
+    .replace(TXN_REF_LABEL_PATTERN, '');
 }
 
 interface EntryPayment {
