@@ -1,14 +1,12 @@
 import { getIndiaDate, MAX_TOURNAMENT_COURTS } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-
 import { DateField } from '@/components/form/date-time-fields';
 import { StepperField } from '@/components/form/inline-fields';
 import { AMOUNT_INPUT, FormTextField, IDENTIFIER_INPUT } from '@/components/form/text-field';
 import { Column, Row } from '@/components/layout';
 import { getListedVenueId, type ChosenVenue } from '@/features/venue-choice/chosen-venue';
 import { VenueChoiceField } from '@/features/venue-choice/venue-choice-field';
-
 import { fetchCourtNames } from './venue-courts';
 import { resizeCourtNames, type WizardForm } from './wizard-form';
 
@@ -60,13 +58,17 @@ function DateFields({
 }
 
 export function BasicsStep({ form }: { form: WizardForm }): ReactElement {
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
 
   async function adoptCourts(venue: ChosenVenue): Promise<void> {
     const venueId = getListedVenueId(venue);
+    const previousState = JSON.stringify(getValues(['venue', 'courtNames']));
     // Without a connection the courts stay as they are, and can be counted by hand.
     const courtNames = venueId ? await fetchCourtNames(venueId).catch(() => []) : [];
-    if (courtNames.length > 0) setValue('courtNames', courtNames);
+    // A slow response must not replace a later choice of venue or courts.
+    const isCurrent = JSON.stringify(getValues(['venue', 'courtNames'])) === previousState;
+    if (isCurrent && courtNames.length > 0)
+      setValue('courtNames', courtNames, { shouldDirty: true });
   }
 
   return (

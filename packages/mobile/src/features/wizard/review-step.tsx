@@ -4,6 +4,7 @@ import {
   formatDateRange,
   formatDuration,
   formatRupees,
+  normaliseUpiId,
   parseRupees,
 } from '@shuttle-adda/domain';
 import { useMemo, type ReactElement } from 'react';
@@ -48,7 +49,10 @@ export function ReviewStep({ form }: { form: WizardForm }): ReactElement {
         <Column gap="sm">
           {venue && <FactRow icon="location" text={`${venue.name}, ${formatLocality(venue)}`} />}
           <FactRow icon="court" text={formatCount(courtCount, 'court')} />
-          <FactRow icon="rupee" text={upiId ? `Fees go to ${upiId}` : 'No UPI ID'} />
+          <FactRow
+            icon="rupee"
+            text={upiId ? `Fees go to ${normaliseUpiId(upiId)}` : 'No UPI ID'}
+          />
           {prizes !== '' && <FactRow icon="trophy" text={prizes} />}
         </Column>
       </Card>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '@/api/errors';
 import type { Tournament, TournamentInput } from '@/api/schema';
@@ -17,7 +17,7 @@ import { createWizardValues, wizardSchema, type WizardForm } from './wizard-form
 export const STEP_TITLES = ['Basics', 'Categories', 'Format', 'Scoring', 'Review'] as const;
 export type Step = (typeof STEP_TITLES)[number];
 
-interface Wizard {
+export interface Wizard {
   form: WizardForm;
   step: Step;
   setStep(step: Step): void;
@@ -26,6 +26,8 @@ interface Wizard {
   isDraft: boolean;
   isSaving: boolean;
   submitStep(): void;
+  /** Saves and leaves from any step, and publishes a draft. */
+  submitAll(): void;
   allowLeaving(): void;
 }
 
@@ -39,7 +41,7 @@ function findStepOfError(error: unknown): Step | undefined {
   return apiPath.startsWith('categories') ? 'Categories' : 'Basics';
 }
 
-/** A draft is saved after every step. A published tournament changes only at the last one. */
+/** A draft is saved after every step. A published tournament changes only on `submitAll`. */
 export function useWizard(tournament?: Tournament): Wizard {
   const form = useForm({
     resolver: zodResolver(wizardSchema),
@@ -50,10 +52,25 @@ export function useWizard(tournament?: Tournament): Wizard {
   const [isDraft] = useState(!tournament || tournament.status === 'draft');
   const saveTournament = useSaveTournament();
   const changeStatus = useChangeTournamentStatus();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const allowLeaving = useLeaveGuard(isDirty);
+
+  // The form can open on a cached copy, and saving that would undo edits from another device.
+  const formVersion = useRef(tournament?.version ?? 0);
+  useEffect(() => {
+    if (!tournament || isDirty || tournament.version <= formVersion.current) return;
+    formVersion.current = tournament.version;
+    form.reset(createWizardValues(tournament), { keepErrors: true });
+  }, [form, tournament, isDirty]);
 
   async function save(body: TournamentInput): Promise<string> {
-    const saved = await saveTournament.mutateAsync({ id: tournamentId, body });
+    // A repeated creation returns the draft as it was first sent, without the edits since.
+    const isRepeatedCreation = tournamentId === null && saveTournament.isError;
+    const id = isRepeatedCreation
+      ? (await saveTournament.mutateAsync({ id: null, body })).id
+      : tournamentId;
+    const saved = await saveTournament.mutateAsync({ id, body });
+    formVersion.current = saved.version;
     const { venue, categories } = createWizardValues(saved);
     form.reset({ ...form.getValues(), venue, categories });
     setTournamentId(saved.id);
@@ -75,20 +92,22 @@ export function useWizard(tournament?: Tournament): Wizard {
       return;
     }
     const nextStep = STEP_TITLES[STEP_TITLES.indexOf(step) + 1];
-    if (!nextStep) return finish(body);
-    if (isDraft && form.formState.isDirty) await save(body);
-    setStep(nextStep);
+    if (isDraft && isDirty) await save(body);
+    setStep(nextStep ?? step);
   }
 
-  const submitStep = createSubmitHandler(
-    form,
-    (body) =>
-      advance(body).catch((error: unknown) => {
-        setStep(findStepOfError(error) ?? step);
-        throw error;
-      }),
-    getFormPath,
-  );
+  /** A refusal opens the step that holds its field. */
+  function createStepHandler(submit: (body: TournamentInput) => Promise<void>): () => void {
+    return createSubmitHandler(
+      form,
+      (body) =>
+        submit(body).catch((error: unknown) => {
+          setStep(findStepOfError(error) ?? step);
+          throw error;
+        }),
+      getFormPath,
+    );
+  }
 
   return {
     form,
@@ -97,7 +116,8 @@ export function useWizard(tournament?: Tournament): Wizard {
     tournamentId,
     isDraft,
     isSaving: saveTournament.isPending || changeStatus.isPending,
-    submitStep,
+    submitStep: createStepHandler(advance),
+    submitAll: createStepHandler(finish),
     allowLeaving,
   };
 }

@@ -4,6 +4,7 @@ import {
   getIndiaDate,
   MAX_PRIZE_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
+  normaliseUpiId,
   UPI_ID_HINT,
   UPI_ID_PATTERN,
 } from '@shuttle-adda/domain';
@@ -29,7 +30,7 @@ export const wizardSchema = z.object({
   courtNames: z.array(z.string()),
   upiId: z
     .string()
-    .trim()
+    .overwrite(normaliseUpiId)
     .refine((text) => text === '' || UPI_ID_PATTERN.test(text), UPI_ID_HINT)
     .transform((text) => text || null),
   prizeText: createTextSchema(MAX_PRIZE_TEXT_LENGTH),
@@ -43,12 +44,13 @@ export const wizardSchema = z.object({
 export type WizardValues = z.input<typeof wizardSchema>;
 export type WizardForm = UseFormReturn<WizardValues, unknown, z.output<typeof wizardSchema>>;
 
-/** Keeps the first `courtCount` names, and numbers any further courts. */
+/** Keeps the first `courtCount` names, and gives any further court an unused number. */
 export function resizeCourtNames(courtNames: string[], courtCount: number): string[] {
-  return Array.from(
-    { length: courtCount },
-    (_, index) => courtNames[index] ?? `Court ${index + 1}`,
-  );
+  const names = courtNames.slice(0, courtCount);
+  for (let number = names.length + 1; names.length < courtCount; number++) {
+    if (!names.includes(`Court ${number}`)) names.push(`Court ${number}`);
+  }
+  return names;
 }
 
 export function createWizardValues(tournament?: Tournament): WizardValues {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { queryClient } from '@/api/query-client';
 import { buildCategory, buildTournament } from '@/tests/builders';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
+import { resizeCourtNames } from './wizard-form';
 import { EditTournamentScreen, WizardScreen } from './wizard-screen';
 
 const PATH = '/tournaments/tournament-1';
@@ -39,6 +41,28 @@ async function advanceToStep(stepNumber: number) {
     await screen.findByText(new RegExp(`Step ${number} of 5`));
   }
 }
+
+async function refetchWithName(name: string) {
+  await screen.findByText(/Step 1 of 5/);
+  mockApi({
+    [`GET ${PATH}`]: buildTournament({
+      status: 'draft',
+      viewerRole: 'organiser',
+      name,
+      version: 2,
+    }),
+  });
+  await act(async () => {
+    await queryClient.invalidateQueries();
+    jest.runOnlyPendingTimers();
+  });
+}
+
+describe('resizeCourtNames', () => {
+  it('skips a number that a court already has', () => {
+    expect(resizeCourtNames(['Court 2', 'Court 3'], 3)).toEqual(['Court 2', 'Court 3', 'Court 4']);
+  });
+});
 
 describe('the wizard', () => {
   it('shows what the first step is missing under its fields', async () => {
@@ -137,11 +161,39 @@ describe('the wizard', () => {
     expect(await screen.findByText(/Step 1 of 5/)).toBeOnTheScreen();
   });
 
-  it('leaves a published tournament unchanged until the last step', async () => {
+  it('leaves a published tournament unchanged until it is saved', async () => {
     const { getSavedBodies } = renderEditor({ status: 'open' });
     fireEvent.changeText(await screen.findByLabelText('Tournament name'), 'Monsoon Cup');
     await advanceToStep(5);
     expect(getSavedBodies()).toEqual([]);
+  });
+
+  it('saves a published tournament from the first step', async () => {
+    const { getSavedBodies } = renderEditor({ status: 'open' });
+    fireEvent.changeText(await screen.findByLabelText('Tournament name'), 'Monsoon Cup');
+    fireEvent.press(screen.getByText('Save changes'));
+    await screen.findByText('Changes saved');
+    expect(getSavedBodies()[0].name).toBe('Monsoon Cup');
+  });
+
+  it('replaces a cached copy with the refetched tournament', async () => {
+    renderEditor();
+    await refetchWithName('Renamed Open');
+    expect(await screen.findByDisplayValue('Renamed Open')).toBeOnTheScreen();
+  });
+
+  it('keeps unsaved input when the tournament is refetched', async () => {
+    renderEditor();
+    fireEvent.changeText(await screen.findByLabelText('Tournament name'), 'Monsoon Cup');
+    await refetchWithName('Renamed Open');
+    expect(screen.getByDisplayValue('Monsoon Cup')).toBeOnTheScreen();
+  });
+
+  it('saves a pasted UPI ID without its label', async () => {
+    const { getSavedBodies } = renderEditor();
+    fireEvent.changeText(await screen.findByLabelText('UPI ID'), 'UPI ID: ravi.k@okaxis ');
+    await advanceToStep(2);
+    expect(getSavedBodies()[0].upiId).toBe('ravi.k@okaxis');
   });
 
   it('asks before discarding unsaved input', async () => {

@@ -2,7 +2,6 @@ import { hasTournamentEnded } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
-import { Button } from '@/components/button';
 import { confirmAction } from '@/components/confirm-dialog';
 import { NotAllowedState } from '@/components/error-state';
 import { IconButton } from '@/components/icon-button';
@@ -17,6 +16,7 @@ import { FormatStep } from './format-step';
 import { ReviewStep } from './review-step';
 import { ScoringStep } from './scoring-step';
 import { STEP_TITLES, useWizard } from './use-wizard';
+import { WizardFooter } from './wizard-footer';
 
 const EDIT_TITLE = 'Edit tournament';
 const STEP_COMPONENTS = {
@@ -55,14 +55,13 @@ function DeleteDraftButton({
 }
 
 export function WizardScreen({ tournament }: { tournament?: Tournament }): ReactElement {
-  const { form, step, setStep, tournamentId, isDraft, isSaving, submitStep, allowLeaving } =
-    useWizard(tournament);
+  const wizard = useWizard(tournament);
+  const { form, step, setStep, tournamentId, isDraft, allowLeaving } = wizard;
   const stepIndex = STEP_TITLES.indexOf(step);
   const previousStep = STEP_TITLES[stepIndex - 1];
   const StepContent = STEP_COMPONENTS[step];
   const stepText = `Step ${stepIndex + 1} of ${STEP_TITLES.length} · ${step}`;
   const isDraftSaved = isDraft && tournamentId !== null && !form.formState.isDirty;
-  const finalActionTitle = isDraft ? 'Publish' : 'Save changes';
 
   return (
     <Screen
@@ -78,13 +77,7 @@ export function WizardScreen({ tournament }: { tournament?: Tournament }): React
       }
       toolbar={<ProgressBar label={stepText} value={stepIndex + 1} max={STEP_TITLES.length} />}
       scrollKey={step}
-      footer={
-        <Button
-          title={step === 'Review' ? finalActionTitle : 'Next'}
-          isLoading={isSaving}
-          onPress={submitStep}
-        />
-      }
+      footer={<WizardFooter wizard={wizard} />}
     >
       <StepContent form={form} />
     </Screen>
