@@ -1,15 +1,18 @@
 import { hasTournamentEnded } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import type { Tournament } from '@/api/schema';
 import { IconButton } from '@/components/icon-button';
 import { MenuSheet, type MenuItem } from '@/components/menu-sheet';
+import { useColors } from '@/theme';
 import { useExportCsv, usePrintSheet } from './export-queries';
 import { useStatusActions } from './use-status-actions';
 
 export function DeskMenu({ tournament }: { tournament: Tournament }): ReactElement {
   const { id, name, status, categories } = tournament;
   const [openMenu, setOpenMenu] = useState<'main' | 'exports' | null>(null);
+  const colors = useColors();
   const statusActions = useStatusActions(tournament);
   const printSheet = usePrintSheet(id);
   const exportCsv = useExportCsv(tournament);
@@ -70,6 +73,9 @@ export function DeskMenu({ tournament }: { tournament: Tournament }): ReactEleme
 
   return (
     <>
+      {(printSheet.isPending || exportCsv.isPending) && (
+        <ActivityIndicator aria-label="Preparing the file" color={colors.primary} />
+      )}
       <IconButton
         icon="moreVertical"
         label="Tournament actions"

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter } from 'react-native';
 import { buildCategory, buildPlayer, buildTournament } from '@/tests/builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
@@ -20,7 +21,7 @@ jest.mock('expo-file-system', () => ({
 
 const PATH = '/tournaments/tournament-1';
 
-function renderDesk(overrides = {}) {
+function renderDesk(overrides = {}, tab = 'staff') {
   signIn();
   const categories = [buildCategory({ isDrawn: true, submittedCount: 4 })];
   const requests = mockApi({
@@ -30,7 +31,7 @@ function renderDesk(overrides = {}) {
       { id: 'staff-1', number: 1, player: buildPlayer('Hidden player', { kind: 'hidden' }) },
     ],
   });
-  renderScreen(<DeskScreen id="tournament-1" tab="staff" />);
+  renderScreen(<DeskScreen id="tournament-1" tab={tab} />);
   return requests;
 }
 
@@ -43,6 +44,20 @@ describe('DeskScreen', () => {
   it('counts the payments that await review', async () => {
     renderDesk();
     expect(await screen.findByLabelText('Payments, 4 waiting')).toBeOnTheScreen();
+  });
+
+  it('counts no payments once the tournament has ended', async () => {
+    renderDesk({ status: 'cancelled' });
+    expect(await screen.findByRole('tab', { name: 'Payments' })).toBeOnTheScreen();
+  });
+
+  it('hides the footer while the keyboard is open', async () => {
+    renderDesk({}, 'check-in');
+    await screen.findByText('Scan check-in');
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 280 } }));
+    expect(screen.queryByText('Scan check-in')).toBeNull();
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } }));
+    expect(screen.getByText('Scan check-in')).toBeOnTheScreen();
   });
 
   it('is closed to anyone but the organiser', async () => {

@@ -1,9 +1,8 @@
 import { hasTournamentEnded, sumBy } from '@shuttle-adda/domain';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Tournament } from '@/api/schema';
-import { Button } from '@/components/button';
-import { Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { UnderlineTabs } from '@/components/underline-tabs';
 import { DeskDrawsTab } from '@/features/draws/desk-draws-tab';
@@ -14,10 +13,14 @@ import { DeskSummary } from '@/features/entries/desk-summary';
 import { DeskCourtsTab } from '@/features/schedule/desk-courts-tab';
 import { OrganiserGate } from '@/features/tournaments/organiser-gate';
 import { STATUS_TAGS } from '@/features/tournaments/tournament-labels';
+import { DeskFooter } from './desk-footer';
 import { DeskMenu } from './desk-menu';
 import { StaffTab } from './staff-tab';
+import { useIsKeyboardOpen } from './use-is-keyboard-open';
 
 const TITLE = 'Organiser desk';
+/** In a shorter window, the summary would leave room for only one card. */
+const MIN_SUMMARY_WINDOW_HEIGHT = 700;
 
 const TABS = [
   { value: 'payments', label: 'Payments', Content: DeskPaymentsTab },
@@ -30,16 +33,20 @@ const TABS = [
 
 function Desk({ tournament, tab }: { tournament: Tournament; tab?: string }): ReactElement {
   const { id, name, status, categories } = tournament;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const { height } = useWindowDimensions();
   if (status === 'draft') return <Redirect href={`/tournaments/${id}/edit`} />;
 
   const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
-  const submittedCount = sumBy(categories, (category) => category.submittedCount);
+  const hasEnded = hasTournamentEnded(status);
+  const submittedCount = hasEnded ? 0 : sumBy(categories, (category) => category.submittedCount);
   const tabs = TABS.map((item) => ({
     ...item,
     badgeCount: item.value === 'payments' ? submittedCount : 0,
   }));
-  const isTakingEntries =
-    !hasTournamentEnded(status) && (value === 'payments' || value === 'check-in');
+  // Above a keyboard, the search results need the room of the summary and the footer.
+  const hasSummary = height >= MIN_SUMMARY_WINDOW_HEIGHT && !isKeyboardOpen;
+  const hasFooter = !hasEnded && !isKeyboardOpen && (value === 'payments' || value === 'check-in');
 
   return (
     <Screen
@@ -51,30 +58,11 @@ function Desk({ tournament, tab }: { tournament: Tournament; tab?: string }): Re
       actions={<DeskMenu tournament={tournament} />}
       toolbar={
         <>
-          <DeskSummary tournament={tournament} />
+          {hasSummary && <DeskSummary tournament={tournament} />}
           <UnderlineTabs tabs={tabs} value={value} onChange={(tab) => router.setParams({ tab })} />
         </>
       }
-      footer={
-        isTakingEntries && (
-          <Row>
-            <Button
-              variant="outline"
-              icon="accountAdd"
-              title="Desk entry"
-              isFlexible
-              onPress={() => router.push(`/tournaments/${id}/desk-entry`)}
-            />
-            <Button
-              variant="outline"
-              icon="scan"
-              title="Scan check-in"
-              isFlexible
-              onPress={() => router.push(`/tournaments/${id}/scan`)}
-            />
-          </Row>
-        )
-      }
+      footer={hasFooter && <DeskFooter tournamentId={id} />}
     >
       <Content tournament={tournament} />
     </Screen>

@@ -15,8 +15,8 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { MyTournamentEntries } from '@/features/entries/my-tournament-entries';
 import { NextMatchCard } from '@/features/schedule/next-match-card';
-import { CategoryCard } from './category-card';
 import { formatLocality } from '@/features/venues/venue-labels';
+import { CategoryCard } from './category-card';
 import { getStatusTag } from './tournament-labels';
 import { tournamentKeys } from './tournament-queries';
 

@@ -1,3 +1,4 @@
+import { getIndiaDate, isCategoryFull, isOpenForEntries } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Category, Tournament } from '@/api/schema';
@@ -8,9 +9,9 @@ import { Column, Divider, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress-bar';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { formatSlots, getOwnEntryTag } from '@/features/entries/entry-labels';
 import { useOwnEntries } from '@/features/entries/entry-queries';
 import { CategoryHeading, CategoryRules } from './category-summary';
-import { countFreeSlots } from './tournament-labels';
 
 interface CategoryCardProps {
   tournament: Tournament;
@@ -19,16 +20,13 @@ interface CategoryCardProps {
 
 function EntryAction({ tournament, category }: CategoryCardProps): ReactElement | null {
   const { data: ownEntries = [] } = useOwnEntries('upcoming', tournament.id);
-  const isEntered = ownEntries.some(
-    (entry) =>
-      entry.category.id === category.id &&
-      entry.status !== 'withdrawn' &&
-      !entry.actions.includes('accept'),
+  const ownEntry = ownEntries.find(
+    (entry) => entry.category.id === category.id && entry.viewerRole !== 'invitee',
   );
-  if (isEntered) return <Tag text="Entered" tone="success" icon="check" />;
+  if (ownEntry) return <Tag {...getOwnEntryTag(ownEntry)} />;
   if (category.isDrawn) return <Tag text="Draw made" tone="primary" />;
-  if (tournament.status !== 'open') return null;
-  if (countFreeSlots(category) === 0) return <Tag text="Full" />;
+  if (!isOpenForEntries(tournament, getIndiaDate(new Date()))) return null;
+  if (isCategoryFull(category)) return <Tag text="Full" />;
   const openEntryFlow = (): void =>
     router.push(`/tournaments/${tournament.id}/enter?categoryId=${category.id}`);
   return (
@@ -42,7 +40,7 @@ function EntryAction({ tournament, category }: CategoryCardProps): ReactElement 
 }
 
 export function CategoryCard({ tournament, category }: CategoryCardProps): ReactElement {
-  const slotsText = `${category.approvedCount} of ${category.cap} places taken`;
+  const slotsText = formatSlots(category);
   return (
     <Card>
       <CategoryHeading category={category} />

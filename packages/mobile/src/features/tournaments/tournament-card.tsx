@@ -10,6 +10,7 @@ import { LevelTag, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { CATEGORY_TYPE_LABELS, formatFeeRange, getStatusTag } from './tournament-labels';
+import { useIsNarrow } from './use-is-narrow';
 
 interface TournamentCardProps {
   tournament: TournamentSummary;
@@ -20,6 +21,7 @@ interface TournamentCardProps {
 export function TournamentCard({ tournament, onPress }: TournamentCardProps): ReactElement {
   const { id, name, startDate, endDate, venue, categories, prizePaise } = tournament;
   const statusTag = getStatusTag(tournament);
+  const isNarrow = useIsNarrow();
   const levels = new Set(categories.map(({ level }) => level).filter((level) => level !== 'Other'));
   const types = new Set(categories.map((category) => category.type));
   return (
@@ -29,7 +31,8 @@ export function TournamentCard({ tournament, onPress }: TournamentCardProps): Re
     >
       <Row gap="md">
         <DateTile date={startDate} />
-        <Column gap="none" isFlexible>
+        <Column gap="none" align="flex-start" isFlexible>
+          {isNarrow && <Tag {...statusTag} />}
           <Text variant="cardTitle" numberOfLines={2}>
             {name}
           </Text>
@@ -37,7 +40,7 @@ export function TournamentCard({ tournament, onPress }: TournamentCardProps): Re
             {formatLocality(venue)}
           </Text>
         </Column>
-        <Tag {...statusTag} />
+        {!isNarrow && <Tag {...statusTag} />}
       </Row>
       {categories.length > 0 && (
         <>

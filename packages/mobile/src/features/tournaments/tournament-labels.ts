@@ -35,7 +35,7 @@ export const STATUS_TAGS: Record<TournamentStatus, TagProps> = {
   cancelled: { text: 'Cancelled', tone: 'danger' },
 };
 
-export function countFreeSlots(category: Category): number {
+function countFreeSlots(category: Category): number {
   return category.isDrawn ? 0 : category.cap - category.approvedCount;
 }
 

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { buildCategory, buildPage, buildTournament } from '@/tests/builders';
+import { buildEntry } from '@/tests/entry-builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { emitLiveEvent } from '@/tests/mock-web-socket';
 import { renderScreen, signIn } from '@/tests/render-screen';
@@ -40,6 +41,19 @@ describe('TournamentScreen', () => {
     renderTournament({ categories: [buildCategory({ approvedCount: 24 })] });
     await screen.findByText('24 of 24 places taken');
     expect(screen.queryByText('Enter')).toBeNull();
+  });
+
+  it('offers no entry after the last day', async () => {
+    renderTournament({ startDate: '2027-01-02', endDate: '2027-01-03' });
+    await screen.findByText('Open Singles');
+    expect(screen.queryByText('Enter')).toBeNull();
+  });
+
+  it('shows an unpaid entry as due in its category and in the own entries', async () => {
+    signIn();
+    mockApi({ 'GET /me/entries': buildPage([buildEntry()]) });
+    renderTournament();
+    expect(await screen.findAllByText('Payment due')).toHaveLength(2);
   });
 
   it('follows a status change without a refresh', async () => {

@@ -14,8 +14,8 @@ import { PodiumTab } from '@/features/draws/podium-tab';
 import { StandingsTab } from '@/features/draws/standings-tab';
 import { ScheduleTab } from '@/features/schedule/schedule-tab';
 import { ShareButton } from '@/features/sharing/share-button';
-import { CategoriesTab } from './categories-tab';
 import { formatLocality } from '@/features/venues/venue-labels';
+import { CategoriesTab } from './categories-tab';
 import { useTournament } from './tournament-queries';
 
 const TABS = [
