@@ -94,6 +94,9 @@ test('desk payments, check-in and money', async ({ server, openApp }) => {
   await captureScreen(page, 'desk-payments');
   await pressButton(page, /^Same reference/);
   await captureState(page, 'desk-duplicate-sheet');
+  await pressButton(page, /^View the screenshot/);
+  await captureState(page, 'desk-duplicate-viewer');
+  await pressButton(page, 'Close screenshot');
   await pressButton(page, 'Close');
   await pressButton(page, /^View the screenshot/);
   await pressButton(page, 'Zoom in');
@@ -113,6 +116,34 @@ test('desk payments, check-in and money', async ({ server, openApp }) => {
   await pressButton(page, 'Close');
   await selectTab(page, 'Money');
   await captureScreen(page, 'desk-money');
+  await captureFetchStates(page, 'desk');
+});
+
+test('empty desk', async ({ server, openApp }) => {
+  const { organiser, tournament } = await createEntryFixture(server);
+  const page = await openApp(`/tournaments/${tournament.id}/desk`, organiser);
+  for (const [tab, title] of [
+    ['Payments', 'No payments to review'],
+    ['Check-in', 'No entries yet'],
+    ['Staff', 'No scorers'],
+    ['Money', 'No refunds are due'],
+  ] as const) {
+    await selectTab(page, tab);
+    await getText(page, title).waitFor();
+    await captureState(page, `desk-${tab.toLowerCase()}-empty`);
+  }
+});
+
+test('cancelled tournament', async ({ server, openApp }) => {
+  const { organiser, player, tournament, singlesId } = await createEntryFixture(server);
+  const { id } = await createApprovedEntry(organiser, player, singlesId);
+  await organiser.post(`/tournaments/${tournament.id}/cancel`);
+  const entryPage = await openApp(`/entries/${id}`, player);
+  await getText(entryPage, 'The organiser cancelled').waitFor();
+  await captureState(entryPage, 'entry-cancelled');
+  const enterPage = await openApp(`/tournaments/${tournament.id}/enter`, player);
+  await getText(enterPage, 'Entries are closed').waitFor();
+  await captureState(enterPage, 'enter-closed');
 });
 
 test('desk entry', async ({ server, openApp }) => {
@@ -120,6 +151,8 @@ test('desk entry', async ({ server, openApp }) => {
   const page = await openApp(`${tournamentPath}/desk-entry`, organiser);
   await selectOption(page, /Doubles/);
   await captureScreen(page, 'desk-entry');
+  await pressButton(page, /^Add entry/);
+  await captureState(page, 'desk-entry-invalid');
   await captureFetchStates(page, 'desk-entry');
 });
 

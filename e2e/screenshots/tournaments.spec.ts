@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '../../packages/server/tests/support/api-client';
-import { getText, pressButton } from '../support/locators';
+import { getField, getText, pressButton } from '../support/locators';
 import {
   captureFetchStates,
   captureScreen,
@@ -101,6 +101,37 @@ test('wizard', async ({ server, openApp }) => {
   await pressButton(page, 'Save round');
   await advanceToStep(page, 'Review');
   await captureScreen(page, 'wizard-review');
+});
+
+test('wizard category errors', async ({ server, openApp }) => {
+  const page = await openApp('/tournaments/new', await signInAsSeedUser(server, 'suresh'));
+  await fillBasics(page, 'Winter Masters');
+  await advanceToStep(page, 'Categories');
+  await pressButton(page, 'Next');
+  await captureState(page, 'wizard-categories-empty');
+  await pressButton(page, 'Add a category');
+  await pressButton(page, 'Save category');
+  await pressButton(page, 'Add a category');
+  await getField(page, 'Entry fee').fill('three hundred');
+  await getField(page, 'Most entries').fill('1');
+  await pressButton(page, 'Save category');
+  await captureState(page, 'wizard-category-invalid');
+  await getField(page, 'Entry fee').fill('Rs. 1,200/-');
+  await getField(page, 'Most entries').fill('8');
+  await pressButton(page, 'Save category');
+  await pressButton(page, 'Next');
+  await getText(page, 'Another category has this name.').waitFor();
+  await captureState(page, 'wizard-categories-refused');
+  await pressButton(page, 'Delete draft');
+  await captureState(page, 'wizard-delete-dialog');
+});
+
+test('editing a published tournament', async ({ server, openApp }) => {
+  const organiser = await signInAsSeedUser(server, 'ravi');
+  const tournamentId = await findTournamentId(organiser, 'Golconda');
+  const page = await openApp(`/tournaments/${tournamentId}/edit`, organiser);
+  await getText(page, 'Save changes').waitFor();
+  await captureScreen(page, 'tournament-edit');
 });
 
 test('printed sheets', async ({ server, page }) => {

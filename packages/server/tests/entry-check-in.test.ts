@@ -68,6 +68,12 @@ describe('check-in by pass', () => {
     expect((await createSubmittedEntry(player, doublesId)).passText).toBeNull();
   });
 
+  it('gives no pass once the tournament is cancelled', async () => {
+    const { organiser, player, tournament, entry } = await createCheckInFixture();
+    await organiser.post(`/tournaments/${tournament.id}/cancel`);
+    expect((await getEntry(player, entry.id)).passText).toBeNull();
+  });
+
   it('checks the entry in, and says so on a second scan', async () => {
     const { entry, scanText } = await createCheckInFixture();
     expect((await scanText(entry.passText)).body).toMatchObject({

@@ -6,7 +6,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
 import type {
   DeskEntry,
@@ -23,6 +22,7 @@ import {
 } from '@/features/live-updates/live-subscriptions';
 import { showToast } from '@/platform/toast';
 import { getEntryChangeKeys } from './entry-queries';
+import { useInputIdempotencyKey } from './use-input-idempotency-key';
 
 type DeskMutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
@@ -65,9 +65,10 @@ export function useReviewEntry(
 }
 
 export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntryInput> {
-  const { header, renew } = useIdempotencyKey();
+  const { getHeader, renew } = useInputIdempotencyKey();
   return useMutation({
-    mutationFn: (body) => unwrap(api.POST('/desk-entries', { params: { header }, body })),
+    mutationFn: (body) =>
+      unwrap(api.POST('/desk-entries', { params: { header: getHeader(body) }, body })),
     onSuccess: renew,
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
@@ -90,6 +91,7 @@ export function useScanPass(id: string): DeskMutation<string, PassScanResult> {
       unwrap(
         api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } }),
       ),
+    onSuccess: ({ entry }) => patchDeskEntries(id, [entry.id], entry),
     meta: { invalidates: [getDeskKey(id)], showsOwnError: true },
   });
 }

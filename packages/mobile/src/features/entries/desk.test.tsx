@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { buildCategory, buildTournament } from '@/tests/builders';
@@ -203,6 +204,22 @@ describe('DeskEntryScreen', () => {
     expect(new Set(keys).size).toBe(2);
   });
 
+  it.each([
+    ['the same key when it is retried', 'Jai', 1],
+    ['another key when the player changes', 'Yash', 2],
+  ])('gives a failed request %s', async (_title, nextName, keyCount) => {
+    const { requests } = renderDesk(deskEntryScreen, [], {
+      'POST /desk-entries': failWithNetworkError,
+    });
+    fireEvent.changeText(await screen.findByLabelText('Player’s name'), 'Jai');
+    await pressButton('Add entry · ₹300 cash');
+    await screen.findByText('Needs connection');
+    mockApi(replies);
+    await addWalkIn(nextName);
+    const keys = requests.flatMap(({ headers }) => headers.get('idempotency-key') ?? []);
+    expect(new Set(keys).size).toBe(keyCount);
+  });
+
   it('reuses a suggested player', async () => {
     const { getBody } = renderDesk(deskEntryScreen, [walkIn], replies);
     fireEvent.changeText(await screen.findByLabelText('Player’s name'), 'omk');
@@ -229,6 +246,18 @@ describe('ScanScreen', () => {
     renderScanner(false);
     await pressButton('Use the check-in list');
     expect(screen).toHavePathnameWithParams('/tournaments/tournament-1/desk?tab=check-in');
+  });
+
+  it('reads a denied permission again on the return from Settings', async () => {
+    const getPermission = jest.fn();
+    renderScanner(false);
+    useCameraPermissions.mockReturnValue([{ granted: false }, jest.fn(), getPermission]);
+    await screen.findByText('The camera is not allowed');
+    await act(async () => {
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
+    });
+    expect(getPermission).toHaveBeenCalledTimes(1);
   });
 
   it('sends a pass once while it stays in view', async () => {

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { endSession } from '@/api/session';
 import { buildCategory, buildPage, buildTournament } from '@/tests/builders';
 import { buildEntry, buildMember, buildPayment } from '@/tests/entry-builders';
 import { pressButton } from '@/tests/form-actions';
@@ -169,6 +171,29 @@ describe('the payment form', () => {
       openEntryId: 'entry-1',
       reference: { entryId: 'entry-1', text: '4015' },
     });
+  });
+
+  it('erases the typed reference on sign-out', async () => {
+    renderEntry(buildEntry());
+    fireEvent.changeText(await screen.findByLabelText('Transaction reference (optional)'), '4015');
+    await act(endSession);
+    expect(await AsyncStorage.getItem('payment-draft')).not.toContain('4015');
+  });
+
+  it('warns before a payment that follows the draw', async () => {
+    renderEntry(buildEntry({ category: buildCategory({ isDrawn: true }) }));
+    expect(await screen.findByText('The draw is already made')).toBeOnTheScreen();
+  });
+
+  it('asks before leaving with an unsent screenshot', async () => {
+    signIn();
+    mockApi({ 'GET /entries/entry-1': buildEntry() });
+    renderScreen(<></>, { payment: () => <EntryScreen entryId="entry-1" /> });
+    await act(async () => router.push('/payment'));
+    await pressButton('Add screenshot');
+    await screen.findByText('Screenshot added');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('reopens after the app was ended during a payment', async () => {

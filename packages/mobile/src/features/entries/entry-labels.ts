@@ -1,5 +1,5 @@
 import { formatRupees, type EntryStatus, type PaymentMethod } from '@shuttle-adda/domain';
-import type { Category, Entry } from '@/api/schema';
+import type { Category, DuplicatePayment, Entry } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 
 const STATUS_TAGS: Record<EntryStatus, TagProps> = {
@@ -24,10 +24,12 @@ export function getEntryStatusTag({
   return STATUS_TAGS[status];
 }
 
-/** For a player, a cancellation or an open invitation matters more than the status. */
+/** For a player, the tournament's end or an open invitation matters more than the status. */
 export function getOwnEntryTag(entry: Entry): TagProps {
   if (entry.tournament.status === 'cancelled') return { text: 'Cancelled', tone: 'danger' };
   if (entry.actions.includes('accept')) return { text: 'Invitation', tone: 'info' };
+  if (entry.tournament.status === 'finished' && entry.status === 'pending')
+    return { text: 'Not paid' };
   return getEntryStatusTag(entry);
 }
 
@@ -58,4 +60,12 @@ export function formatPaymentClaim(feePaise: number, txnRef: string | null): str
 
 export function formatTxnRef(txnRef: string | null): string {
   return txnRef ? `Ref ${txnRef}` : 'No reference given';
+}
+
+export function formatDuplicateKind({
+  isSameReference,
+  isSameScreenshot,
+}: DuplicatePayment): string {
+  if (isSameReference && isSameScreenshot) return 'Same reference and screenshot';
+  return isSameReference ? 'Same reference' : 'Same screenshot';
 }

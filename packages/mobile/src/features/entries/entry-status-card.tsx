@@ -41,6 +41,8 @@ function getStatusDetail({ status, tournament, actions, payment, noShow }: Entry
         'You were added to this entry. Accepting shows your profile to the organiser, and gives you the pass once it is approved.',
     };
   }
+  if (tournament.status === 'finished' && status !== 'withdrawn')
+    return { icon: 'flag', message: 'This tournament has finished.' };
   if (status === 'approved' && noShow)
     return { icon: 'accountOff', message: 'If you are at the hall, ask at the organiser’s desk.' };
   if (status === 'rejected' && payment?.rejectReason)

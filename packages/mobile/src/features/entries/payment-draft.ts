@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useSessionStore } from '@/api/session-store';
 
 interface PaymentDraftState {
   /** The entry whose payment screen is open. It stays set if the OS ends the app. */
@@ -17,3 +18,10 @@ export const usePaymentDraftStore = create<PaymentDraftState>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+// A reference must not outlive sign-out or account deletion. An expired token keeps `cachedUserId`.
+useSessionStore.subscribe(({ cachedUserId }, previous) => {
+  if (previous.cachedUserId && cachedUserId !== previous.cachedUserId) {
+    usePaymentDraftStore.setState(usePaymentDraftStore.getInitialState());
+  }
+});

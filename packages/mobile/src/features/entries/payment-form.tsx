@@ -4,6 +4,7 @@ import { getErrorMessage, NetworkError } from '@/api/errors';
 import type { Entry } from '@/api/schema';
 import { Button } from '@/components/button';
 import { IDENTIFIER_INPUT, TextField } from '@/components/form/text-field';
+import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
@@ -39,6 +40,7 @@ export function PaymentForm({
   const reference = usePaymentDraftStore((state) => state.reference);
   const txnRef = reference?.entryId === id ? reference.text : (payment?.txnRef ?? '');
   const submission = useSubmitScreenshot(entry);
+  useLeaveGuard(screenshot !== '');
 
   useEffect(() => {
     usePaymentDraftStore.setState({ openEntryId: id });
@@ -90,6 +92,14 @@ export function PaymentForm({
           icon="error"
           title="The organiser rejected this payment"
           text={payment?.rejectReason ?? ''}
+        />
+      )}
+      {upiId !== null && category.isDrawn && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          title="The draw is already made"
+          text="Before you pay, ask the organiser whether they can still add you."
         />
       )}
       {upiId !== null && <UpiCard entry={entry} upiId={upiId} />}

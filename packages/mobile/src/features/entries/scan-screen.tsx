@@ -1,4 +1,3 @@
-import { useCameraPermissions } from 'expo-camera';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -12,11 +11,12 @@ import { useScanPass } from './desk-queries';
 import { DeskTaskScreen } from './desk-task-screen';
 import { CAMERA_HEIGHT, PassCamera } from './pass-camera';
 import { ScanOutcome } from './scan-outcome';
+import { useCameraPermission } from './use-camera-permission';
 
 const TITLE = 'Scan check-in';
 
 function PassScanner({ tournament }: { tournament: Tournament }): ReactElement {
-  const [permission] = useCameraPermissions({ request: true });
+  const permission = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const scan = useScanPass(tournament.id);
   const listHref = `/tournaments/${tournament.id}/desk?tab=check-in` as const;

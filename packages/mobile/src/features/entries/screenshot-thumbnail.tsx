@@ -1,81 +1,54 @@
 import { useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { IconButton } from '@/components/icon-button';
-import { Column, Row } from '@/components/layout';
 import { RemoteImage } from '@/components/remote-image';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles, radius, spacing } from '@/theme';
-import { ZoomableImage } from './zoomable-image';
+import { ScreenshotViewer, type Screenshot } from './screenshot-viewer';
 
-interface ScreenshotProps {
-  path: string;
-  /** Whose screenshot it is. */
-  title: string;
-  /** What to check the screenshot against, such as the fee and the reference. */
-  subtitle: string;
+interface ScreenshotButtonProps {
+  screenshot: Screenshot;
+  /** Fills the width of its parent, and is large enough to read. */
+  isLarge?: boolean;
+  onPress: (screenshot: Screenshot) => void;
 }
 
-function ScreenshotViewer({
-  path,
-  title,
-  subtitle,
-  onClose,
-}: ScreenshotProps & { onClose: () => void }): ReactElement {
+export function ScreenshotButton({
+  screenshot,
+  isLarge,
+  onPress,
+}: ScreenshotButtonProps): ReactElement {
   const styles = useThumbnailStyles();
-  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+    <Touchable
+      label={`View the screenshot of ${screenshot.title}`}
+      onPress={() => onPress(screenshot)}
+      style={[styles.thumbnail, isLarge && styles.large]}
     >
-      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom + spacing.sm }]}>
-        <Row style={styles.viewerHeader}>
-          <Column gap="none" isFlexible>
-            <Text variant="screenTitle" color="onCourt" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text color="onCourtSecondary">{subtitle}</Text>
-          </Column>
-          <IconButton icon="close" label="Close screenshot" color="onCourt" onPress={onClose} />
-        </Row>
-        <ZoomableImage path={path} label="Payment screenshot" />
+      <RemoteImage
+        path={screenshot.path}
+        label=""
+        size={isLarge ? 'full' : 'thumbnail'}
+        contentPosition="top"
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.zoomBadge}>
+        <Icon name="zoom" size={16} color="onCourt" />
       </View>
-    </Modal>
+    </Touchable>
   );
 }
 
 /** A small payment screenshot that opens full screen. */
-export function ScreenshotThumbnail({
-  style,
-  ...screenshot
-}: ScreenshotProps & { style?: StyleProp<ViewStyle> }): ReactElement {
-  const styles = useThumbnailStyles();
-  const [isOpen, setIsOpen] = useState(false);
+export function ScreenshotThumbnail(screenshot: Screenshot): ReactElement {
+  // A list can reuse this component for another entry while the viewer is open.
+  const [openScreenshot, setOpenScreenshot] = useState<Screenshot | null>(null);
   return (
     <>
-      <Touchable
-        label={`View the screenshot of ${screenshot.title}`}
-        onPress={() => setIsOpen(true)}
-        style={[styles.thumbnail, style]}
-      >
-        <RemoteImage
-          path={screenshot.path}
-          label=""
-          size="thumbnail"
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.zoomBadge}>
-          <Icon name="zoom" size={16} color="onCourt" />
-        </View>
-      </Touchable>
-      {isOpen && <ScreenshotViewer {...screenshot} onClose={() => setIsOpen(false)} />}
+      <ScreenshotButton screenshot={screenshot} onPress={setOpenScreenshot} />
+      {openScreenshot && (
+        <ScreenshotViewer screenshot={openScreenshot} onClose={() => setOpenScreenshot(null)} />
+      )}
     </>
   );
 }
@@ -98,6 +71,5 @@ export const useThumbnailStyles = createStyles((colors) => ({
     borderRadius: radius.full,
     backgroundColor: colors.scrim,
   },
-  viewer: { flex: 1, gap: spacing.sm, backgroundColor: colors.courtBackground },
-  viewerHeader: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  large: { width: '100%', height: 240 },
 }));

@@ -84,6 +84,11 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
         icon: 'undo',
         onPress: () => setAbsenceEdit({ type: 'reinstate', entry }),
       },
+      status === 'submitted' && {
+        title: 'Review on the Payments tab',
+        icon: 'rupee',
+        onPress: () => router.setParams({ tab: 'payments' }),
+      },
       status !== 'approved' &&
         entry.feePaise > 0 && {
           title: 'Paid in cash',

@@ -70,6 +70,8 @@ export function ZoomableImage({ path, label }: { path: string; label: string }):
             path={path}
             label={label}
             contentFit="contain"
+            // A phone would otherwise decode it at the size of the frame, and zoom in on a blur.
+            allowDownscaling={false}
             onLoad={() => setLoadState('loaded')}
             onError={() => setLoadState('failed')}
             style={styles.content}

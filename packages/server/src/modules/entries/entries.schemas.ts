@@ -112,7 +112,7 @@ export const entrySchema = entryBasicsSchema
     payment: entryPaymentSchema.nullable(),
     /** Set while the entrant has to pay and the category has room. */
     upiId: z.string().nullable(),
-    /** The text of the QR pass, for the players of an approved entry. */
+    /** The text of the QR pass, for the players of an approved entry, until the tournament ends. */
     passText: z.string().nullable(),
   })
   .meta({ id: 'Entry' });

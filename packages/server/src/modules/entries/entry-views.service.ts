@@ -3,6 +3,7 @@ import {
   getIndiaDate,
   getItemAt,
   getRefundReason,
+  hasTournamentEnded,
   indexById,
   isAwaitingPayment,
   isCategoryFull,
@@ -80,7 +81,9 @@ function toEntry(access: EntryAccess<queries.EntryTournamentRow>, named: NamedEn
     isAwaitingPayment(entry.status) &&
     !isCategoryFull(category);
   const hasPass =
-    entry.status === 'approved' && (viewerRole === 'entrant' || viewerRole === 'partner');
+    entry.status === 'approved' &&
+    !hasTournamentEnded(tournament.status) &&
+    (viewerRole === 'entrant' || viewerRole === 'partner');
   return {
     ...basics,
     category,
