@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '../../packages/server/src/http/pagination';
 import type { GameSummary } from '../../packages/server/src/modules/games/games.schemas';
 import type { ApiClient } from '../../packages/server/tests/support/api-client';
+import { buildTypedVenue, createGame } from '../../packages/server/tests/support/games';
 import { createUser } from '../../packages/server/tests/support/users';
 import { getField, getText, pressButton, selectOption, selectTab } from '../support/locators';
 import {
@@ -30,6 +32,9 @@ test('Play', async ({ server, openApp }) => {
   await captureScreen(page, 'play');
   await pressButton(page, 'Location: Near me');
   await captureState(page, 'play-location');
+  await pressButton(page, 'Choose a city');
+  await getText(page, 'Bengaluru').waitFor();
+  await captureState(page, 'play-city');
   await pressButton(page, 'Close');
   await pressButton(page, 'Level: Any');
   await captureState(page, 'play-level');
@@ -37,6 +42,9 @@ test('Play', async ({ server, openApp }) => {
   await getField(page, 'Search venue, city or area').fill('hydrabad');
   await getText(page, 'Cities and areas').waitFor();
   await captureState(page, 'play-search');
+  await getField(page, 'Search venue, city or area').fill('zzzz');
+  await getText(page, 'Nothing found').waitFor();
+  await captureState(page, 'play-search-empty');
   await pressButton(page, 'Clear search');
   await captureFetchStates(page, 'play');
 });
@@ -52,6 +60,8 @@ test('courts', async ({ server, openApp }) => {
   await selectOption(page, 'Map');
   await page.locator('.leaflet-marker-icon').first().click();
   await captureScreen(page, 'courts-map');
+  await selectOption(page, 'List');
+  await captureFetchStates(page, 'courts');
 });
 
 test('game', async ({ server, openApp }) => {
@@ -91,9 +101,30 @@ test('hosting', async ({ server, openApp }) => {
   const hostPage = await openApp(`/games/${id}`, host);
   await getText(hostPage, 'Hosting').waitFor();
   await captureState(hostPage, 'game-hosted');
+  await pressButton(hostPage, 'Cancel game');
+  await captureState(hostPage, 'game-cancel');
+  await pressButton(hostPage, 'Keep game');
   await pressButton(hostPage, 'Edit game');
   await getField(hostPage, 'Cost per player').waitFor();
   await captureScreen(hostPage, 'game-edit');
+  await captureFetchStates(hostPage, 'game-edit');
+});
+
+test('a game that cannot be joined or edited', async ({ server, openApp }) => {
+  const host = await createUser(server);
+  const { id } = await createGame(host, {
+    venue: buildTypedVenue({ name: 'శ్రీ వేంకటేశ్వర Indoor Badminton Academy and Sports Complex' }),
+  });
+  await host.post(`/games/${id}/cancel`);
+  const page = await openApp(`/games/${id}`, await createUser(server));
+  await getText(page, 'The host cancelled this game.').waitFor();
+  await captureScreen(page, 'game-cancelled');
+  await page.goto(`/app/games/${id}/edit`);
+  await getText(page, 'Only the host can edit this game.').waitFor();
+  await captureState(page, 'game-edit-not-allowed');
+  await page.goto(`/app/games/${randomUUID()}`);
+  await getText(page, 'Not found').waitFor();
+  await captureState(page, 'game-not-found');
 });
 
 test('my games', async ({ server, openApp }) => {
@@ -109,7 +140,13 @@ test('empty lists', async ({ server, openApp }) => {
   await pressButton(page, 'Not now');
   await getText(page, 'No open games in Shillong').waitFor();
   await captureState(page, 'play-empty');
+  await selectOption(page, 'Today');
+  await getText(page, 'No matches for these filters').waitFor();
+  await captureState(page, 'play-no-matches');
   await page.goto('/app/me/games');
   await getText(page, 'No games coming up').waitFor();
   await captureState(page, 'my-games-empty');
+  const guestPage = await openApp('/me/games');
+  await getText(guestPage, 'Sign in to continue').waitFor();
+  await captureState(guestPage, 'my-games-signed-out');
 });

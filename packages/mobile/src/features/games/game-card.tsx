@@ -6,11 +6,14 @@ import type { GameSummary } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
-import { LevelTag, Tag } from '@/components/tag';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
+import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, LEVEL_TONES, radius, spacing } from '@/theme';
 import { describeDistance, DistanceLine } from './distance-line';
 import { describeGameTime, getGameStatusTag, ROLE_LABELS } from './game-labels';
+
+const SKELETON_CARD_COUNT = 4;
 
 function PlayerAvatars({ game }: { game: GameSummary }): ReactElement {
   const styles = useStyles();
@@ -64,11 +67,35 @@ export function GameCard({ game, now }: { game: GameSummary; now: Date }): React
       <Row isWrapping>
         <PlayerAvatars game={game} />
         <Row isWrapping style={styles.tags}>
-          <LevelTag level={level} />
+          {/* Beside the status tag, `Open` alone would read as a status. */}
+          <Tag text={level === 'Open' ? 'Open level' : level} tone={LEVEL_TONES[level]} />
           <Tag {...statusTag} />
         </Row>
       </Row>
     </Card>
+  );
+}
+
+export function GameCardsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_item, index) => (
+        <Card key={index}>
+          <Row align="flex-start">
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="75%" height={18} />
+              <SkeletonBlock width="55%" />
+              <SkeletonBlock width="40%" height={12} />
+            </Column>
+            <SkeletonBlock width={52} height={24} />
+          </Row>
+          <Row justify="space-between">
+            <SkeletonBlock width={76} height={28} shape="full" />
+            <SkeletonBlock width={150} height={22} />
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -5,7 +5,7 @@ import type { GameSummary } from '@/api/schema';
 import { runIfSignedIn } from '@/api/sign-in-guard';
 import { PagedList } from '@/components/paged-list';
 import { useNow } from '@/platform/use-now';
-import { GameCard } from './game-card';
+import { GameCard, GameCardsSkeleton } from './game-card';
 
 interface GameListProps {
   query: PagedQuery<GameSummary>;
@@ -23,6 +23,7 @@ export function GameList(props: GameListProps): ReactElement {
     <PagedList
       getKey={(game) => game.id}
       renderItem={(game) => <GameCard game={game} now={now} />}
+      skeleton={<GameCardsSkeleton />}
       {...props}
     />
   );

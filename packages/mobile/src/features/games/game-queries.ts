@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { api, unwrap } from '@/api/client';
 import { useIdempotencyKey } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
@@ -55,7 +56,7 @@ export function useGame(id: string): UseQueryResult<Game> {
   return useQuery({
     queryKey: gameKeys.detail(id),
     queryFn: () => unwrap(api.GET('/games/{id}', { params: { path: { id } } })),
-    refetchInterval: DETAIL_REFETCH_INTERVAL_MS,
+    refetchInterval: useIsFocused() && DETAIL_REFETCH_INTERVAL_MS,
   });
 }
 

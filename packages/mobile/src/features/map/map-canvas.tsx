@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { lightColors } from '@/theme';
@@ -7,12 +7,14 @@ import { MAX_ZOOM, type MapCanvasProps } from './map-canvas-props';
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { tileUrl, initialRegion, centre, pins, selectedPinId, onSelectPin } = props;
   const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const { latitude, longitude } = centre ?? {};
 
+  // Android drops a camera change that arrives before the map is ready, so it is sent again.
   useEffect(() => {
     if (latitude === undefined || longitude === undefined) return;
     map.current?.setCamera({ center: { latitude, longitude } });
-  }, [latitude, longitude]);
+  }, [isReady, latitude, longitude]);
 
   return (
     <MapView
@@ -24,7 +26,11 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onRegionChangeComplete={(region) => props.onRegionChange(region)}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region, { isGesture }) => {
+        // Only Android reports `isGesture`.
+        if (isGesture || Platform.OS !== 'android') props.onRegionChange(region);
+      }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onSelectPin?.(null);
       }}

@@ -36,9 +36,9 @@ const VENUE_NAME = 'Lakeview Shuttle Arena';
 const HYDERABAD = { latitude: 17.385, longitude: 78.487 };
 const prefetchImage = jest.spyOn(Image, 'prefetch');
 
-function moveMap(centre: object) {
+function moveMap(centre: object, isGesture = true) {
   const region = { ...centre, latitudeDelta: 0.01, longitudeDelta: 0.01 };
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region);
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture });
 }
 
 beforeEach(() => {
@@ -79,6 +79,11 @@ describe('the court map', () => {
       '© OpenStreetMap',
       'Improve this map',
     ]);
+  });
+
+  it("shows Mapbox's logo", async () => {
+    await openMap();
+    expect(await screen.findByLabelText('Mapbox')).toBeOnTheScreen();
   });
 
   it("shows a pin's venue in a card", async () => {
@@ -141,6 +146,21 @@ describe('PinPicker', () => {
     const center = { latitude: 18.52, longitude: 73.86 };
     renderPicker(center);
     await waitFor(() => expect(mockSetCamera).toHaveBeenCalledWith({ center }));
+  });
+
+  it('centres again once the map is ready', async () => {
+    renderPicker();
+    const map = await screen.findByTestId('map');
+    mockSetCamera.mockClear();
+    fireEvent(map, 'mapReady');
+    expect(mockSetCamera).toHaveBeenCalledWith({ center: HYDERABAD });
+  });
+
+  it('ignores a movement without a gesture on Android only', async () => {
+    renderPicker();
+    await screen.findByTestId('map');
+    moveMap({ latitude: 21.1458, longitude: 79.0882 }, false);
+    expect(onChange).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
   });
 
   it('asks for typed coordinates when tiles fail', async () => {

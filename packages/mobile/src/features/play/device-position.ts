@@ -2,6 +2,7 @@ import { MINUTE_MS, type Coordinates } from '@shuttle-adda/domain';
 import { queryOptions } from '@tanstack/react-query';
 import {
   Accuracy,
+  enableNetworkProviderAsync,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
@@ -19,7 +20,8 @@ const COORDINATE_DIGIT_COUNT = 3;
 async function readPosition(): Promise<Coordinates> {
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: POSITION_MAX_AGE_MS })) ??
-    (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+    // Android would otherwise ask to switch location on at every start of the app.
+    (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
   return roundCoordinates(coords, COORDINATE_DIGIT_COUNT);
 }
 
@@ -39,16 +41,19 @@ export const positionQueryOptions = queryOptions({
 /**
  * The `near` parameter for one page of a list. It is read here, and not put in the query key, so
  * that the list can be stored for offline use. A later page keeps the position of the first.
+ * It rejects without a position, so that a list by date is never stored as the nearby list.
  */
-export async function getNearParameter(cursor: string | undefined): Promise<string | undefined> {
+export async function getNearParameter(cursor: string | undefined): Promise<string> {
   const position = await (cursor
     ? queryClient.ensureQueryData(positionQueryOptions)
     : queryClient.fetchQuery(positionQueryOptions));
-  return position ? formatNearParameter(position) : undefined;
+  if (!position) throw new Error('The device position is unavailable.');
+  return formatNearParameter(position);
 }
 
-export function requestLocationPermission(): Promise<boolean> {
-  return requestPermission({
+/** Asks for the permission, and on Android to switch location on if it is off. */
+export async function requestLocationAccess(): Promise<boolean> {
+  const isGranted = await requestPermission({
     get: getForegroundPermissionsAsync,
     request: requestForegroundPermissionsAsync,
     blockedText: {
@@ -56,4 +61,7 @@ export function requestLocationPermission(): Promise<boolean> {
       message: 'Allow it in your phone’s settings to see the nearest games and courts first.',
     },
   });
+  // After a refusal, GPS alone may still give a position.
+  if (isGranted) await enableNetworkProviderAsync().catch(() => undefined);
+  return isGranted;
 }

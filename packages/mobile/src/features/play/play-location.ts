@@ -7,7 +7,7 @@ import { queryClient } from '@/api/query-client';
 import type { City } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { useIsHydrated } from '@/platform/use-is-hydrated';
-import { positionQueryOptions, requestLocationPermission } from './device-position';
+import { positionQueryOptions, requestLocationAccess } from './device-position';
 
 export type PlayCity = Pick<City, 'city' | 'state'>;
 
@@ -26,7 +26,7 @@ export const useLocationStore = create<LocationSettings>()(
 );
 
 export async function shareLocation(): Promise<void> {
-  const isGranted = await requestLocationPermission().catch(() => false);
+  const isGranted = await requestLocationAccess().catch(() => false);
   if (isGranted) void queryClient.resetQueries({ queryKey: positionQueryOptions.queryKey });
   useLocationStore.setState({ sharing: isGranted ? 'shared' : 'declined' });
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import PlayRoute from '@/app/(tabs)/index';
 import { buildPage } from '@/tests/builders';
 import { buildGame, buildVenueCard, buildVenueSummary, PERMISSIONS } from '@/tests/game-builders';
@@ -12,6 +12,7 @@ import { useLocationStore } from './play-location';
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
+  enableNetworkProviderAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
@@ -37,6 +38,7 @@ beforeEach(() => {
   useLocationStore.setState(useLocationStore.getInitialState());
   location.getForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.unasked);
   location.requestForegroundPermissionsAsync.mockResolvedValue(PERMISSIONS.granted);
+  location.enableNetworkProviderAsync.mockResolvedValue(undefined);
   location.getLastKnownPositionAsync.mockResolvedValue(null);
   location.getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude: 17.440123, longitude: 78.389876 },
@@ -122,6 +124,23 @@ describe('location', () => {
     await shareLocation();
     await screen.findByText('1.2 km');
     expect(getLastQuery('GET /games')).toEqual({ near: '17.44,78.39' });
+  });
+
+  it('asks to switch location on from Share only', async () => {
+    await shareLocation();
+    await screen.findByText('1.2 km');
+    expect(location.enableNetworkProviderAsync).toHaveBeenCalledTimes(1);
+    expect(location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+
+  it('requests no nationwide list when the position cannot be read', async () => {
+    location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
+    await shareLocation();
+    await screen.findByLabelText('Location: Hyderabad');
+    const gameRequests = mockApi({}).filter(({ route }) => route === 'GET /games');
+    expect(gameRequests.map(({ query }) => query)).not.toContainEqual({});
   });
 
   it('remembers Not now', async () => {
@@ -212,6 +231,14 @@ describe('search', () => {
     await screen.findByText('Venues');
     fireEvent.press(screen.getByText(VENUE_NAME));
     await waitFor(() => expect(getLastQuery('GET /games')).toMatchObject({ venueId: 'venue-1' }));
+  });
+
+  it("is cleared by Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await searchFor('madh');
+    act(() => void (addListener.mock.lastCall![1] as () => boolean)());
+    expect(screen.getByLabelText('Search venue, city or area')).toHaveDisplayValue('');
   });
 
   it('says when nothing matches', async () => {

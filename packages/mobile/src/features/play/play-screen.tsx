@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { openNewGame } from '@/features/games/game-list';
 import { InboxButton } from '@/features/inbox/inbox-button';
 import { useTileUrl } from '@/features/map/map-queries';
+import { useHardwareBack } from '@/platform/use-hardware-back';
 import { shadows } from '@/theme';
 import { Courts } from './courts';
 import { GameFilterChips, type GameChipFilter } from './game-filter-chips';
@@ -39,6 +40,13 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
   const searchText = text.trim();
   const isSearching = searchText !== '';
   const isGamesTab = tab === 'games';
+
+  function clearSearch(): void {
+    if (isSearching) setText('');
+    else setPlace(null);
+  }
+  // Play is the first screen, where Android's back button would otherwise close the app.
+  useHardwareBack(isSearching || place ? clearSearch : undefined);
 
   function selectPlace(nextPlace: SearchedPlace): void {
     const { venue } = nextPlace;

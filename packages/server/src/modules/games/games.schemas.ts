@@ -6,6 +6,7 @@ import {
   MAX_GAME_MINUTES,
   MAX_GAME_NOTES_LENGTH,
   MAX_GAME_SLOTS,
+  MAX_VENUE_AREA_LENGTH,
   MIN_GAME_MINUTES,
   MIN_GAME_SLOTS,
   PLAYER_LEVELS,
@@ -91,7 +92,7 @@ export const gameFilterSchema = gamePageQuerySchema.extend({
   level: levelSchema.optional(),
   city: cityNameSchema.optional(),
   state: stateSchema.optional(),
-  area: createTextSchema(60).optional(),
+  area: createTextSchema(MAX_VENUE_AREA_LENGTH).optional(),
   venueId: idSchema.optional(),
 });
 export type GameFilter = z.infer<typeof gameFilterSchema>;
