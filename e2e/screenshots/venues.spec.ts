@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, formatDate, getIndiaDate } from '@shuttle-adda/domain';
 import type { Page } from '@playwright/test';
 import { createUser } from '../../packages/server/tests/support/users';
@@ -26,13 +27,16 @@ test('booking a court', async ({ server, openApp }) => {
   await captureScreen(page, 'my-bookings');
   await pressButton(page, /^Lakeview Shuttle Arena/);
   await captureScreen(page, 'booking');
+  await pressButton(page, 'Cancel booking');
+  await captureState(page, 'booking-cancel');
+  await pressButton(page, 'Keep it');
   await pressButton(page, 'Lakeview Shuttle Arena');
   await getText(page, 'Pick a day').waitFor();
   await captureScreen(page, 'venue');
   await selectOption(page, formatDate(addDays(getIndiaDate(new Date()), 1)));
   await selectOption(page, /^9:30 pm/);
   await getText(page, 'Hours and prices').scrollIntoViewIfNeeded();
-  await captureState(page, 'venue-selected');
+  await captureScreen(page, 'venue-selected');
   await captureSheet(page, /^Booking for/, 'venue-contact');
   await captureSheet(page, 'Hours and prices', 'venue-prices');
   await captureSheet(page, 'Courts', 'venue-courts');
@@ -51,6 +55,19 @@ test('a cancelled booking', async ({ server, openApp }) => {
   await getText(page, 'Booking cancelled').waitFor();
   await captureScreen(page, 'booking-cancelled');
   await captureFetchStates(page, 'booking');
+});
+
+test('a venue that cannot be opened or managed', async ({ server, openApp }) => {
+  const { id } = await createPublishedVenue(await createUser(server), { city: 'Warangal' });
+  const page = await openApp(`/venues/${id}/desk`, await createUser(server));
+  await getText(page, 'Only the owner of this venue').waitFor();
+  await captureState(page, 'venue-desk-not-allowed');
+  await page.goto(`/app/venues/${randomUUID()}`);
+  await getText(page, 'Not found').waitFor();
+  await captureState(page, 'venue-not-found');
+  const guestPage = await openApp(`/venues/${id}/desk`);
+  await getText(guestPage, 'Sign in to continue').waitFor();
+  await captureState(guestPage, 'venue-desk-signed-out');
 });
 
 test('lists without items', async ({ server, openApp }) => {
@@ -79,6 +96,10 @@ test('venue setup', async ({ server, openApp }) => {
   await captureScreen(page, 'venue-desk-setup');
   await selectTab(page, 'Prices');
   await captureState(page, 'venue-desk-prices-empty');
+  await pressButton(page, 'Venue settings');
+  await pressButton(page, 'Remove venue');
+  await captureState(page, 'venue-desk-remove');
+  await pressButton(page, 'Go back');
   await selectTab(page, 'Setup');
   await pressButton(page, /^Location/);
   await getField(page, 'Latitude').waitFor();
@@ -92,6 +113,10 @@ test('the day sheet', async ({ server, openApp }) => {
   await captureScreen(page, 'venue-desk-sheet');
   await captureSheet(page, /Go to a date$/, 'venue-desk-date');
   await captureSheet(page, 'Venue settings', 'venue-desk-menu');
+  await pressButton(page, 'Venue settings');
+  await pressButton(page, 'Unpublish');
+  await captureState(page, 'venue-desk-unpublish');
+  await pressButton(page, 'Go back');
   await pressButton(page, 'Next day');
   await pressButton(page, /, Court 1, 8:00 – 10:00 pm/);
   await captureState(page, 'venue-desk-booking');

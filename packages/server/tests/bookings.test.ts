@@ -33,6 +33,10 @@ describe('POST /bookings', () => {
     });
   });
 
+  it("gives the venue's position", async () => {
+    expect((await book('17:00')).position).toEqual({ latitude: 17.4483, longitude: 78.3915 });
+  });
+
   it('refuses a guest', async () => {
     expect((await requestBooking(server.guest, { start: SIX_PM })).status).toBe(401);
   });

@@ -6,7 +6,7 @@ import {
   getBusinessInstant,
   isOpenDuring,
 } from './hours';
-import { formatWeekdays, getOpenStatus } from './schedule-format';
+import { formatDayPart, formatWeekdays, getOpenStatus } from './schedule-format';
 import { buildHours, buildInstant, buildInterval, FRIDAY, SATURDAY } from './test-venue';
 
 const SPLIT_HOURS = [...buildHours('06:00', '11:00'), ...buildHours('16:00', '22:00')];
@@ -85,6 +85,18 @@ describe('getOpenStatus', () => {
     [[], '12:00', 'Closed'],
   ])('describes case %# on Saturday', (hours, clockTime, expected) => {
     expect(getOpenStatus(hours, buildInstant(SATURDAY, clockTime)).label).toBe(expected);
+  });
+});
+
+describe('formatDayPart', () => {
+  it.each([
+    [4.5, 'Early morning'],
+    [5, 'Morning'],
+    [12, 'Afternoon'],
+    [17, 'Evening'],
+    [24, 'After midnight'],
+  ])('puts hour %d in %s', (hour, expected) => {
+    expect(formatDayPart(hour * 60)).toBe(expected);
   });
 });
 

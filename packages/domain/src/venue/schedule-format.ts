@@ -19,6 +19,14 @@ export function formatShortTime(minuteOfDay: number): string {
   return formatMinuteOfDay(minuteOfDay).replace(':00', '');
 }
 
+/** The part of a business day that includes `minute`, which can be past midnight. */
+export function formatDayPart(minute: number): string {
+  if (minute < 5 * 60) return 'Early morning';
+  if (minute < 12 * 60) return 'Morning';
+  if (minute < 17 * 60) return 'Afternoon';
+  return minute < MINUTES_PER_DAY ? 'Evening' : 'After midnight';
+}
+
 /** `6 am – 5:30 pm`, or `24 hours`. */
 export function formatMinuteRange({ startMinute, endMinute }: MinuteRange): string {
   if (startMinute === 0 && endMinute === MINUTES_PER_DAY) return '24 hours';

@@ -44,10 +44,11 @@ export function buildVenue(overrides: Partial<Venue> = {}): Venue {
 }
 
 export function buildBooking(overrides: Partial<Booking> = {}): Booking {
-  const { id, name, address, area, city, state } = buildVenue();
+  const { id, name, address, area, city, state, location } = buildVenue();
   return {
     id: 'booking-1',
     venue: { id, name, address, area, city, state, isListed: true },
+    position: location,
     courtId: 'court-1',
     courtName: 'Court 1',
     ...buildHour('18:00'),

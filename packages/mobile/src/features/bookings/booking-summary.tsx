@@ -76,7 +76,7 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactElement 
           title={formatRupees(booking.amountPaise)}
           subtitle={describePayment(booking)}
         />
-        <AddressRow venue={venue} />
+        <AddressRow venue={{ ...venue, location: booking.position }} />
       </ListGroup>
     </>
   );

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildPage } from '@/tests/builders';
 import { pressButton } from '@/tests/form-actions';
@@ -37,6 +37,18 @@ describe('BookCourtScreen', () => {
     await press('Increase length');
     await press('Increase length');
     expect(await screen.findByLabelText('5:00 pm, ₹1,100')).toBeOnTheScreen();
+  });
+
+  it('lists the times after midnight apart from the evening', async () => {
+    const hours = [{ weekday: 0, open: '22:00', close: '02:00' }];
+    mockApi({ 'GET /venues/venue-1': buildVenue({ hours }) });
+    renderVenue();
+    const group = within(await screen.findByLabelText('After midnight'));
+    expect(group.getAllByText(/ [ap]m$/).map((time) => time.props.children)).toEqual([
+      '12:00 am',
+      '12:30 am',
+      '1:00 am',
+    ]);
   });
 
   it('starts on the next day once today has no times left', async () => {
@@ -86,6 +98,12 @@ describe('BookCourtScreen', () => {
     );
   });
 
+  it('lists the courts in a sheet', async () => {
+    renderVenue();
+    await press('Courts');
+    expect(await screen.findByText('Court 2')).toBeOnTheScreen();
+  });
+
   it('says when the venue is not listed', async () => {
     mockApi({ 'GET /venues/venue-1': refuse(404, 'We could not find this venue.') });
     renderVenue();
@@ -108,6 +126,13 @@ describe('BookingScreen', () => {
       startsAt: buildHour('18:00').start,
       durationMin: '60',
     });
+  });
+
+  it("gives directions to the venue's position", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    renderBooking();
+    await press('Directions');
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('q=17.4483,78.3915'));
   });
 
   it('sends no cancellation if the player keeps the booking', async () => {

@@ -47,6 +47,7 @@ export function SlotPicker({ selection, durationMin, onChange }: SlotPickerProps
         <QueryState query={options} skeleton={<StartTimeSkeleton />}>
           {(startOptions) => (
             <StartTimeGrid
+              date={date}
               options={startOptions}
               selectedStart={slot?.start}
               onSelect={(start) => onChange({ date, startMs: start.getTime() })}

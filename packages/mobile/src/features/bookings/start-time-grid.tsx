@@ -1,13 +1,24 @@
-import { formatRupees, formatTime, type StartOption } from '@shuttle-adda/domain';
+import {
+  formatDayPart,
+  formatRupees,
+  formatTime,
+  getMinuteOnDate,
+  groupBy,
+  type PlainDate,
+  type StartOption,
+} from '@shuttle-adda/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { ChipRow } from '@/components/chip';
+import { Column } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles, layout, radius, spacing } from '@/theme';
+import { createStyles, layout, radius, spacing, useIsWide } from '@/theme';
 
 const MIN_CELL_WIDTH = 82;
+const MIN_TILE_WIDTH = 72;
 const TILE_HEIGHT = 52;
 const SKELETON_TILE_COUNT = 12;
 
@@ -38,17 +49,22 @@ export function StartTimeSkeleton(): ReactElement {
 }
 
 interface StartTimeGridProps {
+  /** The business day of `options`. */
+  date: PlainDate;
   options: StartOption[];
   selectedStart: Date | undefined;
   onSelect: (start: Date) => void;
 }
 
+/** On a phone, each of several parts of the day is one scrolling row, so that the courts stay in view. */
 export function StartTimeGrid({
+  date,
   options,
   selectedStart,
   onSelect,
 }: StartTimeGridProps): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   if (options.length === 0) {
     return <Notice text="Nothing can be booked on this day for this length. Try another day." />;
   }
@@ -61,6 +77,7 @@ export function StartTimeGrid({
     const color = isTaken ? 'textSecondary' : freeColor;
     return (
       <Touchable
+        key={start.getTime()}
         role="radio"
         label={`${formatTime(start)}, ${detail}`}
         aria-checked={isSelected}
@@ -78,14 +95,34 @@ export function StartTimeGrid({
     );
   }
 
-  return <TileGrid tiles={options.map(renderTile)} />;
+  const optionsByDayPart = groupBy(options, ({ start }) =>
+    formatDayPart(getMinuteOnDate(date, start)),
+  );
+  const isWrapping = isWide || optionsByDayPart.size === 1;
+  return (
+    <Column gap="sm">
+      {[...optionsByDayPart].map(([dayPart, dayPartOptions]) => {
+        const tiles = dayPartOptions.map(renderTile);
+        return (
+          <Column key={dayPart} gap="xs" role="radiogroup" aria-label={dayPart}>
+            <Text variant="overline" color="textSecondary">
+              {dayPart}
+            </Text>
+            {isWrapping ? <TileGrid tiles={tiles} /> : <ChipRow>{tiles}</ChipRow>}
+          </Column>
+        );
+      })}
+    </Column>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: {
+    minWidth: MIN_TILE_WIDTH,
     minHeight: TILE_HEIGHT,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.field,

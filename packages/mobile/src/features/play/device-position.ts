@@ -21,7 +21,10 @@ async function readPosition(): Promise<Coordinates> {
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: POSITION_MAX_AGE_MS })) ??
     // Android would otherwise ask to switch location on at every start of the app.
-    (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
+    (await getCurrentPositionAsync({
+      accuracy: Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }));
   return roundCoordinates(coords, COORDINATE_DIGIT_COUNT);
 }
 

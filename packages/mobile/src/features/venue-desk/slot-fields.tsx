@@ -1,7 +1,9 @@
 import {
   findCollision,
+  formatDate,
   getBusinessDate,
   getBusinessInstant,
+  getIndiaDate,
   getIndiaMinuteOfDay,
   createInterval,
   SLOT_MINUTES,
@@ -57,6 +59,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
   const { data } = useDaySheet(venue.id, value.date);
   const otherBookings = data?.bookings.filter(({ id }) => id !== movedBookingId) ?? [];
   const start = getSlotStart(venue, value);
+  const startDate = start ? getIndiaDate(start) : value.date;
   const courts = venue.courts.filter((court) => court.active);
 
   const isTaken = (courtId: string): boolean =>
@@ -86,6 +89,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
             label="Start"
             value={value.time}
             minuteInterval={SLOT_MINUTES}
+            hint={startDate === value.date ? undefined : `On ${formatDate(startDate)}`}
             error={start ? undefined : SLOT_TIME_MESSAGE}
             onChange={(time) => onChange({ ...value, time })}
           />

@@ -4,7 +4,7 @@ import AddBookingRoute from '@/app/venues/[id]/add-booking';
 import VenueDeskRoute from '@/app/venues/[id]/desk';
 import { fillField } from '@/tests/form-actions';
 import { captureBody, pickTime, press } from '@/tests/interactions';
-import { mockApi, refuse } from '@/tests/mock-api';
+import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import {
   buildDaySheet,
@@ -13,6 +13,9 @@ import {
   buildVenue,
   buildVenueCourts,
 } from '@/tests/venue-builders';
+
+jest.mock('@/platform/pick-image', () => ({ pickImage: async () => 'file:///courts.jpg' }));
+jest.mock('@/platform/read-local-file', () => ({ readLocalFile: async () => new Blob(['image']) }));
 
 const SHEET_ROUTE = 'GET /venues/venue-1/day-sheet';
 const SAVED_EDIT = { venue: buildVenue({ isOwner: true }), affectedCount: 0, affectedBookings: [] };
@@ -48,6 +51,29 @@ describe('the checklist', () => {
     const getBody = captureBody('PUT /venues/venue-1/status', SAVED_EDIT);
     await press('Publish');
     expect(await getBody()).toEqual({ status: 'published' });
+  });
+});
+
+describe('the photo', () => {
+  const PHOTO_ROUTE = 'POST /venues/venue-1/photo';
+
+  async function pickPhoto(reply: object) {
+    renderDesk({ status: 'draft', photoUrl: null, missingItems: ['photo'] });
+    mockApi({ [PHOTO_ROUTE]: reply });
+    await press(/^Add a photo/);
+  }
+
+  it('is uploaded once it is picked', async () => {
+    await pickPhoto(SAVED_EDIT.venue);
+    expect(await screen.findByText('Photo saved')).toBeOnTheScreen();
+  });
+
+  it('can be sent again after a failed upload', async () => {
+    await pickPhoto(failWithNetworkError);
+    await screen.findByText('The photo was not uploaded.');
+    mockApi({ [PHOTO_ROUTE]: SAVED_EDIT.venue });
+    await press('Retry');
+    expect(await screen.findByText('Photo saved')).toBeOnTheScreen();
   });
 });
 
@@ -148,6 +174,12 @@ describe('adding a booking', () => {
     await openFreeCell();
     await pickTime('Start: 5:00 pm', '20:30');
     expect(await screen.findByText('That time is outside the opening hours.')).toBeOnTheScreen();
+  });
+
+  it('names the calendar date of a start after midnight', async () => {
+    renderDesk({ hours: [{ weekday: 0, open: '16:00', close: '02:00' }] });
+    await press('Free: Court 2, 1:00 am');
+    expect(await screen.findByText('On Mon 11 Jan')).toBeOnTheScreen();
   });
 
   it('skips the weeks that the preview shows as taken', async () => {

@@ -35,7 +35,10 @@ export function VenueLoader({
       {isOwnerOnly && !isSignedIn ? (
         <SignedOutState message="Sign in as the owner to manage this venue." />
       ) : (
-        <QueryState query={query} skeleton={<CardsSkeleton heroHeight={VENUE_PHOTO_HEIGHT} />}>
+        <QueryState
+          query={query}
+          skeleton={<CardsSkeleton heroHeight={isOwnerOnly ? undefined : VENUE_PHOTO_HEIGHT} />}
+        >
           {() => <NotAllowedState message="Only the owner of this venue can manage it." />}
         </QueryState>
       )}

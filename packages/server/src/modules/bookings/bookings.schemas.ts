@@ -18,7 +18,7 @@ import {
   plainDateSchema,
   timestampSchema,
 } from '../../http/schemas';
-import { venueSummarySchema } from '../venues/venue-choice.schemas';
+import { positionSchema, venueSummarySchema } from '../venues/venue-choice.schemas';
 
 const instantSchema = z.iso
   .datetime({ offset: true, error: 'Choose a time.' })
@@ -86,6 +86,8 @@ export const bookingSchema = courtIntervalSchema
   .extend({
     id: idSchema,
     venue: venueSummarySchema,
+    /** Null unless the venue is published. */
+    position: positionSchema.nullable(),
     courtName: z.string(),
     amountPaise: z.int(),
     isPaid: z.boolean(),

@@ -22,7 +22,11 @@ import {
 } from '../../http/schemas';
 import { cityNameSchema } from '../cities/cities.schemas';
 import { playerSchema } from '../players/players.schemas';
-import { venueChoiceSchema, venueSummarySchema } from '../venues/venue-choice.schemas';
+import {
+  positionSchema,
+  venueChoiceSchema,
+  venueSummarySchema,
+} from '../venues/venue-choice.schemas';
 import { nearSchema } from '../venues/venue-list.schemas';
 
 const DURATION_HINT = `Choose ${formatDuration(MIN_GAME_MINUTES)} to ${formatDuration(MAX_GAME_MINUTES)}.`;
@@ -74,7 +78,7 @@ export const gameSchema = z
     ...gameSummarySchema.omit({ distanceKm: true }).shape,
     notes: z.string(),
     /** Null for a typed venue. */
-    position: z.object({ latitude: z.number(), longitude: z.number() }).nullable(),
+    position: positionSchema.nullable(),
   })
   .meta({ id: 'Game' });
 export type Game = z.infer<typeof gameSchema>;

@@ -29,6 +29,8 @@ export const venueChoiceSchema = z
   .meta({ id: 'VenueChoice' });
 export type VenueChoice = z.infer<typeof venueChoiceSchema>;
 
+export const positionSchema = z.object({ latitude: z.number(), longitude: z.number() });
+
 export const venueSummarySchema = z
   .object({
     id: idSchema,

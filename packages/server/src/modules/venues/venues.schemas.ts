@@ -18,7 +18,7 @@ import {
 } from '@shuttle-adda/domain';
 import { z } from 'zod';
 import { createTextSchema, idSchema, paiseSchema } from '../../http/schemas';
-import { venueAddressSchema, venueSummarySchema } from './venue-choice.schemas';
+import { positionSchema, venueAddressSchema, venueSummarySchema } from './venue-choice.schemas';
 
 function createDegreesSchema(axis: keyof Coordinates): z.ZodNumber {
   return z.number().superRefine((degrees, refinement) => {
@@ -112,7 +112,7 @@ export const venueSchema = venueSummarySchema
   .extend({
     status: venueStatusSchema,
     isOwner: z.boolean(),
-    location: z.object({ latitude: z.number(), longitude: z.number() }).nullable(),
+    location: positionSchema.nullable(),
     photoUrl: z.string().nullable(),
     hours: z.array(periodSchema),
     priceRules: z.array(priceRuleSchema),

@@ -48,7 +48,7 @@ export function CancelForm({ booking, onDone, onBack }: CancelFormProps): ReactE
       {needsReason && (
         <TextField
           label="Reason"
-          hint="The player sees this."
+          hint="Needed to cancel. The player sees it."
           value={reason}
           maxLength={MAX_BOOKING_REASON_LENGTH}
           onChangeText={setReason}
