@@ -1,6 +1,8 @@
 import { formatGames } from '@shuttle-adda/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Match } from '../src/modules/matches/matches.schemas';
+import { editDraw } from './support/draws';
+import { getSchedule } from './support/schedule';
 import {
   buildBatchHeader,
   confirmMatch,
@@ -31,6 +33,28 @@ beforeEach(async () => {
 });
 
 const reloadMatch = async ({ id }: Match) => (await server.guest.get<Match>(`/matches/${id}`)).body;
+
+describe('a match that is undone to 0–0', () => {
+  beforeEach(async () => {
+    await sendRallies(organiser, semifinal, 'A');
+  });
+
+  it('returns to the court queue', async () => {
+    await sendEvents(organiser, semifinal, [{ type: 'undo' }]);
+    const { queue } = await getSchedule(organiser, semifinal.tournamentId);
+    expect(queue.map(({ matchId }) => matchId)).toContain(semifinal.id);
+  });
+
+  it('becomes a walkover if an entry withdrew while it had a score', async () => {
+    const entryId = semifinal.entryA!;
+    await editDraw(organiser, semifinal.categoryId, { type: 'withdraw', entryId });
+    await sendEvents(organiser, semifinal, [{ type: 'undo' }]);
+    expect(await reloadMatch(semifinal)).toMatchObject({
+      status: 'walkover',
+      winner: semifinal.entryB,
+    });
+  });
+});
 
 describe('POST /matches/:id/confirm', () => {
   const postConfirmation = (lastSequence: number) =>

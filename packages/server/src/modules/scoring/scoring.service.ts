@@ -31,12 +31,14 @@ export function recordBatch(
 ): Promise<Acknowledgement> {
   const { userId, deviceId } = batch;
   const isConfirming = batch.events.some((event) => event.type === 'confirm');
+  const canResetScore = batch.events.some(({ type }) => type === 'undo' || type === 'setScore');
 
   return runInTransaction(context, async (context) => {
     // Rallies in a match that has started take no tournament lock, so courts do not block each other.
     const { tournamentId, status } = await getMatch(context, matchId);
     const isStarting = status === 'scheduled';
-    const loadTournament = isStarting || isConfirming ? lockTournament : getVisibleTournament;
+    const loadTournament =
+      isStarting || isConfirming || canResetScore ? lockTournament : getVisibleTournament;
     const tournament = await loadTournament(context, userId, tournamentId);
     const match = await lockMatch(context, matchId);
     const log = await queries.findLoggedEvents(context.db, matchId);
@@ -63,9 +65,11 @@ export function recordBatch(
     );
     await recordEventHistory(context, userId, savedMatch, newEvents);
     if (tournament.status !== 'live') await setTournamentStatus(context, tournamentId, 'live');
-    if (isConfirming) await reconcileDraw(context, match.categoryId);
+    // A match that is back at 0–0 is subject again to the absences recorded while it had a score.
+    const isReset = match.status !== 'scheduled' && savedMatch.status === 'scheduled';
+    if (isConfirming || isReset) await reconcileDraw(context, match.categoryId);
     // A match that starts without being called makes its players unavailable to the court queue.
-    if (isConfirming || (isStarting && !match.calledAt))
+    if (isConfirming || isReset || (isStarting && !match.calledAt))
       await callNextMatches(context, tournamentId);
     return { lastSequence: log.length + newEvents.length, match: savedMatch };
   });
