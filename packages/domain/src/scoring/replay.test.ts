@@ -27,6 +27,11 @@ describe('undo', () => {
     expect(replay(...toEvents('AA'), UNDO, ...toEvents('B')).games).toEqual([{ a: 1, b: 1 }]);
   });
 
+  it('does not restore a score that was set to 0–0', () => {
+    const resetEvent: ScoringEvent = { type: 'setScore', games: [{ a: 0, b: 0 }] };
+    expect(replay(...toEvents('AAB'), resetEvent).undoState).toBeNull();
+  });
+
   it('crosses a game boundary', () => {
     expect(replay(...GAME_FOR_A, ...toEvents('B'), UNDO, UNDO).games).toEqual([{ a: 20, b: 0 }]);
   });

@@ -54,8 +54,11 @@ export function applyScoringEvent(
       return applyRally(scoring, state, event.side);
     case 'undo':
       return state.undoState ?? state;
-    case 'setScore':
-      return { ...createStateAt(scoring, event.games, null), undoState: state };
+    case 'setScore': {
+      // At 0–0 the draw may replace the players, and undo must not give them the earlier score.
+      const nextState = createStateAt(scoring, event.games, null);
+      return { ...nextState, undoState: nextState.games.length > 0 ? state : null };
+    }
     case 'retire':
       return { ...createStateAt(scoring, state.games, event.side), undoState: state };
     case 'service': {
