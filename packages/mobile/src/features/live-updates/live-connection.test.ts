@@ -25,6 +25,15 @@ describe('LiveConnection', () => {
     expect(delays).toEqual([500, 1000, 2000]);
   });
 
+  it('backs off from a socket that opens and drops without a message', () => {
+    getSocket().onclose();
+    jest.advanceTimersByTime(500);
+    getSocket().onopen();
+    getSocket().onclose();
+    jest.advanceTimersByTime(499);
+    expect(MockWebSocket.instances).toHaveLength(2);
+  });
+
   it('replaces a socket that does not answer a ping', () => {
     jest.advanceTimersByTime(25_000);
     expect(MockWebSocket.instances).toHaveLength(2);

@@ -41,11 +41,12 @@ export class LiveConnection {
   private connect(): void {
     this.socket = new WebSocket(this.url);
     this.socket.onopen = () => {
-      this.failureCount = 0;
       this.recordReply();
       this.handlers.onOpen();
     };
     this.socket.onmessage = ({ data }) => {
+      // Not on open: a socket that opens and drops at once would refetch everything twice a second.
+      this.failureCount = 0;
       this.recordReply();
       if (data !== 'pong') this.handlers.onEvent(JSON.parse(data));
     };

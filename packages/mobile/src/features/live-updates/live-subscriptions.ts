@@ -1,7 +1,14 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import {
+  focusManager,
+  hashKey,
+  onlineManager,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { API_URL } from '@/api/config';
+import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent } from '@/api/schema';
 import { LiveConnection } from './live-connection';
@@ -15,6 +22,9 @@ interface Channel {
   handlers: LiveEventHandler[];
 }
 
+const REFETCH_RETRY_DELAY_MS = 15_000;
+
+const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
 const channels = new Map<string, Channel>();
 const useConnectedStore = create<Record<string, boolean>>(() => ({}));
 
@@ -37,16 +47,35 @@ function openChannel(tournamentId: string): Channel {
   return { connection, handlers };
 }
 
-/** Refetches with requests that start after this call; a first fetch in progress may be older. */
-export async function refetchFromNow(queryKey: readonly unknown[], exact = false): Promise<void> {
+function hasTransientError({ state: { error } }: Query): boolean {
+  return error !== null && !(error instanceof ApiError && error.status < 500);
+}
+
+/** No later event replaces a failed refetch, and nobody pulls to refresh a hall display. */
+function scheduleRetry(queryKey: QueryKey): void {
+  const queryHash = hashKey(queryKey);
+  clearTimeout(retryTimers.get(queryHash));
+  const timer = setTimeout(() => {
+    retryTimers.delete(queryHash);
+    void refetchFromNow(queryKey, true);
+  }, REFETCH_RETRY_DELAY_MS);
+  retryTimers.set(queryHash, timer);
+}
+
+/**
+ * Refetches with requests that start after this call; a first fetch in progress may be older. A
+ * query that fails is retried for as long as a screen shows it.
+ */
+export async function refetchFromNow(queryKey: QueryKey, exact = false): Promise<void> {
+  const filters = { queryKey, exact };
   const hasFirstFetch =
-    queryClient.isFetching({
-      queryKey,
-      exact,
-      predicate: ({ state }) => state.data === undefined,
-    }) > 0;
-  await queryClient.invalidateQueries({ queryKey, exact });
-  if (hasFirstFetch) await queryClient.invalidateQueries({ queryKey, exact });
+    queryClient.isFetching({ ...filters, predicate: ({ state }) => state.data === undefined }) > 0;
+  await queryClient.invalidateQueries(filters);
+  if (hasFirstFetch) await queryClient.invalidateQueries(filters);
+  const failedQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, type: 'active', predicate: hasTransientError });
+  for (const query of failedQueries) scheduleRetry(query.queryKey);
 }
 
 function subscribe(tournamentId: string, handler: LiveEventHandler): () => void {
@@ -78,4 +107,13 @@ export function useLiveEvents(tournamentId: string | null, handler: LiveEventHan
 
 export function useIsLiveConnected(tournamentId: string): boolean {
   return useConnectedStore((state) => state[tournamentId] ?? false);
+}
+
+/** For a query outside `getTournamentKey`, which may have missed events while the socket was down. */
+export function useRefetchOnConnect(tournamentId: string | null, queryKey: QueryKey): void {
+  const isConnected = useIsLiveConnected(tournamentId ?? '');
+  const refetchQuery = useEffectEvent(() => void refetchFromNow(queryKey));
+  useEffect(() => {
+    if (isConnected) refetchQuery();
+  }, [isConnected]);
 }

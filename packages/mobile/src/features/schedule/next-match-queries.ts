@@ -1,13 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { api, unwrap } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent, Match, PlayerTournament } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import {
   refetchFromNow,
-  useIsLiveConnected,
   useLiveEvents,
+  useRefetchOnConnect,
 } from '@/features/live-updates/live-subscriptions';
 
 const NEXT_MATCHES_KEY = ['next-matches'];
@@ -44,8 +43,5 @@ function applyNextMatchEvent(event: LiveEvent): void {
 /** Refetches the next matches on the tournament's events, and after a gap in its connection. */
 export function useNextMatchUpdates(tournamentId: string): void {
   useLiveEvents(tournamentId, applyNextMatchEvent);
-  const isConnected = useIsLiveConnected(tournamentId);
-  useEffect(() => {
-    if (isConnected) void refetchFromNow(NEXT_MATCHES_KEY);
-  }, [isConnected]);
+  useRefetchOnConnect(tournamentId, NEXT_MATCHES_KEY);
 }
