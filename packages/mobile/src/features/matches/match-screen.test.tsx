@@ -3,6 +3,7 @@ import { buildMatch, buildNamedEntry, buildTournament } from '@/tests/builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { emitLiveEvent } from '@/tests/mock-web-socket';
 import { renderScreen, signIn } from '@/tests/render-screen';
+import { buildQueuedMatch, buildSchedule } from '@/tests/schedule-builders';
 import { CorrectResultScreen } from './correct-result-screen';
 import { MatchScreen } from './match-screen';
 
@@ -37,6 +38,14 @@ describe('MatchScreen', () => {
     await emitLiveEvent({ type: 'match.updated', record });
     expect(screen.getByTestId('points-A')).toHaveTextContent('20');
     expect(screen.getByText('Match point')).toBeOnTheScreen();
+  });
+
+  it('shows the court and estimated time of a waiting match', async () => {
+    const estimate = { upNextCourtId: 'court-1', estimatedStartAt: '2027-01-10T06:10:00Z' };
+    const queue = [buildQueuedMatch('match-1', estimate)];
+    mockApi({ 'GET /tournaments/tournament-1/schedule': buildSchedule({ queue }) });
+    await openMatch(buildMatch());
+    expect(await screen.findByText('Court 1 · about 11:40 am')).toBeOnTheScreen();
   });
 
   it('marks a corrected result and a retirement', async () => {

@@ -6,6 +6,7 @@ import {
   formatTimeRange,
   hasTournamentEnded,
   isMatchResolved,
+  isMatchWaiting,
   SIDES,
 } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
@@ -14,9 +15,12 @@ import type { Match, Player } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { ListGroup, ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { refetchFromNow } from '@/features/live-updates/live-subscriptions';
+import { formatQueuedMatch } from '@/features/schedule/match-labels';
+import { useSchedule } from '@/features/schedule/schedule-queries';
 import { ShareButton } from '@/features/sharing/share-button';
 import { tournamentKeys } from '@/features/tournaments/tournament-queries';
 import type { MatchDetail } from './match-detail-queries';
@@ -63,6 +67,15 @@ function PlayerRow({ player }: { player: Player }): ReactElement {
   );
 }
 
+function StartEstimate({ match, tournament }: MatchDetail): ReactElement | null {
+  const queued = useSchedule(tournament.id).data?.queue.find(({ matchId }) => matchId === match.id);
+  const estimate = queued && formatQueuedMatch(queued, tournament);
+  if (!estimate) return null;
+  return (
+    <Notice icon="clock" title={estimate} text="Times move with the pace of play, so stay close." />
+  );
+}
+
 function MatchView(detail: MatchDetail): ReactElement {
   const { match, tournament } = detail;
   const sideNames = getSideNames(detail);
@@ -83,6 +96,9 @@ function MatchView(detail: MatchDetail): ReactElement {
         sideNames={sideNames}
         courtName={tournament.courts.find(({ id }) => id === match.courtId)?.name}
       />
+      {isMatchWaiting(match) && !hasTournamentEnded(tournament.status) && (
+        <StartEstimate {...detail} />
+      )}
       <ListGroup>
         <ListRow
           icon="trophy"
