@@ -115,10 +115,25 @@ test('draw editor', async ({ server, openApp }) => {
   await pressButton(page, 'Mark as no-show');
   await captureWhenShown(page, 'walkovers', 'draw-editor-no-show');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Options for Imran Hussain');
+  await pressButton(page, 'Move to another pool');
+  await captureWhenShown(page, 'A new pool', 'draw-editor-destination');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Add a pool');
   await captureWhenShown(page, 'Continue with', 'draw-editor-new-pool');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Lock draw');
+  await captureWhenShown(page, 'Unlock draw', 'draw-editor-locked');
   await captureFetchStates(page, 'draw-editor');
+
+  const editorPath = `/categories/${categoryId}/draw-editor`;
+  await captureWhenShown(
+    await openApp(editorPath),
+    'Sign in to continue',
+    'draw-editor-signed-out',
+  );
+  const strangerPage = await openApp(editorPath, await createUser(server));
+  await captureWhenShown(strangerPage, 'You do not have access', 'draw-editor-not-allowed');
 });
 
 test('making a knockout draw', async ({ server, openApp }) => {
@@ -128,6 +143,10 @@ test('making a knockout draw', async ({ server, openApp }) => {
   });
   await createUncheckedEntries(organiser, categories[0]!.id, NAMES);
   await captureWhenShown(await openApp(`/tournaments/${id}?tab=draw`), 'not out yet', 'draw-empty');
+  const schedulePage = await openApp(`/tournaments/${id}?tab=schedule`);
+  await captureWhenShown(schedulePage, 'No schedule yet', 'schedule-empty');
+  const deskPage = await openApp(`/tournaments/${id}/desk?tab=courts`, organiser);
+  await captureWhenShown(deskPage, 'No matches to call yet', 'desk-courts-empty');
 
   const page = await openApp(`/categories/${categories[0]!.id}/draw-editor`, organiser);
   await captureWhenShown(page, '7 entries are ready', 'draw-editor-setup');
@@ -138,4 +157,8 @@ test('making a knockout draw', async ({ server, openApp }) => {
   await captureWhenShown(page, 'Knockout after this change', 'draw-editor-generate');
   await pressButton(page, 'Save draw');
   await captureWhenShown(page, 'Quarterfinal 1', 'draw-editor-knockout');
+  await pressButton(page, 'Redraw');
+  await captureWhenShown(page, 'Draw new lots', 'draw-editor-redraw');
+  const standingsPage = await openApp(`/tournaments/${id}?tab=standings`);
+  await captureWhenShown(standingsPage, 'Knockout only', 'standings-empty');
 });

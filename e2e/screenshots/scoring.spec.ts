@@ -74,6 +74,7 @@ test('court mode', async ({ server, openApp }) => {
 
   await pressButton(page, 'More');
   await pressButton(page, /^Record a retirement/);
+  await captureState(page, 'court-mode-retiring-side');
   await pressButton(page, SIDE_B);
   await captureState(page, 'court-mode-retire');
   await pressButton(page, 'Retire');
@@ -95,9 +96,12 @@ test('court mode on two phones', async ({ server, openApp }) => {
   await captureScreen(page, 'court-mode-refused');
 
   await pressButton(page, 'Discard');
+  await captureState(page, 'court-mode-discard');
   await pressButton(page, 'Discard score');
   await getText(page, 'Take over').waitFor();
   await captureScreen(page, 'court-mode-read-only');
+  await pressButton(page, 'Take over');
+  await captureState(page, 'court-mode-take-over');
 });
 
 test('court mode without access', async ({ server, openApp }) => {
@@ -124,6 +128,10 @@ test('matches to score', async ({ server, openApp }) => {
   const emptyPage = await openApp('/me/scoring', await createUser(server));
   await getText(emptyPage, 'No matches to score').waitFor();
   await captureState(emptyPage, 'matches-to-score-empty');
+
+  const guestPage = await openApp('/me/scoring');
+  await getText(guestPage, 'Sign in to continue').waitFor();
+  await captureState(guestPage, 'matches-to-score-signed-out');
 });
 
 test('match and correction', async ({ server, openApp }) => {
@@ -144,4 +152,12 @@ test('match and correction', async ({ server, openApp }) => {
   await pressButton(page, 'Correct result');
   await getField(page, 'Reason').waitFor();
   await captureScreen(page, 'match-correction');
+  await captureFetchStates(page, 'match-correction');
+
+  const strangerPage = await openApp(
+    `/matches/${longNameMatch.id}/correct`,
+    await createUser(server),
+  );
+  await getText(strangerPage, 'You do not have access').waitFor();
+  await captureState(strangerPage, 'match-correction-not-allowed');
 });

@@ -63,6 +63,9 @@ test('schedule', async ({ server, openApp }) => {
   await captureScreen(page, 'schedule');
   await selectTab(page, 'Results');
   await captureState(page, 'schedule-results');
+  await pressButton(page, /^Your next match/);
+  await getText(page, /^Times move with the pace of play/).waitFor();
+  await captureScreen(page, 'match-waiting');
 });
 
 test('desk courts', async ({ server, openApp }) => {
@@ -85,6 +88,8 @@ test('desk courts', async ({ server, openApp }) => {
   await captureState(page, 'desk-courts-queue');
   await pressButton(page, /^3\. /);
   await captureState(page, 'desk-courts-match-menu');
+  await pressButton(page, 'Assign a court');
+  await captureState(page, 'desk-courts-assign-court');
 });
 
 test('hall display', async ({ server, openApp }) => {
