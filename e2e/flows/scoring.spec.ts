@@ -56,6 +56,32 @@ test('a paper result and the next match are scored offline', async ({ server, op
   await expect(getText(await openApp(`/matches/${matches[2]!.id}`), 'Player 1')).toBeVisible();
 });
 
+test('a listed match starts offline before court mode was opened', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  await createFinal(organiser);
+  const page = await openApp('/me/scoring', organiser);
+  await getText(page, 'Arjun R').waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+
+  await pressButton(page, /^Arjun R vs Manoj J/);
+  await addRallies(page, 'Manoj J');
+
+  await expectPoints(page, 0, 1);
+});
+
+test('the list opens offline from a link to court mode', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const page = await openApp(`/matches/${(await createFinal(organiser)).id}/court`, organiser);
+  await addRallies(page, 'Arjun R');
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+
+  await pressButton(page, 'Back');
+
+  await expect(getText(page, 'Matches to score')).toBeVisible();
+});
+
 test("a takeover refuses the first phone's unsent rallies", async ({ server, openApp }) => {
   const organiser = await createUser(server);
   const courtPath = `/matches/${(await createFinal(organiser)).id}/court`;

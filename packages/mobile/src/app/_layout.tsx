@@ -9,13 +9,17 @@ import { AppProviders } from '@/features/shell/app-providers';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
+function preloadScoringRoutes(): Promise<unknown> {
+  return Promise.all([import('./me/scoring'), import('./matches/[id]/court')]);
+}
+
 export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }} />
       <CallBanner />
-      <ScoringSync />
+      <ScoringSync preloadRoutes={preloadScoringRoutes} />
       <GameReminders />
       <PaymentResume />
     </AppProviders>

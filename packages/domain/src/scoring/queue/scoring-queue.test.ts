@@ -130,6 +130,41 @@ describe('storage', () => {
   });
 });
 
+describe('an unreadable record', () => {
+  const KEY = 'scoring-queue/v1/user-1/match-2';
+
+  it.each(['{"matchId":"mat', 'null', '{}'])(
+    'such as %s leaves the others usable',
+    async (json) => {
+      await openQueueWith(RALLY_A);
+      storedItems.set(KEY, json);
+      const queue = await openQueue();
+      expect([...queue.getSnapshot().matches.keys()]).toEqual([LOG.matchId]);
+      expect(queue.getSnapshot().hasLoadFailed).toBe(true);
+    },
+  );
+
+  it('is kept when its match is scored again', async () => {
+    storedItems.set(KEY, '{"matchId":"mat');
+    const queue = await openQueue();
+    queue.recordEvent({ ...LOG, matchId: 'match-2' }, RALLY_A);
+    await queue.waitForStorage();
+    expect([...storedItems.values()]).toContain('{"matchId":"mat');
+  });
+
+  it('is reported only once', async () => {
+    storedItems.set(KEY, '{"matchId":"mat');
+    await openQueue();
+    expect((await openQueue()).getSnapshot().hasLoadFailed).toBe(false);
+  });
+
+  it.each(['getAllKeys', 'getItem'])('is reported when %s rejects', async (methodName) => {
+    await openQueueWith(RALLY_A);
+    const queueStorage = { ...storage, [methodName]: () => Promise.reject(new Error('I/O error')) };
+    expect((await openQueue({ queueStorage })).getSnapshot().hasLoadFailed).toBe(true);
+  });
+});
+
 describe('sync', () => {
   it('sends one batch at a time', async () => {
     const queue = await openQueueWith(RALLY_A);

@@ -1,5 +1,10 @@
 import { findEventProblem } from '../event-problems';
-import { loadQueuedMatches, writeQueuedMatch, type QueueStorage } from './queue-storage';
+import {
+  loadQueuedMatches,
+  writeQueuedMatch,
+  type QueueStorage,
+  type StoredQueue,
+} from './queue-storage';
 import { sendBatch, type QueueTransport } from './queue-transport';
 import {
   acknowledgeBatch,
@@ -20,8 +25,7 @@ export interface ScoringQueueOptions {
   getNowMs: () => number;
 }
 
-export interface QueueSnapshot {
-  matches: ReadonlyMap<string, QueuedMatch>;
+export interface QueueSnapshot extends StoredQueue {
   /** The last attempt to send got no answer from the server. */
   hasSendFailed: boolean;
   /** The last write to storage failed, so unsent events would not survive a restart. */
@@ -37,9 +41,9 @@ export class ScoringQueue {
 
   private constructor(
     private readonly options: ScoringQueueOptions,
-    matches: Map<string, QueuedMatch>,
+    storedQueue: StoredQueue,
   ) {
-    this.snapshot = { matches, hasSendFailed: false, hasStorageFailed: false };
+    this.snapshot = { ...storedQueue, hasSendFailed: false, hasStorageFailed: false };
   }
 
   static async open(options: ScoringQueueOptions): Promise<ScoringQueue> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, layout, radius, spacing } from '@/theme';
 
 interface CourtButtonProps {
   title: string;
@@ -10,11 +10,13 @@ interface CourtButtonProps {
   onPress: () => void;
   isPrimary?: boolean;
   isDisabled?: boolean;
+  /** Leaves room for a longer neighbour. A screen reader still says `title`. */
+  isTitleHidden?: boolean;
 }
 
 /** Court mode is dark in both colour schemes, so it cannot use the themed button. */
 export function CourtButton(props: CourtButtonProps): ReactElement {
-  const { title, icon, onPress, isPrimary, isDisabled } = props;
+  const { title, icon, onPress, isPrimary, isDisabled, isTitleHidden } = props;
   const styles = useStyles();
   const color = isPrimary ? 'ink' : 'onCourt';
   return (
@@ -25,9 +27,11 @@ export function CourtButton(props: CourtButtonProps): ReactElement {
       style={[styles.button, isPrimary && styles.primary, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text variant="button" color={color} align="center" maxFontSizeMultiplier={1.3}>
-        {title}
-      </Text>
+      {!isTitleHidden && (
+        <Text variant="button" color={color} align="center" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -36,6 +40,7 @@ const useStyles = createStyles((colors) => ({
   button: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: layout.touchTarget,
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',

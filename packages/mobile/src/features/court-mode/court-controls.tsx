@@ -97,7 +97,12 @@ export function CourtControls(props: CourtControlsProps): ReactElement {
           onPress={props.onSwapEnds}
         />
       )}
-      <CourtButton icon="more" title="More" onPress={props.onOpenMenu} />
+      <CourtButton
+        icon="more"
+        title="More"
+        isTitleHidden={status === 'pendingConfirm'}
+        onPress={props.onOpenMenu}
+      />
     </Row>
   );
 }

@@ -20,6 +20,7 @@ import {
 } from '@/tests/court-mode-helpers';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { buildScoresheet } from '@/tests/scoring-builders';
+import { CourtButton } from './court-button';
 import { MatchesToScoreScreen } from './matches-to-score-screen';
 
 jest.mock('@/platform/haptics', () => ({
@@ -27,6 +28,10 @@ jest.mock('@/platform/haptics', () => ({
   playSuccessHaptic: jest.fn(),
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+// The real component, with a count of its renders.
+jest.mock('./court-button', () => ({
+  CourtButton: jest.fn(jest.requireActual('./court-button').CourtButton),
+}));
 
 const DOUBLES_NAMES = { A: ['Arjun R', 'Kiran S'], B: ['Manoj J', 'Tarun D'] };
 
@@ -74,6 +79,14 @@ describe('scoring', () => {
     await addRallies('Arjun', 3);
     expect(renderCount).toBeGreaterThan(0);
     expect(useKeepAwake).toHaveBeenCalledTimes(renderCount);
+  });
+
+  it('does not re-render the controls for a rally', async () => {
+    await openCourt({ events: [buildSetScore([3, 2])] });
+    await advanceTime(100);
+    jest.mocked(CourtButton).mockClear();
+    await addRallies('Arjun', 3);
+    expect(CourtButton).not.toHaveBeenCalled();
   });
 
   it('shows game point and match point', async () => {

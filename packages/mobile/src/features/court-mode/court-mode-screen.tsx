@@ -9,7 +9,11 @@ import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { StateMessage } from '@/components/state-message';
-import { refetchFromNow, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import {
+  refetchFromNow,
+  useLiveEvents,
+  useRefetchOnConnect,
+} from '@/features/live-updates/live-subscriptions';
 import { CourtView } from './court-view';
 import { getAcknowledgedVersion } from './queue-transport';
 import { RefusedEventsView } from './refused-events-view';
@@ -60,7 +64,9 @@ function SignedInCourtMode({ matchId }: { matchId: string }): ReactElement {
   const query = useScoresheet(matchId);
   const hasLostAccess = isAccessRefusal(query.error);
   const scoresheet = hasLostAccess ? undefined : query.data;
-  useLiveEvents(scoresheet?.match.tournamentId ?? null, applyScoresheetEvent);
+  const tournamentId = scoresheet?.match.tournamentId ?? null;
+  useLiveEvents(tournamentId, applyScoresheetEvent);
+  useRefetchOnConnect(tournamentId, scoresheetKeys.detail(matchId));
 
   const { isQueueOpen, refusedMatch, fallbackLog } = useScoringStore(
     useShallow(({ queue, matches }) => {

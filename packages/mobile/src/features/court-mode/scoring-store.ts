@@ -20,6 +20,7 @@ interface ScoringState extends QueueSnapshot {
 export const useScoringStore = create<ScoringState>(() => ({
   queue: null,
   matches: new Map(),
+  hasLoadFailed: false,
   hasSendFailed: false,
   hasStorageFailed: false,
 }));

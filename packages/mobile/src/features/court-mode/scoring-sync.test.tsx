@@ -1,10 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { queryClient } from '@/api/query-client';
+import { useSessionStore } from '@/api/session-store';
 import { buildMatch, buildPage } from '@/tests/builders';
 import {
   ACKNOWLEDGEMENT,
   addRallies,
+  advanceTime,
   buildSetScore,
   COURT_MODE,
   getRallyButton,
@@ -18,10 +22,11 @@ import {
   setUpCourtMode,
 } from '@/tests/court-mode-helpers';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
-import { emitLiveEvent } from '@/tests/mock-web-socket';
+import { emitLiveEvent, MockWebSocket } from '@/tests/mock-web-socket';
 import { signIn } from '@/tests/render-screen';
 import { buildScoresheet } from '@/tests/scoring-builders';
 import { MatchesToScoreScreen } from './matches-to-score-screen';
+import { scoresheetKeys } from './scoresheet-queries';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -79,6 +84,33 @@ describe('offline', () => {
     await addRallies('Manoj');
     expect(getScore()).toBe('0–1');
   });
+
+  it('caches a match that is assigned while court mode is open', async () => {
+    renderWithSync(null);
+    act(() => router.push('/matches/match-2/court'));
+    await advanceTime(100);
+    mockApi({ 'GET /me/scoresheets': buildPage([buildScoresheet()]) });
+    await advanceTime(30_000);
+    expect(queryClient.getQueryData(scoresheetKeys.detail('match-1'))).toBeDefined();
+  });
+});
+
+describe('a corrupt stored record', () => {
+  beforeEach(() => {
+    const { cachedUserId } = useSessionStore.getState();
+    return AsyncStorage.setItem(`scoring-queue/v1/${cachedUserId}/match-1`, '{"matchId":"mat');
+  });
+
+  it('leaves court mode to continue from the official score', async () => {
+    await openCourt({ events: [buildSetScore([7, 4])] });
+    await addRallies('Manoj');
+    expect(getScore()).toBe('7–5');
+  });
+
+  it('is reported to the scorer', async () => {
+    await openCourt();
+    expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
+  });
 });
 
 describe('another device', () => {
@@ -89,6 +121,13 @@ describe('another device', () => {
     await emitLiveEvent({ type: 'match.updated', record: match });
     await screen.findByText('Another phone is scoring this match');
     expect(getRallyButton('Arjun')).toBeDisabled();
+  });
+
+  it('makes this one read-only when it took over while the socket was down', async () => {
+    await openCourt();
+    mockApi({ [SCORESHEET]: buildScoresheet({ isScoredElsewhere: true }) });
+    act(() => MockWebSocket.instances.at(-1).onopen());
+    expect(await screen.findByText('Another phone is scoring this match')).toBeOnTheScreen();
   });
 
   it('can be taken over from', async () => {

@@ -42,17 +42,39 @@ function useRefusalToast(): void {
   }, [refusedMatchIds]);
 }
 
-function SignedInSync(): null {
-  useScoresheets({ isPolling: false });
+function useLoadFailureToast(): void {
+  const hasLoadFailed = useScoringStore((store) => store.hasLoadFailed);
+  useEffect(() => {
+    if (hasLoadFailed) {
+      showErrorToast('A score saved on this phone could not be read. Check it with the players.');
+    }
+  }, [hasLoadFailed]);
+}
+
+interface ScoringSyncProps {
+  /** Loads the code of the scoring routes, which a browser otherwise fetches on navigation. */
+  preloadRoutes?: () => Promise<unknown>;
+}
+
+function SignedInSync({ preloadRoutes }: ScoringSyncProps): null {
+  // The next match is often assigned during this one, and must be cached before the network fails.
+  const isInCourtMode = usePathname().endsWith('/court');
+  const hasMatches = Boolean(useScoresheets({ isPolling: isInCourtMode }).data?.length);
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    // After a failure, the next reconnection or navigation loads the code.
+    if (hasMatches && isOnline) preloadRoutes?.().catch(() => undefined);
+  }, [hasMatches, isOnline, preloadRoutes]);
+  useLoadFailureToast();
   useQueueRetries();
   useRefusalToast();
   return null;
 }
 
 /** Keeps assigned matches cached and sends queued events, whichever screen is open. */
-export function ScoringSync(): ReactElement | null {
+export function ScoringSync(props: ScoringSyncProps): ReactElement | null {
   // This id outlasts an expired session, so the queue stays open until its owner signs in again.
   const userId = useSessionStore((state) => state.cachedUserId);
   useEffect(() => (userId ? openScoringQueue(userId) : undefined), [userId]);
-  return useIsSignedIn() ? <SignedInSync /> : null;
+  return useIsSignedIn() ? <SignedInSync {...props} /> : null;
 }
