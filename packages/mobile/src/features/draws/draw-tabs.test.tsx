@@ -166,6 +166,13 @@ describe('PodiumTab', () => {
     expect(await screen.findByText('Champion')).toBeOnTheScreen();
     expect(screen.getAllByText('Joint third')).toHaveLength(2);
   });
+
+  it('has no third step in a draw without semifinals', async () => {
+    const draw = playMatches(buildDraw(2, 'knockout'), [[1, 2]]);
+    renderScreen(<PodiumTab tournament={mockDrawApi(draw)} />);
+    expect(await screen.findByText('2', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText('3', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 describe('DeskDrawsTab', () => {

@@ -52,12 +52,14 @@ type PodiumStepsProps = Record<'first' | 'second' | 'third', NamedEntry[]> & {
 
 /** Decorative: the list below it gives the same places to a screen reader. */
 export function PodiumSteps({ first, second, third, isComplete }: PodiumStepsProps): ReactElement {
+  // A draw without semifinals, such as one with a single pool, has no third rank.
+  const hasThirdStep = third.length > 0 || !isComplete;
   return (
     <HeroCard contentStyle={useStyles().content}>
       <Row align="flex-end" aria-hidden>
         <Step rank={2} entries={second} isComplete={isComplete} />
         <Step rank={1} entries={first} isComplete={isComplete} />
-        <Step rank={3} entries={third} isComplete={isComplete} />
+        {hasThirdStep && <Step rank={3} entries={third} isComplete={isComplete} />}
       </Row>
     </HeroCard>
   );
