@@ -149,3 +149,19 @@ test('the deletion URL leads a guest through sign-in to the confirmation', async
   await signInWithPasscode(page, user.username);
   await expect(getText(page, `You are deleting @${user.username}.`)).toBeVisible();
 });
+
+test('browser Back from sign-in returns to a linked form with its input', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createUser(server);
+  const page = await openApp('/settings/profile', user);
+  await getField(page, 'Name').fill('Omkar Lad');
+  await requireSuccess(user.post('/auth/sign-out'));
+  await pressButton(page, 'Save profile');
+  await expect(page).toHaveURL(/\/sign-in$/);
+
+  await page.goBack();
+  await expect(getField(page, 'Name')).toHaveValue('Omkar Lad');
+  await expect(page.getByText('Discard your changes?')).toHaveCount(0);
+});

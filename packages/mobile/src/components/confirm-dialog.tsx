@@ -33,6 +33,17 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   );
 }
 
+/** Asks whether unsaved input may be lost. */
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmTitle: 'Discard',
+    cancelTitle: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
 export function ConfirmDialogHost(): ReactElement | null {
   const styles = useStyles();
   const pending = useConfirmationStore((state) => state.pending);

@@ -2,23 +2,17 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ContextType, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/platform/use-hardware-back';
 import { createStyles, radius, spacing } from '@/theme';
-import { SheetHeader, TextInputContext, useCloseOnBlur, type SheetProps } from './sheet-parts';
+import { SheetHeader, TextInputContext, useCloseOnBlur, useCloseRequest, type SheetProps } from './sheet-parts';
+import { SheetTextInput } from './sheet-text-input';
 
 const TALL_SNAP_POINTS = ['90%'];
-// The library types its ref as gesture-handler's TextInput, which forwards to the same instance.
-const SheetTextInput = BottomSheetTextInput as ContextType<typeof TextInputContext>;
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
-}
 
 /** The content renders at the root, outside the screen's React contexts. */
 export function Sheet({
@@ -27,21 +21,26 @@ export function Sheet({
   onClose,
   footer,
   isTall,
+  hasUnsavedInput,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
+  const requestClose = useCloseRequest(onClose, hasUnsavedInput);
   useCloseOnBlur(onClose);
-  useHardwareBack(onClose);
+  useHardwareBack(requestClose);
 
   useEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
     isMounted.current = true;
     return () => {
       isMounted.current = false;
+      // Unmounting alone leaves the modal in its portal if it has not started to slide in.
+      sheet?.dismiss();
     };
   }, []);
 
@@ -49,6 +48,20 @@ export function Sheet({
   function handleDismiss(): void {
     if (isMounted.current) onClose();
   }
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        // Snapping to index 0 keeps the sheet open while the user answers.
+        pressBehavior={hasUnsavedInput ? 0 : 'close'}
+        onPress={hasUnsavedInput ? requestClose : undefined}
+      />
+    ),
+    [hasUnsavedInput, requestClose],
+  );
 
   return (
     <BottomSheetModal
@@ -60,7 +73,8 @@ export function Sheet({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -69,7 +83,7 @@ export function Sheet({
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <TextInputContext value={SheetTextInput}>
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
           {children}
           {footer}
         </TextInputContext>

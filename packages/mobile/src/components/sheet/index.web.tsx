@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyles, radius, spacing, useIsWide } from '@/theme';
-import { SheetHeader, useCloseOnBlur, type SheetProps } from './sheet-parts';
+import { SheetHeader, useCloseOnBlur, useCloseRequest, type SheetProps } from './sheet-parts';
 
 /** Sits at the bottom of a narrow window, and is a centred dialog in a wide one. */
 export function Sheet({
@@ -10,18 +10,20 @@ export function Sheet({
   onClose,
   footer,
   isTall,
+  hasUnsavedInput,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
+  const requestClose = useCloseRequest(onClose, hasUnsavedInput);
   useCloseOnBlur(onClose);
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={requestClose}>
       <View style={[styles.backdrop, isWide && styles.wideBackdrop]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={requestClose} />
         <View style={[styles.sheet, isWide && styles.wideSheet, isTall && styles.tall]}>
           <View style={styles.section}>
-            <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+            <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
           </View>
           <ScrollView contentContainerStyle={styles.section}>{children}</ScrollView>
           {footer && <View style={styles.section}>{footer}</View>}

@@ -8,7 +8,9 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useStableCallback } from '@/platform/use-stable-callback';
 import { spacing } from '@/theme';
+import { confirmDiscard } from '../confirm-dialog';
 import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
@@ -21,6 +23,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Takes most of the screen whatever its content, for search results that change in length. */
   isTall?: boolean;
+  /** Asks before the user closes the sheet, and turns off swiping it down. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 }
 
@@ -34,6 +38,13 @@ export function useCloseOnBlur(onClose: () => void): void {
   useEffect(() => {
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
+}
+
+/** Returns the handler for the user's ways of closing a sheet. */
+export function useCloseRequest(onClose: () => void, hasUnsavedInput = false): () => void {
+  return useStableCallback(async () => {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  });
 }
 
 export function SheetHeader({

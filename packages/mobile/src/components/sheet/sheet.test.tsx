@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { press } from '@/tests/interactions';
+import { renderScreen } from '@/tests/render-screen';
+import { TextField } from '../form/text-field';
+import { MenuSheet } from '../menu-sheet';
+import { Sheet } from '.';
+
+// The library's mock has no portal, which is what these tests are about.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet'));
+
+function SheetsScreen() {
+  const [openSheet, setOpenSheet] = useState<'menu' | 'form' | null>('menu');
+  const [text, setText] = useState('');
+  const close = () => setOpenSheet(null);
+  return (
+    <>
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title="Menu"
+          items={[{ title: 'Edit', onPress: () => setOpenSheet('form') }]}
+          onClose={close}
+        />
+      )}
+      {openSheet === 'form' && (
+        <Sheet title="Form" hasUnsavedInput={text !== ''} onClose={close}>
+          <TextField
+            label="Digits"
+            value={text}
+            onChangeText={(nextText) => setText(nextText.replace(/\D/g, ''))}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+async function openForm() {
+  renderScreen(<SheetsScreen />);
+  await press('Edit');
+  return screen.findByLabelText('Digits');
+}
+
+describe('Sheet', () => {
+  it('leaves the screen when it is closed before it has slid in', async () => {
+    renderScreen(<SheetsScreen />);
+    await press('Close');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.queryByText('Menu')).toBeNull();
+  });
+
+  it('stays open when it replaces another sheet', async () => {
+    await openForm();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText('Form')).toBeOnTheScreen();
+    expect(screen.queryByText('Menu')).toBeNull();
+  });
+
+  it('shows typed text before the screen has passed it back', async () => {
+    const field = await openForm();
+    const renderedValues: unknown[] = [];
+    const { render } = TextInput.prototype;
+    const spy = jest.spyOn(TextInput.prototype, 'render').mockImplementation(function (
+      this: TextInput,
+    ) {
+      renderedValues.push(this.props.value);
+      return render.call(this);
+    });
+    fireEvent.changeText(field, '4a');
+    spy.mockRestore();
+    expect([...new Set(renderedValues)]).toEqual(['4a', '4']);
+  });
+
+  it('asks before closing discards typed text', async () => {
+    fireEvent.changeText(await openForm(), '4');
+    await press('Close');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Digits')).toHaveDisplayValue('4');
+  });
+
+  it('closes once the user discards typed text', async () => {
+    fireEvent.changeText(await openForm(), '4');
+    await press('Close');
+    await press('Discard');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.queryByText('Form')).toBeNull();
+  });
+
+  it('removes typed text that the screen rejects', async () => {
+    fireEvent.changeText(await openForm(), 'a');
+    expect(screen.getByLabelText('Digits')).toHaveDisplayValue('');
+  });
+});
