@@ -10,6 +10,7 @@ import {
 } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useStableCallback } from '@/platform/use-stable-callback';
 import { useColors } from '@/theme';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
@@ -34,25 +35,28 @@ interface SystemPickerProps {
   onClose: () => void;
 }
 
-/** Android shows its own dialog. The iOS picker is a plain view, so it goes in a sheet. */
-function SystemPicker({ title, options, onPick, onClose }: SystemPickerProps): ReactElement {
+const PICKER_PROPS = { timeZoneName: 'Asia/Kolkata', testID: 'system-picker' };
+
+/** A changed handler or value reopens the dialog and resets its selection, so all stay the same. */
+function AndroidPicker({ options, onPick, onClose }: SystemPickerProps): ReactElement {
+  const [initialValue] = useState(options.value);
+  const handleValueChange = useStableCallback((_event: unknown, instant: Date) => onPick(instant));
+  const handleDismiss = useStableCallback(onClose);
+  return (
+    <DateTimePicker
+      {...PICKER_PROPS}
+      {...options}
+      value={initialValue}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
+    />
+  );
+}
+
+/** The iOS picker is a plain view, so it goes in a sheet. */
+function IosPicker({ title, options, onPick, onClose }: SystemPickerProps): ReactElement {
   const [draft, setDraft] = useState(options.value);
   const { primary } = useColors();
-  const pickerProps = {
-    ...options,
-    value: draft,
-    timeZoneName: 'Asia/Kolkata',
-    testID: 'system-picker',
-  };
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, instant) => onPick(instant)}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <Sheet
       title={title}
@@ -60,7 +64,9 @@ function SystemPicker({ title, options, onPick, onClose }: SystemPickerProps): R
       footer={<Button title="Done" onPress={() => onPick(draft)} />}
     >
       <DateTimePicker
-        {...pickerProps}
+        {...PICKER_PROPS}
+        {...options}
+        value={draft}
         display={options.mode === 'date' ? 'inline' : 'spinner'}
         accentColor={primary}
         style={{ alignSelf: 'center' }}
@@ -69,6 +75,8 @@ function SystemPicker({ title, options, onPick, onClose }: SystemPickerProps): R
     </Sheet>
   );
 }
+
+const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
 
 type SystemPickerFieldProps = FieldProps &
   Pick<SystemPickerProps, 'options' | 'onPick'> & { valueText: string | null };

@@ -49,6 +49,7 @@ export function TextBox({
       <Input
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={2}
         cursorColor={colors.primary}
         style={[styles.input, props.multiline && styles.multiline, style]}
         onFocus={(event) => {

@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { useNow } from '@/platform/use-now';
+import { pickTime, press } from '@/tests/interactions';
+import { renderScreen } from '@/tests/render-screen';
+import { DateField, TimeField } from './date-time-fields';
+
+function RerenderingField({ onChange }: { onChange: (date: string) => void }) {
+  useNow(1000);
+  return <DateField label="Date" value="" onChange={(date) => onChange(date)} />;
+}
+
+describe('the system pickers', () => {
+  it('give the time in India, whatever the zone of the phone', async () => {
+    const onChange = jest.fn();
+    renderScreen(<TimeField label="Start" value="" onChange={onChange} />);
+    await pickTime('Start: Choose', '00:30');
+    expect(onChange).toHaveBeenCalledWith('00:30');
+  });
+
+  it('give the date in India after the screen has rendered again', async () => {
+    const onChange = jest.fn();
+    renderScreen(<RerenderingField onChange={onChange} />);
+    await press('Date: Choose');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, new Date('2027-01-15T23:30Z'));
+    if (Platform.OS === 'ios') await press('Done');
+    expect(onChange).toHaveBeenCalledWith('2027-01-16');
+  });
+
+  if (Platform.OS === 'android') {
+    it('keep the props whose change would reopen the Android dialog', async () => {
+      renderScreen(<RerenderingField onChange={jest.fn()} />);
+      await press('Date: Choose');
+      const { value, onValueChange, onDismiss } = screen.getByTestId('system-picker').props;
+      await act(() => jest.advanceTimersByTimeAsync(1000));
+      expect(screen.getByTestId('system-picker').props).toEqual(
+        expect.objectContaining({ value, onValueChange, onDismiss }),
+      );
+    });
+  }
+});
