@@ -7,7 +7,10 @@ import { API_URL } from './config';
 // Hall Wi-Fi is often connected without working, so "online" means that our server answers.
 NetInfo.configure({
   reachabilityUrl: `${API_URL}/health`,
-  reachabilityTest: async (response) => response.ok,
+  async reachabilityTest(response) {
+    onlineManager.setOnline(response.ok);
+    return response.ok;
+  },
   reachabilityShortTimeout: 3000,
   reachabilityRequestTimeout: 10_000,
   useNativeReachability: false,
@@ -15,16 +18,18 @@ NetInfo.configure({
 
 onlineManager.setEventListener((setOnline) =>
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Null means that a check is in progress.
-    if (isConnected === false) setOnline(false);
-    else if (isInternetReachable !== null) setOnline(isInternetReachable);
+    // On Android these events also carry the system's own verdict, whatever the configuration.
+    // Each one starts a check, and only `reachabilityTest` puts the app back online.
+    if (isConnected === false || isInternetReachable === false) setOnline(false);
   }),
 );
 
 focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) =>
-    setFocused(state === 'active'),
-  );
+  const subscription = AppState.addEventListener('change', (state) => {
+    setFocused(state === 'active');
+    // iOS reports no network change that happened in the background.
+    if (state === 'active') recheckConnectivity();
+  });
   return () => subscription.remove();
 });
 
