@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { showErrorToast } from '@/platform/toast';
+import { serializeCache } from './cache-serializer';
 import { ApiError, getErrorMessage, isSignInRequired } from './errors';
 import { openSignIn } from './sign-in-guard';
 
@@ -51,5 +52,6 @@ export const queryPersister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'query-cache',
   throttleTime: 2000,
+  serialize: serializeCache,
   retry: removeOldestQuery,
 });

@@ -8,7 +8,9 @@ import { CACHE_LIFETIME_MS, queryClient, queryPersister } from './query-client';
 
 /** A query whose refetch failed still has data, which is what an offline start needs. */
 function shouldPersistQuery({ state, meta }: Query): boolean {
-  return state.data !== undefined && !meta?.isTransient && !isAccessRefusal(state.error);
+  // `maxAge` applies to the cache as a whole, which every write renews.
+  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
+  return state.data !== undefined && isRecent && !meta?.isTransient && !isAccessRefusal(state.error);
 }
 
 const persistOptions = {

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@shuttle-adda/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setItem } from 'expo-secure-store';
 import { queryClient } from '@/api/query-client';
@@ -39,6 +41,17 @@ describe('the query cache', () => {
     await cacheTournamentList();
     restartApp();
     expect(await screen.findByText('Deccan Open')).toBeOnTheScreen();
+  });
+
+  it('drops a read after 7 days, although the app was used meanwhile', async () => {
+    renderScreen(<NotFoundScreen />);
+    await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+    queryClient.setQueryData(['old'], 'old read', { updatedAt: Date.now() - 8 * DAY_MS });
+    queryClient.setQueryData(['new'], 'new read');
+    await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+    const storedCache = await AsyncStorage.getItem('query-cache');
+    expect(storedCache).toContain('new read');
+    expect(storedCache).not.toContain('old read');
   });
 
   it('is cleared by sign-out', async () => {
