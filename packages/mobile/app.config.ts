@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'in.shuttleadda.app';
 const BRAND_COLOR = '#0F766E';
@@ -31,11 +32,17 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Sheets, form steps and the leave guard depend on BackHandler.
+    predictiveBackGestureEnabled: false,
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Libraries of expo-secure-store and expo-notifications add these; the app uses none.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
     intentFilters: linkHost
       ? [
@@ -97,4 +104,9 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
 
-export default config;
+// expo-notifications always adds the push entitlement, which local reminders do not need. Mods run
+// in reverse order of registration, so this one runs after those of `plugins`.
+export default withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults['aps-environment'];
+  return entitlementsConfig;
+});
