@@ -22,6 +22,11 @@ const CREDITS_BY_SECTION = {
   Maps: [
     { title: '© Mapbox', subtitle: 'Map tiles', url: 'https://www.mapbox.com/about/maps/' },
     {
+      title: 'Mapbox logo',
+      subtitle: 'From Mapbox GL JS 1.13, © 2020 Mapbox, under the BSD 3-Clause License',
+      url: 'https://github.com/mapbox/mapbox-gl-js/blob/v1.13.3/LICENSE.txt',
+    },
+    {
       title: '© OpenStreetMap contributors',
       subtitle: 'Map data, under the Open Database License',
       url: 'https://www.openstreetmap.org/copyright',

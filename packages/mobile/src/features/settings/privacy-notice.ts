@@ -31,7 +31,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     title: 'Location and camera',
     paragraphs: [
       'If you share your location, it is sent to our server to sort games and courts by distance. It is never stored or logged. The pin of a venue that you list is stored and public.',
-      'The camera only reads players’ passes at check-in, and no picture is kept.',
+      'The camera only reads players’ passes at check-in, and no picture is kept. On Android, Google’s barcode software reads them on the phone and may send Google figures about how well it runs.',
     ],
   },
   {
@@ -39,7 +39,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     title: 'Other companies',
     paragraphs: [
       'An email service delivers your codes. Google knows when you sign in with it. Mapbox sees your network address and the area that you view on a map, and on a phone the map is drawn by Google’s or Apple’s map software.',
-      'There are no ads, analytics or push service in the app.',
+      'We use no ads, analytics or push service.',
     ],
   },
   {
@@ -47,6 +47,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     title: 'On your device',
     paragraphs: [
       'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both. Scores that you record, and a payment reference that you type, stay on the device until they are sent.',
+      'The city that you chose, your settings for location and reminders, and a random id stay after you sign out. That id is sent with your scores, so that one device scores a match at a time.',
     ],
   },
   {
