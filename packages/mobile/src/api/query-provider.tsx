@@ -10,7 +10,9 @@ import { CACHE_LIFETIME_MS, queryClient, queryPersister } from './query-client';
 function shouldPersistQuery({ state, meta }: Query): boolean {
   // `maxAge` applies to the cache as a whole, which every write renews.
   const isRecent = Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS;
-  return state.data !== undefined && isRecent && !meta?.isTransient && !isAccessRefusal(state.error);
+  return (
+    state.data !== undefined && isRecent && !meta?.isTransient && !isAccessRefusal(state.error)
+  );
 }
 
 const persistOptions = {

@@ -1,10 +1,17 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ApiError, getErrorMessage, NetworkError } from '@/api/errors';
 import { openSignIn } from '@/api/sign-in-guard';
 import { StateMessage } from './state-message';
 
-const HOME_ACTION = { title: 'Go to Play', onPress: () => router.dismissTo('/') };
+/** Only a stack handles `dismissTo`, so a tab navigates instead. */
+function useHomeAction(): { title: string; onPress: () => void } {
+  const isTab = useSegments()[0] === '(tabs)';
+  return {
+    title: 'Go to Play',
+    onPress: () => (isTab ? router.navigate('/') : router.dismissTo('/')),
+  };
+}
 
 export function SignedOutState({ message }: { message: string }): ReactElement {
   return (
@@ -24,7 +31,7 @@ export function NotAllowedState({ message }: { message: string }): ReactElement 
       tone="warning"
       title="You do not have access"
       message={message}
-      action={HOME_ACTION}
+      action={useHomeAction()}
     />
   );
 }
@@ -36,7 +43,7 @@ export function NotFoundState({ message }: { message: string }): ReactElement {
       tone="neutral"
       title="Not found"
       message={`${message} It may have been removed.`}
-      action={HOME_ACTION}
+      action={useHomeAction()}
     />
   );
 }

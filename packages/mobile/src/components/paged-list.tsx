@@ -35,7 +35,7 @@ export function PagedList<Item>({
           {() => empty}
         </QueryState>
       }
-      footer={query.hasNextPage ? nextPageFooter : footer}
+      footer={query.hasNextPage && !query.isPaused ? nextPageFooter : footer}
       onEndReached={query.hasNextPage ? loadNextPage : undefined}
       onRefresh={onRefresh}
       {...props}

@@ -25,16 +25,13 @@ export function ScreenHeader({
   onBack,
   actions,
 }: ScreenHeaderProps): ReactElement {
-  useHardwareBack(onBack);
+  // Without this, Android's back button closes the app on a screen that a link opened.
+  const handleBack = onBack ?? (parentHref ? () => goBack(parentHref) : undefined);
+  useHardwareBack(handleBack);
   return (
     <Row gap="xs" style={[styles.header, parentHref !== undefined && styles.withBack]}>
-      {parentHref && (
-        <IconButton
-          icon="back"
-          label="Back"
-          color="text"
-          onPress={onBack ?? (() => goBack(parentHref))}
-        />
+      {parentHref && handleBack && (
+        <IconButton icon="back" label="Back" color="text" onPress={handleBack} />
       )}
       <Column gap="none" isFlexible>
         <Text

@@ -23,7 +23,12 @@ describe('the system pickers', () => {
     renderScreen(<RerenderingField onChange={onChange} />);
     await press('Date: Choose');
     await act(() => jest.advanceTimersByTimeAsync(1000));
-    fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, new Date('2027-01-15T23:30Z'));
+    fireEvent(
+      screen.getByTestId('system-picker'),
+      'valueChange',
+      {},
+      new Date('2027-01-15T23:30Z'),
+    );
     if (Platform.OS === 'ios') await press('Done');
     expect(onChange).toHaveBeenCalledWith('2027-01-16');
   });

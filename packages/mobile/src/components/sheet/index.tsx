@@ -9,7 +9,13 @@ import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/platform/use-hardware-back';
 import { createStyles, radius, spacing } from '@/theme';
-import { SheetHeader, TextInputContext, useCloseOnBlur, useCloseRequest, type SheetProps } from './sheet-parts';
+import {
+  SheetHeader,
+  TextInputContext,
+  useCloseOnBlur,
+  useCloseRequest,
+  type SheetProps,
+} from './sheet-parts';
 import { SheetTextInput } from './sheet-text-input';
 
 const TALL_SNAP_POINTS = ['90%'];

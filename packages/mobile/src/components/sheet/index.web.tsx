@@ -20,7 +20,12 @@ export function Sheet({
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={requestClose}>
       <View style={[styles.backdrop, isWide && styles.wideBackdrop]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={requestClose} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={requestClose}
+        />
         <View style={[styles.sheet, isWide && styles.wideSheet, isTall && styles.tall]}>
           <View style={styles.section}>
             <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />

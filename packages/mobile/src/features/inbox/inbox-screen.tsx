@@ -46,7 +46,7 @@ function InboxList(): ReactElement {
           icon="bell"
           title="Nothing here yet"
           message="News about your entries, draws, games and bookings arrives here."
-          action={{ title: 'Find a tournament', onPress: () => router.navigate('/tournaments') }}
+          action={{ title: 'Find a tournament', onPress: () => router.dismissTo('/tournaments') }}
         />
       }
     />

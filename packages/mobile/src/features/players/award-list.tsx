@@ -62,7 +62,7 @@ export function AwardList({
       message="Points come from Advanced, Open and Elite categories, and count for 12 months."
       action={
         isOwn
-          ? { title: 'Find a tournament', onPress: () => router.navigate('/tournaments') }
+          ? { title: 'Find a tournament', onPress: () => router.dismissTo('/tournaments') }
           : undefined
       }
     />

@@ -5,6 +5,7 @@ import { useAccountQuery } from '@/api/account';
 import { api, unwrap } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import type { OwnRank, RankingRow } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session-store';
 
 /**
  * A tab stays mounted, so its queries are enabled on focus in order to refetch on return. They wait
@@ -24,7 +25,8 @@ export function useRankings(board: RankingBoard): PagedQuery<RankingRow> {
   });
 }
 
-export function useOwnRank(board: RankingBoard, isSignedIn: boolean): UseQueryResult<OwnRank> {
+export function useOwnRank(board: RankingBoard): UseQueryResult<OwnRank> {
+  const isSignedIn = useIsSignedIn();
   return useQuery({
     queryKey: ['rankings', 'own', board],
     queryFn: () => unwrap(api.GET('/me/rank', { params: { query: board } })),

@@ -27,7 +27,7 @@ export function RankingsScreen(): ReactElement {
   const [selection, setSelection] = useBoardSelection();
   const board = toBoard(selection);
   const rankingsQuery = useRankings(board);
-  const ownRankQuery = useOwnRank(board, isSignedIn);
+  const ownRankQuery = useOwnRank(board);
   const topRows = rankingsQuery.data?.slice(0, TOP_ROW_COUNT) ?? [];
   const otherRows = rankingsQuery.data?.slice(TOP_ROW_COUNT);
   const hasRows = topRows.length > 0;
