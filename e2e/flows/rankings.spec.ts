@@ -20,6 +20,7 @@ test('a finished tournament puts its players in the rankings', async ({ server, 
   const { tournament, matches } = await createKnockout(organiser, [[winner], [runnerUp]]);
   const final = matches[0]!;
   await acceptInvitation(winner, final.entryA!);
+  await acceptInvitation(runnerUp, final.entryB!);
   await playMatch(organiser, final, 'A');
 
   const ownPage = await openApp('/rankings', runnerUp);

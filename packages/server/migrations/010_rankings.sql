@@ -14,7 +14,8 @@ CREATE TABLE ranking_awards (
   state text,
   awarded_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL,
-  -- False once the expired award has been removed from ranking_totals.
+  -- Whether the award is in ranking_totals: false while it awaits the player's acceptance, after
+  -- they decline, and once it has expired.
   is_counted boolean NOT NULL DEFAULT true,
   -- Never sent to a client. It is the source of ranking_totals.sort_key.
   sort_salt uuid NOT NULL DEFAULT gen_random_uuid(),

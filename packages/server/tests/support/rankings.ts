@@ -1,5 +1,6 @@
 import type { CategoryLevel, Finish } from '@shuttle-adda/domain';
 import { awardRankingPoints, type EntryResult } from '../../src/modules/rankings/awards.service';
+import { acceptInvitation } from './entries';
 import type { ServerHandle, TestServer } from './test-server';
 import { buildCategoryInput, createDeskEntry, createTournament } from './tournaments';
 import type { TestUser } from './users';
@@ -28,6 +29,8 @@ export async function awardPlacings(
   const results: EntryResult[] = [];
   for (const [finish, ...players] of placings) {
     const entryId = await createDeskEntry(organiser, categoryId, ...players);
+    for (const player of players)
+      if (typeof player !== 'string') await acceptInvitation(player, entryId);
     results.push({ categoryId, entryId, finish });
   }
   await awardRankingPoints(server.context, tournament.id, results);

@@ -52,10 +52,12 @@ export async function eraseUserEntries(context: Context, userId: string): Promis
   for (const { id } of entries) {
     await changeEntry(context, userId, id, async (context, access) => {
       const role = getEntryRole(access.entry, userId);
-      if (role === 'invitee') return removeUserFromEntry(context, access);
+      const hasEnded = hasTournamentEnded(access.tournament.status);
+      // Staying on a past entry makes its matches read "Deleted player", as the rankings do.
+      if (role === 'invitee') return hasEnded ? undefined : removeUserFromEntry(context, access);
 
       const entry = await erasePersonalData(context, access);
-      if (entry.status === 'withdrawn' || hasTournamentEnded(access.tournament.status)) return;
+      if (entry.status === 'withdrawn' || hasEnded) return;
       if (entry.isDrawn) drawnEntryIds.push(id);
       else if (role === 'partner') await removeUserFromEntry(context, access);
       else await withdrawUndrawnEntry(context, { ...access, entry });

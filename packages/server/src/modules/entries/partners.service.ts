@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { PlayerChoice } from './entries.schemas';
+import { reconcileAward } from '../rankings/awards.service';
 import { changeEntry, getEntryRole, requireAction, type EntryAccess } from './entry-access.service';
 import { notifyAboutEntry } from './entry-notifications.service';
 import * as queries from './entry-players.queries';
@@ -35,6 +36,7 @@ export function acceptInvitation(context: Context, userId: string, entryId: stri
     if (role === 'entrant' || role === 'partner') return;
     requireAction(access, 'accept');
     await queries.acceptInvitation(context.db, entryId, userId);
+    await reconcileAward(context, userId, access.category.id);
   });
 }
 
@@ -77,8 +79,9 @@ export async function removeUserFromEntry(context: Context, access: EntryAccess)
 
 /** Declines an invitation, or takes an accepted partner out of the pair. */
 export function leaveEntry(context: Context, userId: string, entryId: string): Promise<void> {
-  return changeEntry(context, userId, entryId, (context, access) => {
+  return changeEntry(context, userId, entryId, async (context, access) => {
     requireAction(access, 'leave');
-    return removeUserFromEntry(context, access);
+    await removeUserFromEntry(context, access);
+    await reconcileAward(context, userId, access.category.id);
   });
 }

@@ -1,7 +1,7 @@
 import type { Finish, RankedLevel } from '@shuttle-adda/domain';
 import sql, { empty } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryColumn, queryRows } from '../../database/query';
+import { execute, queryColumn, queryRows } from '../../database/query';
 import type { Award, AwardQuery } from './awards.schemas';
 
 export interface EntryAward {
@@ -11,7 +11,11 @@ export interface EntryAward {
   fieldSize: number;
 }
 
-/** Gives each account on an entry of a ranked category its award, and returns those user ids. */
+/**
+ * Gives each account on an entry of a ranked category its award, and returns those user ids. The
+ * award of a non-public player who has not accepted the entry is not counted: its boards would show
+ * their city to whoever added them.
+ */
 export function insertAwards(
   db: Database,
   tournamentId: string,
@@ -21,9 +25,10 @@ export function insertAwards(
   return queryColumn(
     db,
     sql`INSERT INTO ranking_awards (user_id, category_id, tournament_id, level, finish, points,
-                                    field_size, city, state, awarded_at, expires_at)
+                                    field_size, city, state, awarded_at, expires_at, is_counted)
         SELECT users.id, categories.id, categories.tournament_id, categories.level, finish, points,
-               "fieldSize", users.city, users.state, ${period.awardedAt}, ${period.expiresAt}
+               "fieldSize", users.city, users.state, ${period.awardedAt}, ${period.expiresAt},
+               is_accepted OR visibility = 'public' AS is_counted
         FROM jsonb_to_recordset(${JSON.stringify(awards)})
              AS award ("entryId" uuid, finish text, points integer, "fieldSize" integer)
         JOIN entry_players ON entry_id = "entryId"
@@ -32,10 +37,28 @@ export function insertAwards(
         WHERE categories.tournament_id = ${tournamentId} AND categories.level <> 'Other'
           AND users.deleted_at IS NULL
         -- A player on two entries of one category keeps the better finish.
-        ORDER BY points DESC
+        ORDER BY is_counted DESC, points DESC
         ON CONFLICT DO NOTHING
         RETURNING user_id`,
   );
+}
+
+/** Counts the unexpired award only if its player has accepted an entry. Returns false if none exists. */
+export async function updateIsCounted(
+  db: Database,
+  userId: string,
+  categoryId: string,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await execute(
+    db,
+    sql`UPDATE ranking_awards
+        SET is_counted = EXISTS (
+          SELECT FROM entry_players
+          WHERE user_id = ${userId} AND category_id = ${categoryId} AND is_accepted)
+        WHERE user_id = ${userId} AND category_id = ${categoryId} AND expires_at > ${now}`,
+  );
+  return rowCount === 1;
 }
 
 export function sumPoints(
@@ -47,7 +70,7 @@ export function sumPoints(
   return queryRows(
     db,
     sql`SELECT user_id, sum(points) AS points FROM ranking_awards
-        WHERE user_id = ANY(${userIds}) AND level = ${level} AND expires_at > ${now}
+        WHERE user_id = ANY(${userIds}) AND level = ${level} AND is_counted AND expires_at > ${now}
         GROUP BY user_id`,
   );
 }
@@ -66,7 +89,7 @@ export function findAwards(
         FROM ranking_awards award
         JOIN categories ON categories.id = category_id
         JOIN tournaments ON tournaments.id = award.tournament_id
-        WHERE user_id = ${userId} AND expires_at > ${now}
+        WHERE user_id = ${userId} AND is_counted AND expires_at > ${now}
           ${cursor ? sql`AND (awarded_at, category_id) < (${cursor[0]}, ${cursor[1]})` : empty}
         ORDER BY awarded_at DESC, category_id DESC
         LIMIT ${limit + 1}`,

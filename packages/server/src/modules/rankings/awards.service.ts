@@ -46,6 +46,17 @@ export function awardRankingPoints(
   });
 }
 
+/** Call it in the transaction in which the user accepts or declines an entry of the category. */
+export async function reconcileAward(
+  context: Context,
+  userId: string,
+  categoryId: string,
+): Promise<void> {
+  if (await queries.updateIsCounted(context.db, userId, categoryId, context.clock.now())) {
+    await refreshTotals(context, [userId]);
+  }
+}
+
 /** Points across India at `level`, by user id. A user without points is absent. */
 export async function getRankingPoints(
   context: Context,
