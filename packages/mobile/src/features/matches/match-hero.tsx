@@ -5,7 +5,6 @@ import {
   getDecidingPoint,
   getMatchWinner,
   getSidePoints,
-  SIDES,
   type Side,
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
@@ -33,7 +32,7 @@ function SideRow({ match, side, name }: { match: Match; side: Side; name: string
   const points = getSidePoints(currentGame, side);
   const note = getSideNote(match, side);
   return (
-    <Row gap="md" style={styles.sideRow}>
+    <Row gap="md" style={match.games.length > 0 && styles.sideRow}>
       <Column gap="none" isFlexible>
         <Row>
           <Text variant="screenTitle" color="onHero">
@@ -104,9 +103,13 @@ export function MatchHero({ match, sideNames, courtName }: MatchHeroProps): Reac
         aria-live="polite"
         aria-label={`${sideNames.A} vs ${sideNames.B}. ${formatGames(match.games)}`}
       >
-        {SIDES.map((side) => (
-          <SideRow key={side} match={match} side={side} name={sideNames[side]} />
-        ))}
+        <SideRow match={match} side="A" name={sideNames.A} />
+        {match.games.length === 0 && (
+          <Text variant="overline" color="onHeroSecondary">
+            vs
+          </Text>
+        )}
+        <SideRow match={match} side="B" name={sideNames.B} />
       </Column>
     </HeroCard>
   );
