@@ -13,7 +13,7 @@ interface ContactSheetProps {
 }
 
 export function ContactSheet({ contact, onSave, onClose }: ContactSheetProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(contactSchema),
     defaultValues: contact,
   });
@@ -25,6 +25,7 @@ export function ContactSheet({ contact, onSave, onClose }: ContactSheetProps): R
     <Sheet
       title="Your contact details"
       subtitle="Only the venue sees them"
+      hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button title="Done" onPress={submit} />}
     >

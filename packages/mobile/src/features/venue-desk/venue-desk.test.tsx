@@ -251,6 +251,15 @@ describe('the editors', () => {
     expect(await screen.findByText('₹1,200/hr')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a changed price rule', async () => {
+    renderDesk();
+    await press('Prices');
+    await press(/^₹600 an hour/);
+    await press('Increase priority');
+    await press('Close');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('names the rule that ties with the edited one', async () => {
     renderDesk();
     await press('Prices');

@@ -49,6 +49,7 @@ function PaymentButton({
 
 export function BookingSheet({ venue, booking, onClose }: BookingSheetProps): ReactElement {
   const [step, setStep] = useState<'actions' | 'move' | 'cancel'>('actions');
+  const [cancelReason, setCancelReason] = useState('');
   const { contactPhone } = booking;
   const isBlock = booking.source === 'block';
   const formProps = { booking, onDone: onClose, onBack: () => setStep('actions') };
@@ -56,10 +57,13 @@ export function BookingSheet({ venue, booking, onClose }: BookingSheetProps): Re
     <Sheet
       title={booking.label}
       subtitle={`${getCourtName(venue, booking.courtId)} · ${formatBookingTime(booking)}`}
+      hasUnsavedInput={step === 'cancel' && cancelReason !== ''}
       onClose={onClose}
     >
       {step === 'move' && <MoveForm venue={venue} {...formProps} />}
-      {step === 'cancel' && <CancelForm {...formProps} />}
+      {step === 'cancel' && (
+        <CancelForm reason={cancelReason} onChangeReason={setCancelReason} {...formProps} />
+      )}
       {step === 'actions' && (
         <>
           <Row isWrapping>

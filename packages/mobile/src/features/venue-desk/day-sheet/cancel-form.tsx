@@ -20,12 +20,14 @@ const SCOPES = [
 
 interface CancelFormProps {
   booking: SheetBooking;
+  reason: string;
+  onChangeReason: (reason: string) => void;
   onDone: () => void;
   onBack: () => void;
 }
 
-export function CancelForm({ booking, onDone, onBack }: CancelFormProps): ReactElement {
-  const [reason, setReason] = useState('');
+export function CancelForm(props: CancelFormProps): ReactElement {
+  const { booking, reason, onChangeReason, onDone, onBack } = props;
   const [includeFollowing, setIncludeFollowing] = useState(false);
   const cancelBooking = useCancelBooking(booking.id);
   const needsReason = booking.source === 'app';
@@ -51,7 +53,7 @@ export function CancelForm({ booking, onDone, onBack }: CancelFormProps): ReactE
           hint="Needed to cancel. The player sees it."
           value={reason}
           maxLength={MAX_BOOKING_REASON_LENGTH}
-          onChangeText={setReason}
+          onChangeText={onChangeReason}
         />
       )}
       {booking.source === 'weekly' && (

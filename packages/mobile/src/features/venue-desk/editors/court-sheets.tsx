@@ -94,6 +94,7 @@ export function CourtSheet(props: EditorSheetProps & { court: VenueCourt }): Rea
   return (
     <Sheet
       title={props.court.name}
+      hasUnsavedInput={formState.isDirty}
       onClose={props.onClose}
       footer={<Button title="Save" isLoading={formState.isSubmitting} onPress={submit} />}
     >

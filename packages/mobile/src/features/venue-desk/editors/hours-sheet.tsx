@@ -16,10 +16,11 @@ const DEFAULT_LATER_PERIOD: TimeRange = ['16:00', '22:00'];
 export function HoursSheet(props: EditorSheetProps & { initialWeekdays: number[] }): ReactElement {
   const { venue, initialWeekdays } = props;
   const [weekdays, setWeekdays] = useState(initialWeekdays);
-  const [periods, setPeriods] = useState<TimeRange[]>(() => {
+  const [initialPeriods] = useState<TimeRange[]>(() => {
     const saved = venue.hours.filter(({ weekday }) => weekday === initialWeekdays[0]);
     return saved.length > 0 ? saved.map(({ open, close }) => [open, close]) : [DEFAULT_PERIOD];
   });
+  const [periods, setPeriods] = useState(initialPeriods);
   const saveHours = useSaveHours(venue.id);
 
   const hours = [
@@ -32,6 +33,7 @@ export function HoursSheet(props: EditorSheetProps & { initialWeekdays: number[]
   return (
     <Sheet
       title="Opening hours"
+      hasUnsavedInput={periods !== initialPeriods || weekdays !== initialWeekdays}
       onClose={props.onClose}
       footer={
         <Button

@@ -62,6 +62,7 @@ export function PriceRuleSheet(props: EditorSheetProps & { index: number }): Rea
   return (
     <Sheet
       title={isNew ? 'New price rule' : 'Price rule'}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={props.onClose}
       footer={
         <Row>
@@ -88,12 +89,14 @@ export function PriceRuleSheet(props: EditorSheetProps & { index: number }): Rea
         label="Days"
         value={values.weekdays}
         error={form.formState.errors.weekdays?.message}
-        onChange={(weekdays) => form.setValue('weekdays', weekdays, { shouldValidate: true })}
+        onChange={(weekdays) =>
+          form.setValue('weekdays', weekdays, { shouldDirty: true, shouldValidate: true })
+        }
       />
       <TimeRangeFields
         labels={['From', 'To']}
         value={values.times}
-        onChange={(times) => form.setValue('times', times)}
+        onChange={(times) => form.setValue('times', times, { shouldDirty: true })}
       />
       <StepperField
         label="Priority"
@@ -101,7 +104,7 @@ export function PriceRuleSheet(props: EditorSheetProps & { index: number }): Rea
         value={values.priority}
         min={0}
         max={MAX_PRICE_PRIORITY}
-        onChange={(priority) => form.setValue('priority', priority)}
+        onChange={(priority) => form.setValue('priority', priority, { shouldDirty: true })}
       />
       {tiedRule && <Notice tone="danger" icon="error" text={describeRuleTie(tiedRule)} />}
       {draftRule && !tiedRule && venue.hours.length > 0 && (
