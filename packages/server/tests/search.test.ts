@@ -71,6 +71,19 @@ describe('GET /search', () => {
     expect(await search(q)).toMatchObject({ places: [], venues: [] });
   });
 
+  it('leaves out a typed venue whose game is cancelled', async () => {
+    const game = await createGame(owner, { venue: buildTypedVenue({ name: 'Railway Institute' }) });
+    await owner.post(`/games/${game.id}/cancel`);
+    expect(await findVenueNames('railway')).toEqual([]);
+  });
+
+  it('keeps a removed venue that has an upcoming game', async () => {
+    const { id } = await createPublishedVenue(owner, { name: 'Gymkhana Courts' });
+    await createGame(await createUser(server), { venue: { kind: 'existing', id } });
+    await owner.delete(`/venues/${id}`);
+    expect((await search('gymkhana')).venues).toMatchObject([{ id, isListed: false }]);
+  });
+
   it('leaves out a typed venue and its area once its game has started', async () => {
     server.clock.set(new Date(typedVenueGame.startsAt));
     expect(await search('kukatpally')).toMatchObject({ places: [], venues: [] });

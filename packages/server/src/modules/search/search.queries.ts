@@ -16,10 +16,8 @@ export interface MatchCriteria {
 }
 
 /** A typed venue can be found only while it has an upcoming game. */
-function getFindableCondition(now: Date): Sql {
-  return sql`venues.status <> 'draft' AND (venues.status = 'published' OR (
-    SELECT true FROM games
-    WHERE venue_id = venues.id AND games.status = 'scheduled' AND starts_at > ${now} LIMIT 1))`;
+function getTypedVenueGameCondition(now: Date): Sql {
+  return sql`typed_venue_words IS NOT NULL AND starts_at > ${now}`;
 }
 
 /** Splits `text` exactly as the indexed names were split. */
@@ -29,34 +27,43 @@ export function splitWords(db: Database, text: string): Promise<string[]> {
 
 export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place[]> {
   const { tsquery, preferredCity, now } = criteria;
+  const isInCity = sql`(city, state) = (places.city, places.state)`;
+  const isInArea = sql`${isInCity} AND lower(area) = lower(places.area)`;
+  const hasVenue = (condition: Sql): Sql => sql`coalesce(
+    (SELECT true FROM venues WHERE status = 'published' AND ${condition} LIMIT 1),
+    (SELECT true FROM games WHERE ${getTypedVenueGameCondition(now)} AND ${condition} LIMIT 1))`;
   // OFFSET 0 keeps the sort below the venue check, which then stops at the limit.
-  // The `>=` is implied by the next condition, but starts the index scan at that area.
   return queryRows(
     db,
     sql`SELECT city, state, area FROM (
           SELECT city, state, area FROM search_places WHERE search_words @@ ${tsquery}::tsquery
           ORDER BY area <> '', city <> ${preferredCity}, city, area OFFSET 0) places
-        WHERE (SELECT true FROM venues
-               WHERE (city, state) = (places.city, places.state) AND lower(area) >= lower(places.area)
-                 AND (places.area = '' OR lower(area) = lower(places.area)) AND ${getFindableCondition(now)} LIMIT 1)
+        WHERE CASE WHEN area = '' THEN ${hasVenue(isInCity)} ELSE ${hasVenue(isInArea)} END
         LIMIT ${MAX_PLACE_COUNT}`,
   );
 }
 
 export async function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
   const { tsquery, preferredCity, now } = criteria;
-  const selectVenues = (cityCondition: Sql): Sql => sql`
-    SELECT id, name, address, area, city, state, status = 'published' AS "isListed" FROM venues
-    WHERE search_words @@ ${tsquery}::tsquery AND ${cityCondition} AND ${getFindableCondition(now)}
-    LIMIT ${MAX_VENUE_COUNT}`;
+  // MATERIALIZED hides the limit from the planner, which would otherwise scan the table in the
+  // expectation of early matches. Rows are still read only up to the limit.
+  const selectVenueIds = (cityCondition: Sql): Sql => sql`
+    (WITH listed AS MATERIALIZED (
+       SELECT id FROM venues
+       WHERE status = 'published' AND search_words @@ ${tsquery}::tsquery AND ${cityCondition})
+     SELECT id FROM listed)
+    UNION ALL
+    (SELECT DISTINCT venue_id FROM games
+     WHERE ${getTypedVenueGameCondition(now)} AND typed_venue_words @@ ${tsquery}::tsquery AND ${cityCondition})`;
   // Not prepared: a generic plan reads every index entry of a common word, whereas a plan for this
   // word stops at the limit.
   const { rows } = await db.query<VenueSummary>(
-    sql`SELECT * FROM (
-          (${selectVenues(sql`city = ${preferredCity}`)})
-          UNION ALL (${selectVenues(sql`city <> ${preferredCity}`)})
-          LIMIT ${MAX_VENUE_COUNT}) matches
-        ORDER BY city <> ${preferredCity}, NOT "isListed", name, id`,
+    sql`SELECT id, name, address, area, city, state, status = 'published' AS "isListed" FROM venues
+        WHERE id = ANY(ARRAY(
+          ${selectVenueIds(sql`city = ${preferredCity}`)}
+          UNION ALL ${selectVenueIds(sql`city <> ${preferredCity}`)}
+          LIMIT ${MAX_VENUE_COUNT}))
+        ORDER BY city <> ${preferredCity}, status <> 'published', name, id`,
   );
   return rows;
 }
