@@ -16,16 +16,28 @@ function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
-/** Runs `statement` and returns its rows with camelCase keys. */
-export async function queryRows<Row>(db: Database, statement: Sql): Promise<Row[]> {
-  const { text, values } = statement;
-  const result = await db.query({ name: getStatementName(text), text, values, rowMode: 'array' });
+function toRows<Row>(result: pg.QueryArrayResult): Row[] {
   const keys = result.fields.map((field) => toCamelCase(field.name));
   return result.rows.map((columnValues) => {
     const row: Record<string, unknown> = {};
     keys.forEach((key, index) => (row[key] = columnValues[index]));
     return row as Row;
   });
+}
+
+/** Runs `statement` and returns its rows with camelCase keys. */
+export async function queryRows<Row>(db: Database, statement: Sql): Promise<Row[]> {
+  const { text, values } = statement;
+  return toRows(await db.query({ name: getStatementName(text), text, values, rowMode: 'array' }));
+}
+
+/**
+ * Like `queryRows`, but planned for the values of each call. Use it where the best plan depends on
+ * how common a value is, since PostgreSQL may give a prepared statement one plan for all values.
+ */
+export async function queryRowsUnprepared<Row>(db: Database, statement: Sql): Promise<Row[]> {
+  const { text, values } = statement;
+  return toRows(await db.query({ text, values, rowMode: 'array' }));
 }
 
 export async function queryOptionalRow<Row>(db: Database, statement: Sql): Promise<Row | null> {

@@ -1,7 +1,7 @@
 import { addDays, createIndiaInstant, type Coordinates } from '@shuttle-adda/domain';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryRows } from '../../database/query';
+import { queryRows, queryRowsUnprepared } from '../../database/query';
 import { GAME_COLUMNS, type GameRow } from './games.queries';
 import type { GameFilter, GamePageQuery, JoinedGamesQuery } from './games.schemas';
 
@@ -35,7 +35,8 @@ function queryPageByDate(
   const afterCursor = cursor
     ? [sql`(starts_at, games.id) ${comparison} (${cursor[1]}, ${cursor[2]})`]
     : [];
-  return queryRows(
+  // A generic plan suits an average city, and sorts every game of a large one.
+  return queryRowsUnprepared(
     db,
     sql`SELECT ${GAME_COLUMNS}, 0 AS sort_distance
         FROM (SELECT * FROM games WHERE ${join([...conditions, ...afterCursor], ' AND ')}

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryColumn, queryRows } from '../../database/query';
+import { queryColumn, queryRows, queryRowsUnprepared } from '../../database/query';
 import type { VenueSummary } from '../venues/venue-choice.schemas';
 import type { Place } from './search.schemas';
 
@@ -43,7 +43,7 @@ export function findPlaces(db: Database, criteria: MatchCriteria): Promise<Place
   );
 }
 
-export async function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
+export function findVenues(db: Database, criteria: MatchCriteria): Promise<VenueSummary[]> {
   const { tsquery, preferredCity, now } = criteria;
   // MATERIALIZED hides the limit from the planner, which would otherwise scan the table in the
   // expectation of early matches. Rows are still read only up to the limit.
@@ -57,15 +57,15 @@ export async function findVenues(db: Database, criteria: MatchCriteria): Promise
      WHERE ${getTypedVenueGameCondition(now)} AND typed_venue_words @@ ${tsquery}::tsquery AND ${cityCondition})`;
   // Not prepared: a generic plan reads every index entry of a common word, whereas a plan for this
   // word stops at the limit.
-  const { rows } = await db.query<VenueSummary>(
-    sql`SELECT id, name, address, area, city, state, status = 'published' AS "isListed" FROM venues
+  return queryRowsUnprepared(
+    db,
+    sql`SELECT id, name, address, area, city, state, status = 'published' AS is_listed FROM venues
         WHERE id = ANY(ARRAY(
           ${selectVenueIds(sql`city = ${preferredCity}`)}
           UNION ALL ${selectVenueIds(sql`city <> ${preferredCity}`)}
           LIMIT ${MAX_VENUE_COUNT}))
         ORDER BY city <> ${preferredCity}, status <> 'published', name, id`,
   );
-  return rows;
 }
 
 /** The known words that resemble or contain `word`, without those far behind the best. */
