@@ -38,6 +38,8 @@ export interface Settings {
 /** What every service receives. Inside a transaction, `db` is that transaction's connection. */
 export interface Context {
   db: Database;
+  /** Counts attempts. A hall's sign-ins all wait for one row, and must not fill the main pool. */
+  rateLimitDb: Database;
   clock: Clock;
   logger: Logger;
   settings: Settings;

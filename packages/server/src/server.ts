@@ -8,7 +8,7 @@ import { startLiveHub } from './modules/live/live.hub';
 import { liveEventSources } from './routes';
 import { createPasscodeHasher } from './services/passcode-hasher';
 
-export interface ServerOptions extends Omit<Context, 'db' | 'passcodeHasher'> {
+export interface ServerOptions extends Omit<Context, 'db' | 'rateLimitDb' | 'passcodeHasher'> {
   databaseUrl: string;
   /** 0 picks a free port. */
   port: number;
@@ -27,6 +27,7 @@ export interface RunningServer {
 const TCP_KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelay: 60_000 };
 const IDLE_CHECK_INTERVAL_MS = 50;
 const DRAIN_TIMEOUT_MS = 20_000;
+const RATE_LIMIT_CONNECTION_COUNT = 2;
 
 async function drainRequests(httpServer: Server): Promise<void> {
   // `close` ends only the connections that are idle at that moment.
@@ -40,8 +41,9 @@ async function drainRequests(httpServer: Server): Promise<void> {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, port, host, ...dependencies } = options;
   const pool = createPool(databaseUrl, dependencies.logger);
+  const rateLimitPool = createPool(databaseUrl, dependencies.logger, RATE_LIMIT_CONNECTION_COUNT);
   const passcodeHasher = createPasscodeHasher(dependencies.settings.passcodeCost);
-  const context: Context = { ...dependencies, db: pool, passcodeHasher };
+  const context: Context = { ...dependencies, db: pool, rateLimitDb: rateLimitPool, passcodeHasher };
 
   const httpServer = createServer(TCP_KEEP_ALIVE, createApp(context));
   const liveHub = await startLiveHub({
@@ -57,7 +59,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     context,
     async stop() {
       await Promise.all([drainRequests(httpServer), liveHub.stop()]);
-      await Promise.all([pool.end(), passcodeHasher.close()]);
+      await Promise.all([pool.end(), rateLimitPool.end(), passcodeHasher.close()]);
     },
   };
 }

@@ -4,7 +4,7 @@ import { describeError } from '../services/logger';
 
 export type Database = pg.Pool | pg.PoolClient;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, maxConnections = 10): pg.Pool {
   const types = new pg.TypeOverrides();
   // By default pg returns a date as local midnight and a bigint as a string.
   types.setTypeParser(pg.types.builtins.DATE, String);
@@ -13,6 +13,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
+    max: maxConnections,
     connectionTimeoutMillis: 10_000,
   });
   const logConnectionError = (error: Error): void => {

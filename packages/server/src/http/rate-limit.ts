@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { formatDuration } from '@shuttle-adda/domain';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context';
+import type { Database } from '../database/pool';
 import { TooManyRequestsError } from './errors';
 
 export interface RateLimit {
@@ -10,9 +11,9 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-function createLimiter(context: Context, limit: RateLimit): RateLimiterPostgres {
+function createLimiter(db: Database, limit: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({
-    storeClient: context.db,
+    storeClient: db,
     storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,
@@ -28,14 +29,14 @@ function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
 }
 
-/** Counts one attempt for `key`. Call it outside a transaction, which a refusal would roll back. */
+/** Counts one attempt for `key`. The count is not part of the caller's transaction. */
 export async function consumeRateLimit(
   context: Context,
   limit: RateLimit,
   key: string,
 ): Promise<void> {
   try {
-    await createLimiter(context, limit).consume(hashKey(key));
+    await createLimiter(context.rateLimitDb, limit).consume(hashKey(key));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
@@ -49,5 +50,5 @@ export async function resetRateLimit(
   limit: RateLimit,
   key: string,
 ): Promise<void> {
-  await createLimiter(context, limit).delete(hashKey(key));
+  await createLimiter(context.db, limit).delete(hashKey(key));
 }

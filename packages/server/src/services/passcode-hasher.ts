@@ -13,6 +13,8 @@ export function createPasscodeHasher(cost: number): PasscodeHasher {
     filename: new URL('./passcode-worker.mjs', import.meta.url).href,
     minThreads: 1,
     maxThreads: Math.max(1, Math.floor(availableParallelism() / 2)),
+    // When the cores are busy, the event loop and PostgreSQL take priority.
+    niceIncrement: 5,
     idleTimeout: 60_000,
   });
   return {
