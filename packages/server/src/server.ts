@@ -43,7 +43,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(databaseUrl, dependencies.logger);
   const rateLimitPool = createPool(databaseUrl, dependencies.logger, RATE_LIMIT_CONNECTION_COUNT);
   const passcodeHasher = createPasscodeHasher(dependencies.settings.passcodeCost);
-  const context: Context = { ...dependencies, db: pool, rateLimitDb: rateLimitPool, passcodeHasher };
+  const context: Context = {
+    ...dependencies,
+    db: pool,
+    rateLimitDb: rateLimitPool,
+    passcodeHasher,
+  };
 
   const httpServer = createServer(TCP_KEEP_ALIVE, createApp(context));
   const liveHub = await startLiveHub({

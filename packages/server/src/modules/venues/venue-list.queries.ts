@@ -1,7 +1,7 @@
 import type { Coordinates } from '@shuttle-adda/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
-import { queryColumn, queryRows } from '../../database/query';
+import { queryColumn, queryRows, queryRowsUnprepared } from '../../database/query';
 import type { VenueCard, VenueListQuery } from './venue-list.schemas';
 
 export type CardRow = Omit<VenueCard, 'photoUrl' | 'distanceKm'> & { photoId: string | null };
@@ -21,35 +21,43 @@ function getDistance({ latitude, longitude }: Coordinates): Sql {
   return sql`position <-> to_unit_sphere(${latitude}, ${longitude})`;
 }
 
+function selectNearestIds(
+  condition: Sql,
+  near: Coordinates,
+  { cursor, limit }: VenueListQuery,
+): Sql {
+  const distance = getDistance(near);
+  // A second sort key would disable the index, so ties are fetched and then ordered by id.
+  return sql`
+    SELECT id FROM (
+      SELECT id, ${distance} AS distance FROM venues
+      WHERE ${condition} AND ${getCursorCondition(sql`${distance}, id`, cursor)}
+      ORDER BY distance FETCH FIRST ${limit + 1} ROWS WITH TIES
+    ) nearest ORDER BY distance, id LIMIT ${limit + 1}`;
+}
+
 /** The venues of one city, or of one area in it, by distance or else by name. */
-export function findIdsInCity(db: Database, query: VenueListQuery): Promise<string[]> {
+export async function findIdsInCity(db: Database, query: VenueListQuery): Promise<string[]> {
   const { near, area, cursor, limit } = query;
-  const sortKey = sql`${near ? getDistance(near) : sql`name`}, id`;
-  return queryColumn(
+  const condition = sql`status = 'published' AND ${getCityCondition(query)}
+    AND ${area ? sql`lower(area) = lower(${area})` : sql`true`}`;
+  // A generic plan suits an average city, and sorts every venue of a large one.
+  const rows = await queryRowsUnprepared<{ id: string }>(
     db,
-    sql`SELECT id FROM venues
-        WHERE status = 'published' AND ${getCityCondition(query)}
-          AND ${area ? sql`lower(area) = lower(${area})` : sql`true`}
-          AND ${getCursorCondition(sortKey, cursor)}
-        ORDER BY ${sortKey} LIMIT ${limit + 1}`,
+    near
+      ? selectNearestIds(condition, near, query)
+      : sql`SELECT id FROM venues WHERE ${condition} AND ${getCursorCondition(sql`name, id`, cursor)}
+            ORDER BY name, id LIMIT ${limit + 1}`,
   );
+  return rows.map((row) => row.id);
 }
 
 export function findNearestIds(
   db: Database,
   near: Coordinates,
-  { cursor, limit }: VenueListQuery,
+  query: VenueListQuery,
 ): Promise<string[]> {
-  const distance = getDistance(near);
-  // A second sort key would disable the index, so ties are fetched and then ordered by id.
-  return queryColumn(
-    db,
-    sql`SELECT id FROM (
-          SELECT id, ${distance} AS distance FROM venues
-          WHERE status = 'published' AND ${getCursorCondition(sql`${distance}, id`, cursor)}
-          ORDER BY distance FETCH FIRST ${limit + 1} ROWS WITH TIES
-        ) nearest ORDER BY distance, id LIMIT ${limit + 1}`,
-  );
+  return queryColumn(db, selectNearestIds(sql`status = 'published'`, near, query));
 }
 
 /** The venues of `city` by name, then those of the other cities. */
