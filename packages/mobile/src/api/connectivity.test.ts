@@ -2,14 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import './connectivity';
 
-// These tests run NetInfo's own JavaScript over a mock of its native module.
+// These tests run NetInfo's own JavaScript over jest-expo's mock of its native module.
 jest.mock('@react-native-community/netinfo', () => {
-  jest.requireActual('react-native').NativeModules.RNCNetInfo = {
-    configure: jest.fn(),
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    getCurrentState: jest.fn(async () => ({ type: 'none', isConnected: false })),
-  };
+  const { RNCNetInfo } = jest.requireActual('react-native').NativeModules;
+  RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'none', isConnected: false });
   return jest.requireActual('@react-native-community/netinfo');
 });
 
