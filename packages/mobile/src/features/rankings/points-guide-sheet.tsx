@@ -13,6 +13,10 @@ const RULES: { icon: IconName; text: string }[] = [
     text: 'You get points for your best round in each Advanced, Open or Elite category, when the tournament finishes. Play at least one match.',
   },
   { icon: 'accounts', text: 'In doubles, both partners get the full points.' },
+  {
+    icon: 'accountAdd',
+    text: 'If someone else entered you and your profile is not public, accept the entry to get its points.',
+  },
   { icon: 'history', text: 'Points count for 12 months. Equal points share a rank.' },
   {
     icon: 'location',
