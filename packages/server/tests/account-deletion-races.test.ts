@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildGameInput } from './support/games';
+import { buildGameInput, createGame } from './support/games';
 import { lockTournamentRow } from './support/row-lock';
 import { createTournament } from './support/tournaments';
 import { useTestServer } from './support/use-test-server';
@@ -7,13 +7,25 @@ import { createUser } from './support/users';
 
 const server = await useTestServer();
 
-it('refuses a game that its host creates during the deletion of their account', async () => {
+/** Sends a write while the user's deletion is in progress, and returns both statuses. */
+async function writeDuringDeletion(path: string, body?: object) {
   const user = await createUser(server);
   const lock = await lockTournamentRow(server.databaseUrl, (await createTournament(user)).id);
   const deletion = user.delete('/me');
   await lock.waitForBlockedSessions(1);
-  const creation = user.post('/games', buildGameInput(server.clock.now()));
+  const write = user.post(path, body);
   await lock.waitForBlockedSessions(2);
   await lock.release();
-  expect([(await deletion).status, (await creation).status]).toEqual([204, 401]);
+  return [(await deletion).status, (await write).status];
+}
+
+it('refuses a game that its host creates during the deletion of their account', async () => {
+  expect(await writeDuringDeletion('/games', buildGameInput(server.clock.now()))).toEqual([
+    204, 401,
+  ]);
+});
+
+it('refuses a player who joins a game during the deletion of their account', async () => {
+  const game = await createGame(await createUser(server));
+  expect(await writeDuringDeletion(`/games/${game.id}/join`)).toEqual([204, 401]);
 });

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Context } from '../context';
-import { UnauthorizedError } from '../http/errors';
+import { lockExistingAccount } from './account-lock';
 import { execute, queryRow } from './query';
 import { runInTransaction } from './transaction';
 
@@ -21,12 +21,7 @@ export function createOnce(
   create: (context: Context) => Promise<string>,
 ): Promise<string> {
   return runInTransaction(context, async (context) => {
-    // Waits for a deletion of the account, which would not erase a resource created beside it.
-    const userCount = await execute(
-      context.db,
-      sql`SELECT FROM users WHERE id = ${userId} AND deleted_at IS NULL FOR SHARE`,
-    );
-    if (userCount === 0) throw new UnauthorizedError();
+    await lockExistingAccount(context, userId);
     if (idempotencyKey === undefined) return create(context);
 
     const claim = await queryRow<{ resourceId: string | null }>(

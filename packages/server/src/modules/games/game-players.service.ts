@@ -1,5 +1,6 @@
 import { formatGameTime, formatPlacesLeft } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
+import { lockExistingAccount } from '../../database/account-lock';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError } from '../../http/errors';
 import { notifyUsers } from '../notifications/notifications.service';
@@ -17,6 +18,7 @@ function notifyHost(context: Context, game: queries.GameRow, title: string): Pro
 
 export function joinGame(context: Context, userId: string, gameId: string): Promise<void> {
   return runInTransaction(context, async (context) => {
+    await lockExistingAccount(context, userId);
     const game = await lockGame(context, gameId);
     if (game.playerIds.includes(userId)) return;
     requireUpcoming(context, game);
