@@ -2,6 +2,7 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { pressButton } from '@/tests/form-actions';
 import { press } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render-screen';
 import { TextField } from '../form/text-field';
@@ -80,7 +81,7 @@ describe('Sheet', () => {
   it('closes once the user discards typed text', async () => {
     fireEvent.changeText(await openForm(), '4');
     await press('Close');
-    await press('Discard');
+    await pressButton('Discard');
     await act(() => jest.advanceTimersByTimeAsync(1000));
     expect(screen.queryByText('Form')).toBeNull();
   });
