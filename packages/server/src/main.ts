@@ -31,3 +31,5 @@ await shutdownSignal;
 await scheduler.stop();
 await server.stop();
 logger.info('stopped');
+// After `stop`, pg-boss keeps polling for a worker whose query never ran, which prevents the exit.
+process.exit(0);
