@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
+import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type { Availability, Booking, BookingInput } from '@/api/schema';
@@ -61,9 +61,9 @@ function cacheBooking(booking: Booking): void {
 }
 
 export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInput> {
-  const { header } = useIdempotencyKey();
+  const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: (body) => unwrap(api.POST('/bookings', { params: { header }, body })),
+    mutationFn: (body) => sendOnce(body, (header) => unwrap(api.POST('/bookings', { params: { header }, body }))),
     onSuccess: cacheBooking,
     // A refusal can mean new prices or hours, so the venue is refetched too.
     meta: { invalidates: [venueKeys.all] },

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
+import { useSendOnce } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
 import type {
   DeskEntry,
@@ -22,7 +23,6 @@ import {
 } from '@/features/live-updates/live-subscriptions';
 import { showToast } from '@/platform/toast';
 import { getEntryChangeKeys } from './entry-queries';
-import { useInputIdempotencyKey } from './use-input-idempotency-key';
 
 type DeskMutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
@@ -65,11 +65,10 @@ export function useReviewEntry(
 }
 
 export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntryInput> {
-  const { getHeader, renew } = useInputIdempotencyKey();
+  const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/desk-entries', { params: { header: getHeader(body) }, body })),
-    onSuccess: renew,
+      sendOnce(body, (header) => unwrap(api.POST('/desk-entries', { params: { header }, body }))),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

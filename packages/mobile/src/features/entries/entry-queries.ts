@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api, unwrap } from '@/api/client';
+import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type { Entry, EntryInput, LiveEvent, PlayerChoice } from '@/api/schema';
@@ -20,7 +21,6 @@ import {
 } from '@/features/live-updates/live-subscriptions';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { usePaymentDraftStore } from './payment-draft';
-import { useInputIdempotencyKey } from './use-input-idempotency-key';
 
 const entryKeys = {
   all: ['entries'],
@@ -75,10 +75,10 @@ export function useEntry(id: string): UseQueryResult<Entry> {
 }
 
 export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, Error, EntryInput> {
-  const { getHeader } = useInputIdempotencyKey();
+  const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/entries', { params: { header: getHeader(body) }, body })),
+      sendOnce(body, (header) => unwrap(api.POST('/entries', { params: { header }, body }))),
     onSuccess: cacheEntry,
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
+import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type { Game, GameInput, GameSummary, operations } from '@/api/schema';
@@ -66,12 +66,12 @@ function cacheGame(game: Game): void {
 
 /** Creates a game if `id` is undefined, and otherwise replaces that game's details. */
 export function useSaveGame(id: string | undefined): UseMutationResult<Game, Error, GameInput> {
-  const { header } = useIdempotencyKey();
+  const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
       id
         ? unwrap(api.PUT('/games/{id}', { params: { path: { id } }, body }))
-        : unwrap(api.POST('/games', { params: { header }, body })),
+        : sendOnce(body, (header) => unwrap(api.POST('/games', { params: { header }, body }))),
     onSuccess: cacheGame,
     meta: { invalidates: [gameKeys.all] },
   });

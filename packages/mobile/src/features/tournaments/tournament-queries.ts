@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
+import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type {
@@ -68,12 +68,13 @@ export function useSaveTournament(): UseMutationResult<
   Error,
   { id: string | null; body: TournamentInput }
 > {
-  const { header } = useIdempotencyKey();
+  // Every attempt is for the same draft, whatever was edited in between.
+  const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: ({ id, body }) =>
       id
         ? unwrap(api.PUT('/tournaments/{id}', { params: { path: { id } }, body }))
-        : unwrap(api.POST('/tournaments', { params: { header }, body })),
+        : sendOnce('draft', (header) => unwrap(api.POST('/tournaments', { params: { header }, body }))),
     onSuccess: (tournament) =>
       queryClient.setQueryData(tournamentKeys.detail(tournament.id), tournament),
     meta: { invalidates: [tournamentKeys.lists] },

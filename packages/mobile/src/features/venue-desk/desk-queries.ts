@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
+import { useSendOnce } from '@/api/idempotency';
 import type {
   BlockInput,
   DaySheet,
@@ -65,13 +65,14 @@ export function useSeriesPreview(id: string, series: Series | null): UseQueryRes
 }
 
 export function useCreateDeskBooking(id: string): UseMutationResult<unknown, Error, DeskRequest> {
-  const params = { path: { id }, header: useIdempotencyKey().header };
+  const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: ({ kind, body }) => {
+    mutationFn: ({ kind, body }) => sendOnce({ kind, body }, (header): Promise<unknown> => {
+      const params = { path: { id }, header };
       if (kind === 'walkin') return unwrap(api.POST('/venues/{id}/walk-ins', { params, body }));
       if (kind === 'block') return unwrap(api.POST('/venues/{id}/blocks', { params, body }));
       return unwrap(api.POST('/venues/{id}/weekly-bookings', { params, body }));
-    },
+    }),
     meta: { ...meta, showsOwnError: true },
   });
 }

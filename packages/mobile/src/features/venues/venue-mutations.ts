@@ -1,7 +1,7 @@
 import type { OpeningPeriod, PriceRule } from '@shuttle-adda/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api, unwrap } from '@/api/client';
-import { useIdempotencyKey } from '@/api/idempotency';
+import { useSendOnce } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
 import type { Venue, VenueCourt, VenueEdit, VenueInput } from '@/api/schema';
 import { createUploadOptions } from '@/api/upload';
@@ -21,9 +21,9 @@ function useVenueEdit<Input>(mutationFn: (input: Input) => Promise<VenueEdit>): 
 }
 
 export function useCreateVenue(): Mutation<VenueInput, Venue> {
-  const { header } = useIdempotencyKey();
+  const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: (body) => unwrap(api.POST('/venues', { params: { header }, body })),
+    mutationFn: (body) => sendOnce(body, (header) => unwrap(api.POST('/venues', { params: { header }, body }))),
     onSuccess: cacheVenue,
     meta,
   });
