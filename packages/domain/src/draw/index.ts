@@ -9,7 +9,7 @@ export * from './matches';
 export * from './podium';
 export { getNextPoolIndex } from './pool-edits';
 export * from './pool-tables';
-export { countPools, MAX_POOL_ENTRIES, MAX_POOLS } from './pools';
+export { countPools, MAX_POOL_ENTRIES } from './pools';
 export { buildKnockoutSlots, QUALIFIERS_PER_POOL } from './qualifier-slots';
 export * from './refusal';
 export * from './standings';

@@ -7,7 +7,7 @@ export const MIN_GAME_SLOTS = 2;
 export const MAX_GAME_SLOTS = 24;
 export const MIN_GAME_MINUTES = 30;
 export const MAX_GAME_MINUTES = 360;
-export const MAX_GAME_DAYS_AHEAD = 90;
+const MAX_GAME_DAYS_AHEAD = 90;
 export const MAX_GAME_COST_PAISE = 1_000_000;
 export const MAX_GAME_NOTES_LENGTH = 500;
 

@@ -2,7 +2,10 @@ import { useState } from 'react';
 
 type IdempotencyHeader = { 'idempotency-key': string };
 
-type SendOnce = <Result>(input: unknown, send: (header: IdempotencyHeader) => Promise<Result>) => Promise<Result>;
+type SendOnce = <Result>(
+  input: unknown,
+  send: (header: IdempotencyHeader) => Promise<Result>,
+) => Promise<Result>;
 
 function createKey(): string {
   // Keys are scoped to one user on the server, so they need to be distinct but not secret.

@@ -16,10 +16,6 @@ export const useSessionStore = create<SessionState>()(
   }),
 );
 
-export function useUserId(): string | null {
-  return useSessionStore((state) => state.session?.userId ?? null);
-}
-
 export function useIsSignedIn(): boolean {
-  return useUserId() !== null;
+  return useSessionStore((state) => state.session !== null);
 }

@@ -9,6 +9,7 @@ export const layout = {
   formWidth: 440,
   contentWidth: 760,
   wideContentWidth: 1100,
+  narrowBreakpoint: 360,
   railBreakpoint: 768,
   railWidth: 200,
 } as const;

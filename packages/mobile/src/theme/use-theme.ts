@@ -25,3 +25,9 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useIsDark() ? darkStyles : lightStyles;
   };
 }
+
+/** Whether a row has little room for text, on a small phone or with large text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < layout.narrowBreakpoint;
+}

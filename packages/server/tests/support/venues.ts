@@ -16,7 +16,7 @@ import { createImage, createUploadForm } from './images';
 import type { ServerHandle } from './test-server';
 import type { TestUser } from './users';
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 export interface VenueOptions extends Partial<VenueInput> {
   courtCount?: number;

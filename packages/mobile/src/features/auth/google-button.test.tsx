@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { useSessionStore } from '@/api/session-store';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { buildAccount } from '@/tests/builders';
-import { fillField, pressButton } from '@/tests/form-actions';
+import { fillField, pressButton } from '@/tests/interactions';
 import { fetchFromMockApi, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen } from '@/tests/render-screen';
 import { SignInScreen } from './sign-in-screen';

@@ -7,7 +7,7 @@ import { api, unwrap } from '@/api/client';
 import { Button } from '@/components/button';
 import { TextField } from '@/components/form/text-field';
 import { buildAccount } from '@/tests/builders';
-import { fillField, pressButton } from '@/tests/form-actions';
+import { fillField, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen } from '@/tests/render-screen';
 import { SignInScreen } from './sign-in-screen';

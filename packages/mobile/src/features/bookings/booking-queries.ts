@@ -63,7 +63,8 @@ function cacheBooking(booking: Booking): void {
 export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInput> {
   const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: (body) => sendOnce(body, (header) => unwrap(api.POST('/bookings', { params: { header }, body }))),
+    mutationFn: (body) =>
+      sendOnce(body, (header) => unwrap(api.POST('/bookings', { params: { header }, body }))),
     onSuccess: cacheBooking,
     // A refusal can mean new prices or hours, so the venue is refetched too.
     meta: { invalidates: [venueKeys.all] },

@@ -1,8 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildPage } from '@/tests/builders';
-import { pressButton } from '@/tests/form-actions';
-import { press } from '@/tests/interactions';
+import { press, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { buildBooking, buildHour, buildVenue } from '@/tests/venue-builders';

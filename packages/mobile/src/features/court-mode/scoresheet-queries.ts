@@ -73,7 +73,7 @@ export function useTakeOverMatch(matchId: string): UseMutationResult<Scoresheet,
 }
 
 /** `Court 1 · Semifinal` */
-export function formatScoresheetTitle({ courtName, categoryName, roundName }: Scoresheet): string {
+function formatScoresheetTitle({ courtName, categoryName, roundName }: Scoresheet): string {
   return `${courtName ?? categoryName} · ${roundName}`;
 }
 

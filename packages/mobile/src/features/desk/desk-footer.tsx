@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
-import { useIsNarrow } from '@/features/tournaments/use-is-narrow';
+import { useIsNarrow } from '@/theme';
 
 export function DeskFooter({ tournamentId }: { tournamentId: string }): ReactElement {
   const isNarrow = useIsNarrow();

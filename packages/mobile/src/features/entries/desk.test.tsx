@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { buildCategory, buildTournament } from '@/tests/builders';
 import { buildDeskEntry, buildEntry, buildMember } from '@/tests/entry-builders';
-import { pressButton } from '@/tests/form-actions';
+import { pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { DeskCheckInTab } from './desk-check-in-tab';

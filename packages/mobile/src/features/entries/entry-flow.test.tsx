@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import { endSession } from '@/api/session';
 import { buildCategory, buildPage, buildTournament } from '@/tests/builders';
 import { buildEntry, buildMember, buildPayment } from '@/tests/entry-builders';
-import { pressButton } from '@/tests/form-actions';
+import { pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { EnterScreen } from './enter-screen';

@@ -47,6 +47,7 @@ export function PartnerSheet({
     <Sheet
       title={getPartnerActionTitle(entry)}
       subtitle={entry.name}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button title="Save partner" isLoading={setPartner.isPending} onPress={savePartner} />

@@ -41,6 +41,7 @@ export function RejectSheet({ tournamentId, entry, onClose }: RejectSheetProps):
     <Sheet
       title="Reject this entry"
       subtitle={`${entry.name} · ${entry.categoryName}`}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button

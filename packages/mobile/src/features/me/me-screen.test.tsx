@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '@/tests/builders';
 import { buildEntry } from '@/tests/entry-builders';
-import { pressButton } from '@/tests/form-actions';
+import { pressButton } from '@/tests/interactions';
 import { buildGame } from '@/tests/game-builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { buildAccount } from '@/tests/builders';
-import { fillField, pressButton } from '@/tests/form-actions';
+import { fillField, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { ProfileEditScreen, ProfileSetupScreen } from './profile-screens';

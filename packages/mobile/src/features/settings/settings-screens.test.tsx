@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '@/api/query-client';
 import { useSessionStore } from '@/api/session-store';
 import { buildAccount } from '@/tests/builders';
-import { fillField, pressButton } from '@/tests/form-actions';
+import { fillField, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { CreditsScreen } from './credits-screen';

@@ -10,7 +10,7 @@ import { LevelTag, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { CATEGORY_TYPE_LABELS, formatFeeRange, getStatusTag } from './tournament-labels';
-import { useIsNarrow } from './use-is-narrow';
+import { useIsNarrow } from '@/theme';
 
 interface TournamentCardProps {
   tournament: TournamentSummary;

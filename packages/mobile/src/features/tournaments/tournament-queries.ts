@@ -74,7 +74,9 @@ export function useSaveTournament(): UseMutationResult<
     mutationFn: ({ id, body }) =>
       id
         ? unwrap(api.PUT('/tournaments/{id}', { params: { path: { id } }, body }))
-        : sendOnce('draft', (header) => unwrap(api.POST('/tournaments', { params: { header }, body }))),
+        : sendOnce('draft', (header) =>
+            unwrap(api.POST('/tournaments', { params: { header }, body })),
+          ),
     onSuccess: (tournament) =>
       queryClient.setQueryData(tournamentKeys.detail(tournament.id), tournament),
     meta: { invalidates: [tournamentKeys.lists] },

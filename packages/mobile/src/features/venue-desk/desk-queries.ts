@@ -67,12 +67,13 @@ export function useSeriesPreview(id: string, series: Series | null): UseQueryRes
 export function useCreateDeskBooking(id: string): UseMutationResult<unknown, Error, DeskRequest> {
   const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: ({ kind, body }) => sendOnce({ kind, body }, (header): Promise<unknown> => {
-      const params = { path: { id }, header };
-      if (kind === 'walkin') return unwrap(api.POST('/venues/{id}/walk-ins', { params, body }));
-      if (kind === 'block') return unwrap(api.POST('/venues/{id}/blocks', { params, body }));
-      return unwrap(api.POST('/venues/{id}/weekly-bookings', { params, body }));
-    }),
+    mutationFn: ({ kind, body }) =>
+      sendOnce({ kind, body }, (header): Promise<unknown> => {
+        const params = { path: { id }, header };
+        if (kind === 'walkin') return unwrap(api.POST('/venues/{id}/walk-ins', { params, body }));
+        if (kind === 'block') return unwrap(api.POST('/venues/{id}/blocks', { params, body }));
+        return unwrap(api.POST('/venues/{id}/weekly-bookings', { params, body }));
+      }),
     meta: { ...meta, showsOwnError: true },
   });
 }

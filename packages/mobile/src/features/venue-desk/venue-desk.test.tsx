@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Redirect } from 'expo-router';
 import AddBookingRoute from '@/app/venues/[id]/add-booking';
 import VenueDeskRoute from '@/app/venues/[id]/desk';
-import { fillField } from '@/tests/form-actions';
-import { captureBody, pickTime, press } from '@/tests/interactions';
+import { captureBody, fillField, pickTime, press } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import {

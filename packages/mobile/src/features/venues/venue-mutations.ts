@@ -23,7 +23,8 @@ function useVenueEdit<Input>(mutationFn: (input: Input) => Promise<VenueEdit>): 
 export function useCreateVenue(): Mutation<VenueInput, Venue> {
   const sendOnce = useSendOnce();
   return useMutation({
-    mutationFn: (body) => sendOnce(body, (header) => unwrap(api.POST('/venues', { params: { header }, body }))),
+    mutationFn: (body) =>
+      sendOnce(body, (header) => unwrap(api.POST('/venues', { params: { header }, body }))),
     onSuccess: cacheVenue,
     meta,
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '@/tests/builders';
-import { fillField } from '@/tests/form-actions';
+import { fillField } from '@/tests/interactions';
 import { mockApi } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { buildVenue } from '@/tests/venue-builders';

@@ -61,7 +61,7 @@ export function CategorySheet({
   onClose,
 }: CategorySheetProps): ReactElement {
   const { name, level, type, feePaise, cap } = category;
-  const { control, handleSubmit, watch } = useForm({
+  const { control, formState, handleSubmit, watch } = useForm({
     resolver: zodResolver(categorySchema),
     defaultValues: { name, level, type, feePaise: formatAmountInput(feePaise), cap: String(cap) },
   });
@@ -74,6 +74,7 @@ export function CategorySheet({
   return (
     <Sheet
       title={title}
+      hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button title="Save category" onPress={() => void save()} />}
     >

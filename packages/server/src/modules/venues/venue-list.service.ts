@@ -7,7 +7,7 @@ import type { VenueCard, VenueListQuery } from './venue-list.schemas';
 import { getVenuePhotoUrl } from './venues.service';
 
 /** The cards of the published venues among `venueIds`, in that order. */
-export async function loadVenueCards(
+async function loadVenueCards(
   context: Context,
   venueIds: string[],
   near?: Coordinates,
