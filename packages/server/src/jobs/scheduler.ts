@@ -1,5 +1,8 @@
 import PgBoss from 'pg-boss';
+import sql from 'sql-template-tag';
 import type { Context } from '../context';
+import { execute } from '../database/query';
+import { runInTransaction } from '../database/transaction';
 import { gameJobs } from '../modules/games/games.jobs';
 import { rankingJobs } from '../modules/rankings/rankings.jobs';
 import { scheduleJobs } from '../modules/schedule/schedule.jobs';
@@ -17,9 +20,13 @@ export async function startScheduler(
     context.logger.error('job failed', { error: describeError(error) });
   };
   boss.on('error', logError);
-  await boss.start();
+  // Processes that create the same queues at the same time would deadlock.
+  await runInTransaction(context, async ({ db }) => {
+    await execute(db, sql`SELECT pg_advisory_xact_lock(hashtext('start-scheduler'))`);
+    await boss.start();
+    for (const job of jobs) await boss.createQueue(job.name);
+  });
   for (const job of jobs) {
-    await boss.createQueue(job.name);
     await boss.work(job.name, () => job.run(context).catch(logError));
     await boss.schedule(job.name, job.cron);
   }
