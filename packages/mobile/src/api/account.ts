@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api, unwrap } from './client';
+import { api, getResponseBody } from './client';
 import type { Account } from './schema';
 import { ACCOUNT_QUERY_KEY } from './session';
 import { useIsSignedIn } from './session-store';
@@ -7,7 +7,7 @@ import { useIsSignedIn } from './session-store';
 export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery({
     queryKey: ACCOUNT_QUERY_KEY,
-    queryFn: () => unwrap(api.GET('/me')),
+    queryFn: () => getResponseBody(api.GET('/me')),
     enabled: useIsSignedIn(),
     staleTime: 60_000,
   });

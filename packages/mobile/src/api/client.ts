@@ -44,7 +44,7 @@ interface ApiResult<Data> {
 }
 
 /** Resolves with the body of a successful call, and otherwise throws ApiError or NetworkError. */
-export async function unwrap<Data>(call: Promise<ApiResult<Data>>): Promise<Data> {
+export async function getResponseBody<Data>(call: Promise<ApiResult<Data>>): Promise<Data> {
   const token = useSessionStore.getState().session?.token;
   // A call also rejects when the connection breaks in the middle of the body.
   const { data, error, response } = await call.catch(() => {

@@ -1,6 +1,6 @@
 import { EMAIL_CODE_RESEND_SECONDS } from '@shuttle-adda/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { guestApi, unwrap } from '@/api/client';
+import { guestApi, getResponseBody } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import type {
   EmailProof,
@@ -25,24 +25,24 @@ function useSignIn<Input>(mutationFn: (body: Input) => Promise<Session>): SignIn
 }
 
 export function usePasscodeSignIn(): SignInMutation<PasscodeSignIn> {
-  return useSignIn((body) => unwrap(guestApi.POST('/auth/password', { body })));
+  return useSignIn((body) => getResponseBody(guestApi.POST('/auth/password', { body })));
 }
 
 export function usePasscodeReset(): SignInMutation<PasscodeReset> {
-  return useSignIn((body) => unwrap(guestApi.POST('/auth/password/reset', { body })));
+  return useSignIn((body) => getResponseBody(guestApi.POST('/auth/password/reset', { body })));
 }
 
 export function useEmailSignIn(): SignInMutation<EmailProof> {
-  return useSignIn((body) => unwrap(guestApi.POST('/auth/email/verify', { body })));
+  return useSignIn((body) => getResponseBody(guestApi.POST('/auth/email/verify', { body })));
 }
 
 export function useGoogleSignIn(): SignInMutation<GoogleSignIn> {
-  return useSignIn((body) => unwrap(guestApi.POST('/auth/google', { body })));
+  return useSignIn((body) => getResponseBody(guestApi.POST('/auth/google', { body })));
 }
 
 async function sendCode(email: string): Promise<SentCode> {
   try {
-    await unwrap(guestApi.POST('/auth/email/start', { body: { email } }));
+    await getResponseBody(guestApi.POST('/auth/email/start', { body: { email } }));
     return { email, resendAtMs: Date.now() + EMAIL_CODE_RESEND_SECONDS * 1000 };
   } catch (error) {
     // The code of an earlier request, whose response may have been lost, is still valid.

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import * as SecureStore from 'expo-secure-store';
 import { useState } from 'react';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { Button } from '@/components/button';
 import { TextField } from '@/components/form/text-field';
 import { buildAccount } from '@/tests/builders';
@@ -17,7 +17,7 @@ const session = { token: 'new-token', account };
 
 function NotesForm() {
   const [notes, setNotes] = useState('');
-  const save = useMutation({ mutationFn: () => unwrap(api.DELETE('/me/photo')) });
+  const save = useMutation({ mutationFn: () => getResponseBody(api.DELETE('/me/photo')) });
   return (
     <>
       <TextField label="Notes" value={notes} onChangeText={setNotes} />

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
@@ -35,7 +35,7 @@ export function useTakenIntervals(id: string, date: PlainDate): UseQueryResult<C
   return useQuery({
     queryKey: bookingKeys.availability(id, date),
     queryFn: () =>
-      unwrap(api.GET('/venues/{id}/availability', { params: { path: { id }, query: { date } } })),
+      getResponseBody(api.GET('/venues/{id}/availability', { params: { path: { id }, query: { date } } })),
     select: selectTakenIntervals,
     refetchInterval: useIsFocused() && AVAILABILITY_REFRESH_MS,
   });
@@ -44,7 +44,7 @@ export function useTakenIntervals(id: string, date: PlainDate): UseQueryResult<C
 export function useBooking(id: string): UseQueryResult<Booking> {
   return useQuery({
     queryKey: bookingKeys.detail(id),
-    queryFn: () => unwrap(api.GET('/bookings/{id}', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/bookings/{id}', { params: { path: { id } } })),
   });
 }
 
@@ -52,7 +52,7 @@ export function useOwnBookings(period: Period): PagedQuery<Booking> {
   return usePagedQuery({
     queryKey: bookingKeys.list(period),
     fetchPage: (cursor) =>
-      unwrap(api.GET('/me/bookings', { params: { query: { period, cursor } } })),
+      getResponseBody(api.GET('/me/bookings', { params: { query: { period, cursor } } })),
   });
 }
 
@@ -64,7 +64,7 @@ export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInp
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => unwrap(api.POST('/bookings', { params: { header }, body }))),
+      sendOnce(body, (header) => getResponseBody(api.POST('/bookings', { params: { header }, body }))),
     onSuccess: cacheBooking,
     // A refusal can mean new prices or hours, so the venue is refetched too.
     meta: { invalidates: [venueKeys.all] },
@@ -76,7 +76,7 @@ export function useCancelBooking(
 ): UseMutationResult<Booking, Error, { reason?: string; includeFollowing?: boolean }> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/bookings/{id}/cancel', { params: { path: { id } }, body })),
+      getResponseBody(api.POST('/bookings/{id}/cancel', { params: { path: { id } }, body })),
     onSuccess: cacheBooking,
     meta: { invalidates: [bookingKeys.all] },
   });

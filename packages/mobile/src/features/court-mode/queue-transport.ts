@@ -1,5 +1,5 @@
 import type { QueueTransport, TransportResponse } from '@shuttle-adda/domain';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { ApiError, getErrorMessage } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import type { Acknowledgement } from '@/api/schema';
@@ -41,11 +41,11 @@ export function createQueueTransport(userId: string): QueueTransport {
   return {
     postEvents: (id, body) =>
       sendAsUser(userId, () =>
-        unwrap(api.POST('/matches/{id}/rallies', { params: { path: { id } }, body })),
+        getResponseBody(api.POST('/matches/{id}/rallies', { params: { path: { id } }, body })),
       ),
     postConfirmation: (id, body) =>
       sendAsUser(userId, () =>
-        unwrap(api.POST('/matches/{id}/confirm', { params: { path: { id } }, body })),
+        getResponseBody(api.POST('/matches/{id}/confirm', { params: { path: { id } }, body })),
       ),
   };
 }

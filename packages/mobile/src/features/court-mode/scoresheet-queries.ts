@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type { Scoresheet, ScoresheetPage } from '@/api/schema';
@@ -35,7 +35,7 @@ function cacheScoresheet(scoresheet: Scoresheet): void {
 /** Also caches each scoresheet by itself, so that any listed match can start offline. */
 async function fetchScoresheetPage(cursor: string | undefined): Promise<ScoresheetPage> {
   const query = { deviceId: getDeviceId(), cursor };
-  const page = await unwrap(api.GET('/me/scoresheets', { params: { query } }));
+  const page = await getResponseBody(api.GET('/me/scoresheets', { params: { query } }));
   page.items.forEach(cacheScoresheet);
   return page;
 }
@@ -53,7 +53,7 @@ export function useScoresheet(matchId: string): UseQueryResult<Scoresheet> {
     queryKey: scoresheetKeys.detail(matchId),
     queryFn: async () => {
       const params = { path: { id: matchId }, query: { deviceId: getDeviceId() } };
-      return keepNewerScoresheet(await unwrap(api.GET('/matches/{id}/scoresheet', { params })));
+      return keepNewerScoresheet(await getResponseBody(api.GET('/matches/{id}/scoresheet', { params })));
     },
     refetchInterval: POLL_INTERVAL_MS,
   });
@@ -62,7 +62,7 @@ export function useScoresheet(matchId: string): UseQueryResult<Scoresheet> {
 export function useTakeOverMatch(matchId: string): UseMutationResult<Scoresheet, Error, void> {
   return useMutation({
     mutationFn: () =>
-      unwrap(
+      getResponseBody(
         api.POST('/matches/{id}/takeover', {
           params: { path: { id: matchId } },
           body: { deviceId: getDeviceId() },

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { api, guestApi, unwrap } from '@/api/client';
+import { api, guestApi, getResponseBody } from '@/api/client';
 import type { operations, Tournament } from '@/api/schema';
 import { printHtml } from '@/platform/print-html';
 import { saveCsvFile } from '@/platform/save-csv-file';
@@ -9,7 +9,7 @@ export type PrintSheet = operations['getPrintSheet']['parameters']['path']['shee
 export function usePrintSheet(id: string): UseMutationResult<void, Error, PrintSheet> {
   return useMutation({
     mutationFn: async (sheet) => {
-      const html = await unwrap(
+      const html = await getResponseBody(
         guestApi.GET('/tournaments/{id}/sheets/{sheet}', {
           params: { path: { id, sheet } },
           parseAs: 'text',
@@ -27,7 +27,7 @@ export function useExportCsv({
   return useMutation({
     mutationFn: async (table) => {
       // Read as bytes, because decoding would drop the byte order mark that Excel needs.
-      const content = await unwrap(
+      const content = await getResponseBody(
         api.GET(`/tournaments/{id}/${table}.csv`, {
           params: { path: { id } },
           parseAs: 'arrayBuffer',

@@ -4,21 +4,21 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import type { StaffMember } from '@/api/schema';
 import { tournamentKeys } from '@/features/tournaments/tournament-queries';
 
 export function useStaff(id: string): UseQueryResult<StaffMember[]> {
   return useQuery({
     queryKey: [...tournamentKeys.scope(id), 'staff'],
-    queryFn: () => unwrap(api.GET('/tournaments/{id}/staff', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/tournaments/{id}/staff', { params: { path: { id } } })),
   });
 }
 
 export function useAddScorer(id: string): UseMutationResult<unknown, Error, { username: string }> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/tournaments/{id}/staff', { params: { path: { id } }, body })),
+      getResponseBody(api.POST('/tournaments/{id}/staff', { params: { path: { id } }, body })),
     meta: { invalidates: [tournamentKeys.scope(id)] },
   });
 }
@@ -26,7 +26,7 @@ export function useAddScorer(id: string): UseMutationResult<unknown, Error, { us
 export function useRemoveScorer(id: string): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (staffId) =>
-      unwrap(
+      getResponseBody(
         api.DELETE('/tournaments/{id}/staff/{staffId}', { params: { path: { id, staffId } } }),
       ),
     meta: { invalidates: [tournamentKeys.scope(id)] },

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
 import type {
@@ -77,7 +77,7 @@ function useCategoryRecord<Item extends { version: number }>(
 }
 
 function fetchDraw(request: CategoryRequest): Promise<CategoryDraw> {
-  return unwrap(api.GET('/categories/{id}/draw', request));
+  return getResponseBody(api.GET('/categories/{id}/draw', request));
 }
 
 export function useDraw(scope: CategoryScope): UseQueryResult<CategoryDraw> {
@@ -86,13 +86,13 @@ export function useDraw(scope: CategoryScope): UseQueryResult<CategoryDraw> {
 
 export function useStandings(scope: CategoryScope): UseQueryResult<CategoryStandings> {
   return useCategoryRecord(scope, 'standings.updated', (request) =>
-    unwrap(api.GET('/categories/{id}/standings', request)),
+    getResponseBody(api.GET('/categories/{id}/standings', request)),
   );
 }
 
 export function usePodium(scope: CategoryScope): UseQueryResult<CategoryPodium> {
   return useCategoryRecord(scope, 'podium.updated', (request) =>
-    unwrap(api.GET('/categories/{id}/podium', request)),
+    getResponseBody(api.GET('/categories/{id}/podium', request)),
   );
 }
 
@@ -128,7 +128,7 @@ export function useDrawPreview(
     enabled: drawVersion !== undefined,
     placeholderData: keepPreviousData,
     queryFn: () =>
-      unwrap(
+      getResponseBody(
         api.POST('/categories/{id}/draw/preview', { ...createRequest(categoryId), body: { edit } }),
       ),
     gcTime: 0,
@@ -143,7 +143,7 @@ export function useEditDraw(
 ): UseMutationResult<CategoryDraw, Error, DrawEditInput> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.PUT('/categories/{id}/draw', { ...createRequest(scope.categoryId), body })),
+      getResponseBody(api.PUT('/categories/{id}/draw', { ...createRequest(scope.categoryId), body })),
     onSuccess: (draw) => cacheRecord(getRecordKey(scope, 'draw.updated'), draw),
     meta: { invalidates: [getTournamentKey(scope.tournamentId)] },
   });
@@ -153,7 +153,7 @@ export function useDrawHistory(categoryId: string): PagedQuery<DrawHistoryItem> 
   return usePagedQuery({
     queryKey: ['categories', categoryId, 'history'],
     fetchPage: (cursor) =>
-      unwrap(
+      getResponseBody(
         api.GET('/categories/{id}/history', {
           params: { path: { id: categoryId }, query: { cursor } },
         }),

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
 import type {
@@ -44,7 +44,7 @@ function patchDeskEntries(tournamentId: string, ids: string[], patch: Partial<De
 export function useDeskEntries(id: string): UseQueryResult<DeskEntry[]> {
   const query = useQuery({
     queryKey: getDeskKey(id),
-    queryFn: () => unwrap(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
   });
   useLiveEvents(query.data ? id : null, applyDeskEvent);
   return query;
@@ -55,7 +55,7 @@ export function useReviewEntry(
 ): DeskMutation<{ id: string; review: EntryReview }, Entry> {
   return useMutation({
     mutationFn: ({ id, review }) =>
-      unwrap(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
+      getResponseBody(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
     onSuccess({ id, name, status, payment }) {
       patchDeskEntries(tournamentId, [id], { status, ...payment });
       showToast(`${name} ${status}`);
@@ -68,7 +68,7 @@ export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntry
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => unwrap(api.POST('/desk-entries', { params: { header }, body }))),
+      sendOnce(body, (header) => getResponseBody(api.POST('/desk-entries', { params: { header }, body }))),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
@@ -78,7 +78,7 @@ export function useSetCheckedIn(
 ): DeskMutation<{ entryIds: string[]; checkedIn: boolean }> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
+      getResponseBody(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
     onSuccess: (_result, { entryIds, checkedIn }) => patchDeskEntries(id, entryIds, { checkedIn }),
     meta: { invalidates: [getDeskKey(id)] },
   });
@@ -87,7 +87,7 @@ export function useSetCheckedIn(
 export function useScanPass(id: string): DeskMutation<string, PassScanResult> {
   return useMutation({
     mutationFn: (text) =>
-      unwrap(
+      getResponseBody(
         api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } }),
       ),
     onSuccess: ({ entry }) => patchDeskEntries(id, [entry.id], entry),
@@ -100,7 +100,7 @@ export function useSetRefundOutcome(
 ): DeskMutation<{ id: string; outcome: RefundOutcome | null }> {
   return useMutation({
     mutationFn: ({ id, outcome }) =>
-      unwrap(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
+      getResponseBody(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
     onSuccess: (_result, { id, outcome }) =>
       patchDeskEntries(tournamentId, [id], { refundOutcome: outcome }),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
@@ -110,7 +110,7 @@ export function useSetRefundOutcome(
 export function useLinkPlaceholder(tournamentId: string, id: string): DeskMutation<string> {
   return useMutation({
     mutationFn: (username) =>
-      unwrap(
+      getResponseBody(
         api.PUT('/placeholders/{id}/account', { params: { path: { id } }, body: { username } }),
       ),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
@@ -120,7 +120,7 @@ export function useLinkPlaceholder(tournamentId: string, id: string): DeskMutati
 export function useRenamePlaceholder(tournamentId: string, id: string): DeskMutation<string> {
   return useMutation({
     mutationFn: (name) =>
-      unwrap(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
+      getResponseBody(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
@@ -43,7 +43,7 @@ export function useOwnEntries(period: Period, tournamentId?: string): PagedQuery
     queryKey: entryKeys.list(period, tournamentId),
     enabled: useIsSignedIn(),
     async fetchPage(cursor) {
-      const page = await unwrap(
+      const page = await getResponseBody(
         api.GET('/me/entries', { params: { query: { period, tournamentId, cursor } } }),
       );
       // A pass then opens without a connection, even if its entry was never opened before.
@@ -60,7 +60,7 @@ function applyEntryEvent({ type }: LiveEvent): void {
 export function useEntry(id: string): UseQueryResult<Entry> {
   const query = useQuery({
     queryKey: entryKeys.detail(id),
-    queryFn: () => unwrap(api.GET('/entries/{id}', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/entries/{id}', { params: { path: { id } } })),
     enabled: useIsSignedIn(),
   });
   const tournamentId = query.data?.tournament.id ?? null;
@@ -78,7 +78,7 @@ export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, E
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => unwrap(api.POST('/entries', { params: { header }, body }))),
+      sendOnce(body, (header) => getResponseBody(api.POST('/entries', { params: { header }, body }))),
     onSuccess: cacheEntry,
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
@@ -90,7 +90,7 @@ export function useSubmitScreenshot({
 }: Entry): UseMutationResult<Entry, Error, { screenshot: string; txnRef: string }> {
   return useMutation({
     mutationFn: async (fields) =>
-      unwrap(
+      getResponseBody(
         api.POST('/entries/{id}/screenshot', {
           params: { path: { id } },
           ...(await createUploadOptions(fields, 'screenshot')),
@@ -113,7 +113,7 @@ export function useEntryCommand(
 ): UseMutationResult<unknown, Error, { id: string; command: EntryCommand }> {
   return useMutation({
     mutationFn: ({ id, command }) =>
-      unwrap(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
+      getResponseBody(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
@@ -124,7 +124,7 @@ export function useSetPartner(
 ): UseMutationResult<unknown, Error, PlayerChoice> {
   return useMutation({
     mutationFn: (partner) =>
-      unwrap(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
+      getResponseBody(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

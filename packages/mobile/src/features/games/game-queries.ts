@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
@@ -39,7 +39,7 @@ export function useGames(
     enabled: isReady,
     async fetchPage(cursor) {
       const near = isNearby ? await getNearParameter(cursor) : undefined;
-      return unwrap(api.GET('/games', { params: { query: { ...filter, near, cursor } } }));
+      return getResponseBody(api.GET('/games', { params: { query: { ...filter, near, cursor } } }));
     },
   });
 }
@@ -48,14 +48,14 @@ export function useJoinedGames(period: Period, enabled = true): PagedQuery<GameS
   return usePagedQuery({
     queryKey: [...gameKeys.lists, 'joined', period],
     enabled,
-    fetchPage: (cursor) => unwrap(api.GET('/me/games', { params: { query: { period, cursor } } })),
+    fetchPage: (cursor) => getResponseBody(api.GET('/me/games', { params: { query: { period, cursor } } })),
   });
 }
 
 export function useGame(id: string): UseQueryResult<Game> {
   return useQuery({
     queryKey: gameKeys.detail(id),
-    queryFn: () => unwrap(api.GET('/games/{id}', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/games/{id}', { params: { path: { id } } })),
     refetchInterval: useIsFocused() && DETAIL_REFETCH_INTERVAL_MS,
   });
 }
@@ -70,8 +70,8 @@ export function useSaveGame(id: string | undefined): UseMutationResult<Game, Err
   return useMutation({
     mutationFn: (body) =>
       id
-        ? unwrap(api.PUT('/games/{id}', { params: { path: { id } }, body }))
-        : sendOnce(body, (header) => unwrap(api.POST('/games', { params: { header }, body }))),
+        ? getResponseBody(api.PUT('/games/{id}', { params: { path: { id } }, body }))
+        : sendOnce(body, (header) => getResponseBody(api.POST('/games', { params: { header }, body }))),
     onSuccess: cacheGame,
     meta: { invalidates: [gameKeys.all] },
   });
@@ -82,7 +82,7 @@ export function useGameAction(
   action: keyof typeof ACTION_MESSAGES,
 ): UseMutationResult<Game, Error, void> {
   return useMutation({
-    mutationFn: () => unwrap(api.POST(`/games/{id}/${action}`, { params: { path: { id } } })),
+    mutationFn: () => getResponseBody(api.POST(`/games/{id}/${action}`, { params: { path: { id } } })),
     onSuccess(game) {
       cacheGame(game);
       playSuccessHaptic();

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@shuttle-adda/domain';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import type { InboxItem, InboxReadRange } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
@@ -11,7 +11,7 @@ const INBOX_KEY = ['inbox'];
 export function useInbox(): PagedQuery<InboxItem> {
   return usePagedQuery({
     queryKey: [...INBOX_KEY, 'list'],
-    fetchPage: (cursor) => unwrap(api.GET('/me/notifications', { params: { query: { cursor } } })),
+    fetchPage: (cursor) => getResponseBody(api.GET('/me/notifications', { params: { query: { cursor } } })),
     refetchInterval: MINUTE_MS,
   });
 }
@@ -21,7 +21,7 @@ export function useUnreadCount(): number {
   const isSignedIn = useIsSignedIn();
   const { data } = useQuery({
     queryKey: [...INBOX_KEY, 'unread-count'],
-    queryFn: () => unwrap(api.GET('/me/notifications/unread-count')),
+    queryFn: () => getResponseBody(api.GET('/me/notifications/unread-count')),
     enabled: useIsFocused() && isSignedIn,
     refetchInterval: MINUTE_MS,
   });
@@ -35,7 +35,7 @@ export function useMarkRead({ isSilent = false } = {}): UseMutationResult<
   InboxReadRange
 > {
   return useMutation({
-    mutationFn: (body) => unwrap(api.POST('/me/notifications/read', { body })),
+    mutationFn: (body) => getResponseBody(api.POST('/me/notifications/read', { body })),
     meta: { invalidates: [INBOX_KEY], showsOwnError: isSilent },
   });
 }

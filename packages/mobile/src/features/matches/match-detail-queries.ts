@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { combineQueries, type QueryView } from '@/api/query-view';
 import type { CorrectionInput, Match, Tournament } from '@/api/schema';
@@ -33,7 +33,7 @@ export function useMatchTournamentId(matchId: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['matches', matchId, 'tournament-id'],
     queryFn: async () => {
-      const match = await unwrap(api.GET('/matches/{id}', { params: { path: { id: matchId } } }));
+      const match = await getResponseBody(api.GET('/matches/{id}', { params: { path: { id: matchId } } }));
       return match.tournamentId;
     },
     initialData: () => findCachedTournamentId(matchId),
@@ -60,7 +60,7 @@ export function useMatchDetail(
 export function useCorrectResult(match: Match): UseMutationResult<Match, Error, CorrectionInput> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.POST('/matches/{id}/corrections', { params: { path: { id: match.id } }, body })),
+      getResponseBody(api.POST('/matches/{id}/corrections', { params: { path: { id: match.id } }, body })),
     meta: { invalidates: [tournamentKeys.scope(match.tournamentId)], showsOwnError: true },
   });
 }

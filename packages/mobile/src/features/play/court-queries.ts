@@ -1,6 +1,6 @@
 import type { Coordinates } from '@shuttle-adda/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { guestApi, unwrap } from '@/api/client';
+import { guestApi, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import type { VenueCard } from '@/api/schema';
 import { formatNearParameter } from '@/features/map/map-region';
@@ -23,7 +23,7 @@ export function useCourts(
     enabled: isReady,
     async fetchPage(cursor) {
       const near = isNearby ? await getNearParameter(cursor) : undefined;
-      return unwrap(guestApi.GET('/venues', { params: { query: { ...filter, near, cursor } } }));
+      return getResponseBody(guestApi.GET('/venues', { params: { query: { ...filter, near, cursor } } }));
     },
   });
 }
@@ -34,7 +34,7 @@ export function useCourtsAround(centre: Coordinates | null): VenueCard[] | undef
   return useQuery({
     queryKey: [...venueKeys.lists, 'map', query],
     async queryFn() {
-      const { items } = await unwrap(guestApi.GET('/venues', { params: { query } }));
+      const { items } = await getResponseBody(guestApi.GET('/venues', { params: { query } }));
       return items.map((venue) => ({ ...venue, distanceKm: null }));
     },
     enabled: centre !== null,

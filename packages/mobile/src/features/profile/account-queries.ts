@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type { Account, EmailProof, PasscodeChange, ProfileInput } from '@/api/schema';
 import { ACCOUNT_QUERY_KEY } from '@/api/session';
@@ -21,7 +21,7 @@ function storeProfile(account: Account): void {
 
 export function useSaveProfile(): AccountMutation<ProfileInput> {
   return useMutation({
-    mutationFn: (body) => unwrap(api.PUT('/me', { body })),
+    mutationFn: (body) => getResponseBody(api.PUT('/me', { body })),
     onSuccess: storeProfile,
   });
 }
@@ -30,7 +30,7 @@ export function useSaveProfile(): AccountMutation<ProfileInput> {
 export function useSavePhoto(): AccountMutation<string> {
   return useMutation({
     mutationFn: async (photo) =>
-      unwrap(api.PUT('/me/photo', { ...(await createUploadOptions({ photo }, 'photo')) })),
+      getResponseBody(api.PUT('/me/photo', { ...(await createUploadOptions({ photo }, 'photo')) })),
     onSuccess: storeProfile,
     meta: { showsOwnError: true },
   });
@@ -38,14 +38,14 @@ export function useSavePhoto(): AccountMutation<string> {
 
 export function useRemovePhoto(): AccountMutation<void> {
   return useMutation({
-    mutationFn: () => unwrap(api.DELETE('/me/photo')),
+    mutationFn: () => getResponseBody(api.DELETE('/me/photo')),
     onSuccess: storeProfile,
   });
 }
 
 export function useChangePasscode(): AccountMutation<PasscodeChange> {
   return useMutation({
-    mutationFn: (body) => unwrap(api.PUT('/me/passcode', { body })),
+    mutationFn: (body) => getResponseBody(api.PUT('/me/passcode', { body })),
     onSuccess: storeAccount,
     meta: { showsOwnError: true },
   });
@@ -53,7 +53,7 @@ export function useChangePasscode(): AccountMutation<PasscodeChange> {
 
 export function useSaveEmail(): AccountMutation<EmailProof> {
   return useMutation({
-    mutationFn: (body) => unwrap(api.PUT('/me/email', { body })),
+    mutationFn: (body) => getResponseBody(api.PUT('/me/email', { body })),
     onSuccess: storeAccount,
     meta: { showsOwnError: true },
   });

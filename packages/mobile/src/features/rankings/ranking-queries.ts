@@ -2,7 +2,7 @@ import type { RankingBoard } from '@shuttle-adda/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useAccountQuery } from '@/api/account';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import type { OwnRank, RankingRow } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
@@ -20,7 +20,7 @@ export function useRankings(board: RankingBoard): PagedQuery<RankingRow> {
   return usePagedQuery({
     queryKey: ['rankings', 'list', board],
     fetchPage: (cursor) =>
-      unwrap(api.GET('/rankings', { params: { query: { ...board, cursor } } })),
+      getResponseBody(api.GET('/rankings', { params: { query: { ...board, cursor } } })),
     enabled: useIsBoardActive(),
   });
 }
@@ -29,7 +29,7 @@ export function useOwnRank(board: RankingBoard): UseQueryResult<OwnRank> {
   const isSignedIn = useIsSignedIn();
   return useQuery({
     queryKey: ['rankings', 'own', board],
-    queryFn: () => unwrap(api.GET('/me/rank', { params: { query: board } })),
+    queryFn: () => getResponseBody(api.GET('/me/rank', { params: { query: board } })),
     enabled: useIsBoardActive() && isSignedIn,
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent, Match, PlayerTournament } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
@@ -17,7 +17,7 @@ const POLL_INTERVAL_MS = 60_000;
 export function useNextMatches(): UseQueryResult<PlayerTournament[]> {
   return useQuery({
     queryKey: NEXT_MATCHES_KEY,
-    queryFn: () => unwrap(api.GET('/me/next-matches')),
+    queryFn: () => getResponseBody(api.GET('/me/next-matches')),
     enabled: useIsSignedIn(),
     refetchInterval: POLL_INTERVAL_MS,
   });

@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type {
   CourtChange,
@@ -46,7 +46,7 @@ export function useSchedule(id: string): UseQueryResult<Schedule> {
   return useQuery({
     queryKey: getScheduleKey(id),
     queryFn: () =>
-      unwrap(api.GET('/tournaments/{id}/schedule', { params: { path: { id } } })).then(
+      getResponseBody(api.GET('/tournaments/{id}/schedule', { params: { path: { id } } })).then(
         keepNewerSchedule,
       ),
   });
@@ -66,7 +66,7 @@ function useDeskMutation<Variables>(
 
 export function useCallMatch(tournamentId: string): Mutation<MatchCall> {
   const sendCall = ({ matchId, courtId, overridesRest = false }: MatchCall): Promise<unknown> =>
-    unwrap(
+    getResponseBody(
       api.POST('/matches/{id}/call', {
         params: { path: { id: matchId } },
         body: { courtId, overridesRest },
@@ -77,25 +77,25 @@ export function useCallMatch(tournamentId: string): Mutation<MatchCall> {
 
 export function useHoldMatch(tournamentId: string, id: string): Mutation<boolean> {
   return useDeskMutation(tournamentId, (isHeld) =>
-    unwrap(api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } })),
+    getResponseBody(api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } })),
   );
 }
 
 export function useMoveMatch(tournamentId: string, id: string): Mutation<number> {
   return useDeskMutation(tournamentId, (index) =>
-    unwrap(api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } })),
+    getResponseBody(api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } })),
   );
 }
 
 export function useAssignMatch(tournamentId: string, id: string): Mutation<MatchAssignment> {
   return useDeskMutation(tournamentId, (body) =>
-    unwrap(api.PATCH('/matches/{id}/assignment', { params: { path: { id } }, body })),
+    getResponseBody(api.PATCH('/matches/{id}/assignment', { params: { path: { id } }, body })),
   );
 }
 
 export function useChangeCourt(id: string, courtId: string): Mutation<CourtChange> {
   return useDeskMutation(id, (body) =>
-    unwrap(
+    getResponseBody(
       api.PATCH('/tournaments/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body }),
     ),
   );
@@ -103,12 +103,12 @@ export function useChangeCourt(id: string, courtId: string): Mutation<CourtChang
 
 export function useChangeScheduleSettings(id: string): Mutation<ScheduleSettingsChange> {
   return useDeskMutation(id, (body) =>
-    unwrap(api.PATCH('/tournaments/{id}/schedule', { params: { path: { id } }, body })),
+    getResponseBody(api.PATCH('/tournaments/{id}/schedule', { params: { path: { id } }, body })),
   );
 }
 
 export function useResetQueueOrder(id: string): Mutation<void> {
   return useDeskMutation(id, () =>
-    unwrap(api.DELETE('/tournaments/{id}/schedule/order', { params: { path: { id } } })),
+    getResponseBody(api.DELETE('/tournaments/{id}/schedule/order', { params: { path: { id } } })),
   );
 }

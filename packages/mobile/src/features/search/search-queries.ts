@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { guestApi, unwrap } from '@/api/client';
+import { guestApi, getResponseBody } from '@/api/client';
 import type { SearchResults } from '@/api/schema';
 import { useDebouncedValue } from '@/platform/use-debounced-value';
 
@@ -8,7 +8,7 @@ export function usePlaceSearch(text: string, city?: string): UseQueryResult<Sear
   const query = { q: useDebouncedValue(text), city };
   return useQuery({
     queryKey: ['search', query],
-    queryFn: () => unwrap(guestApi.GET('/search', { params: { query } })),
+    queryFn: () => getResponseBody(guestApi.GET('/search', { params: { query } })),
     placeholderData: keepPreviousData,
     staleTime: 60_000,
     gcTime: 60_000,

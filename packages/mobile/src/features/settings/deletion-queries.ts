@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import type { DeletionPreview } from '@/api/schema';
 import { endSession } from '@/api/session';
 import { useIsSignedIn } from '@/api/session-store';
@@ -13,7 +13,7 @@ import { useIsSignedIn } from '@/api/session-store';
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
   return useQuery({
     queryKey: ['deletion-preview'],
-    queryFn: () => unwrap(api.GET('/me/deletion-preview')),
+    queryFn: () => getResponseBody(api.GET('/me/deletion-preview')),
     enabled: useIsSignedIn(),
     gcTime: 0,
     meta: { isTransient: true },
@@ -21,5 +21,5 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => unwrap(api.DELETE('/me')), onSuccess: endSession });
+  return useMutation({ mutationFn: () => getResponseBody(api.DELETE('/me')), onSuccess: endSession });
 }

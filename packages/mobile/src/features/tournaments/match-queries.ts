@@ -1,6 +1,6 @@
 import { indexById } from '@shuttle-adda/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent, Match } from '@/api/schema';
 import {
@@ -23,7 +23,7 @@ function keepNewerMatches(matches: Match[], candidates: Match[]): Match[] {
 }
 
 async function fetchMatches(tournamentId: string): Promise<Match[]> {
-  const matches = await unwrap(
+  const matches = await getResponseBody(
     api.GET('/tournaments/{id}/matches', { params: { path: { id: tournamentId } } }),
   );
   return keepNewerMatches(

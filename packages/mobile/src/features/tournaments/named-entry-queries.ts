@@ -1,6 +1,6 @@
 import { indexById } from '@shuttle-adda/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api, guestApi, unwrap } from '@/api/client';
+import { api, guestApi, getResponseBody } from '@/api/client';
 import type { LiveEvent, NamedEntry } from '@/api/schema';
 import {
   getTournamentKey,
@@ -28,7 +28,7 @@ export function useNamedEntries(
   return useQuery({
     queryKey: [...getNamedEntriesKey(tournamentId), audience],
     queryFn: () =>
-      unwrap(client.GET('/tournaments/{id}/entries', { params: { path: { id: tournamentId } } })),
+      getResponseBody(client.GET('/tournaments/{id}/entries', { params: { path: { id: tournamentId } } })),
     select: indexById<NamedEntry>,
   });
 }

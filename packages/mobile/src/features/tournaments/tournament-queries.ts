@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
@@ -37,14 +37,14 @@ export function useTournaments(filter: TournamentFilter): PagedQuery<TournamentS
   return usePagedQuery({
     queryKey: tournamentKeys.list(filter),
     fetchPage: (cursor) =>
-      unwrap(api.GET('/tournaments', { params: { query: { ...filter, cursor } } })),
+      getResponseBody(api.GET('/tournaments', { params: { query: { ...filter, cursor } } })),
   });
 }
 
 export function useOrganisedTournaments(): PagedQuery<TournamentSummary> {
   return usePagedQuery({
     queryKey: tournamentKeys.organised,
-    fetchPage: (cursor) => unwrap(api.GET('/me/tournaments', { params: { query: { cursor } } })),
+    fetchPage: (cursor) => getResponseBody(api.GET('/me/tournaments', { params: { query: { cursor } } })),
   });
 }
 
@@ -56,7 +56,7 @@ function applyTournamentEvent({ type }: LiveEvent, tournamentId: string): void {
 export function useTournament(id: string): UseQueryResult<Tournament> {
   const query = useQuery({
     queryKey: tournamentKeys.detail(id),
-    queryFn: () => unwrap(api.GET('/tournaments/{id}', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/tournaments/{id}', { params: { path: { id } } })),
   });
   useLiveEvents(query.data && query.data.status !== 'draft' ? id : null, applyTournamentEvent);
   return query;
@@ -73,9 +73,9 @@ export function useSaveTournament(): UseMutationResult<
   return useMutation({
     mutationFn: ({ id, body }) =>
       id
-        ? unwrap(api.PUT('/tournaments/{id}', { params: { path: { id } }, body }))
+        ? getResponseBody(api.PUT('/tournaments/{id}', { params: { path: { id } }, body }))
         : sendOnce('draft', (header) =>
-            unwrap(api.POST('/tournaments', { params: { header }, body })),
+            getResponseBody(api.POST('/tournaments', { params: { header }, body })),
           ),
     onSuccess: (tournament) =>
       queryClient.setQueryData(tournamentKeys.detail(tournament.id), tournament),
@@ -90,28 +90,28 @@ export function useChangeTournamentStatus(): UseMutationResult<
 > {
   return useMutation({
     mutationFn: ({ id, status }) =>
-      unwrap(api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } })),
+      getResponseBody(api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } })),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
 
 export function useCancelTournament(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => unwrap(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
+    mutationFn: () => getResponseBody(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
 
 export function useDeleteDraft(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => unwrap(api.DELETE('/tournaments/{id}', { params: { path: { id } } })),
+    mutationFn: () => getResponseBody(api.DELETE('/tournaments/{id}', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.lists] },
   });
 }
 
 export function useFinishTournament(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => unwrap(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
+    mutationFn: () => getResponseBody(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.all, ['rankings']] },
   });
 }

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import type {
   BlockInput,
@@ -41,7 +41,7 @@ export function useDaySheet(id: string, date: PlainDate): UseQueryResult<ParsedD
   return useQuery({
     queryKey: [...bookingKeys.all, 'day-sheet', id, date],
     queryFn: () =>
-      unwrap(api.GET('/venues/{id}/day-sheet', { params: { path: { id }, query: { date } } })),
+      getResponseBody(api.GET('/venues/{id}/day-sheet', { params: { path: { id }, query: { date } } })),
     select: parseDaySheet,
     refetchInterval: useIsFocused() && DAY_SHEET_REFRESH_MS,
   });
@@ -53,7 +53,7 @@ export function useSeriesPreview(id: string, series: Series | null): UseQueryRes
     queryKey: [...bookingKeys.all, 'series-preview', id, series],
     queryFn: series
       ? () =>
-          unwrap(
+          getResponseBody(
             api.POST('/venues/{id}/weekly-bookings/preview', {
               params: { path: { id } },
               body: series,
@@ -70,9 +70,9 @@ export function useCreateDeskBooking(id: string): UseMutationResult<unknown, Err
     mutationFn: ({ kind, body }) =>
       sendOnce({ kind, body }, (header): Promise<unknown> => {
         const params = { path: { id }, header };
-        if (kind === 'walkin') return unwrap(api.POST('/venues/{id}/walk-ins', { params, body }));
-        if (kind === 'block') return unwrap(api.POST('/venues/{id}/blocks', { params, body }));
-        return unwrap(api.POST('/venues/{id}/weekly-bookings', { params, body }));
+        if (kind === 'walkin') return getResponseBody(api.POST('/venues/{id}/walk-ins', { params, body }));
+        if (kind === 'block') return getResponseBody(api.POST('/venues/{id}/blocks', { params, body }));
+        return getResponseBody(api.POST('/venues/{id}/weekly-bookings', { params, body }));
       }),
     meta: { ...meta, showsOwnError: true },
   });
@@ -83,7 +83,7 @@ export function useMoveBooking(
 ): UseMutationResult<unknown, Error, Pick<DeskBooking, 'courtId' | 'start'>> {
   return useMutation({
     mutationFn: (body) =>
-      unwrap(api.PUT('/bookings/{id}/slot', { params: { path: { id } }, body })),
+      getResponseBody(api.PUT('/bookings/{id}/slot', { params: { path: { id } }, body })),
     meta: { ...meta, showsOwnError: true },
   });
 }
@@ -91,7 +91,7 @@ export function useMoveBooking(
 export function useSetBookingPaid(id: string): UseMutationResult<unknown, Error, boolean> {
   return useMutation({
     mutationFn: (isPaid) =>
-      unwrap(api.PUT('/bookings/{id}/payment', { params: { path: { id } }, body: { isPaid } })),
+      getResponseBody(api.PUT('/bookings/{id}/payment', { params: { path: { id } }, body: { isPaid } })),
     meta,
   });
 }

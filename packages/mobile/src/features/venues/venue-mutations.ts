@@ -1,6 +1,6 @@
 import type { OpeningPeriod, PriceRule } from '@shuttle-adda/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { queryClient } from '@/api/query-client';
 import type { Venue, VenueCourt, VenueEdit, VenueInput } from '@/api/schema';
@@ -24,7 +24,7 @@ export function useCreateVenue(): Mutation<VenueInput, Venue> {
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => unwrap(api.POST('/venues', { params: { header }, body }))),
+      sendOnce(body, (header) => getResponseBody(api.POST('/venues', { params: { header }, body }))),
     onSuccess: cacheVenue,
     meta,
   });
@@ -32,37 +32,37 @@ export function useCreateVenue(): Mutation<VenueInput, Venue> {
 
 export function useUpdateVenue(id: string): Mutation<VenueInput> {
   return useVenueEdit((body) =>
-    unwrap(api.PUT('/venues/{id}', { params: { path: { id } }, body })),
+    getResponseBody(api.PUT('/venues/{id}', { params: { path: { id } }, body })),
   );
 }
 
 export function useChangeVenueStatus(id: string): Mutation<Venue['status']> {
   return useVenueEdit((status) =>
-    unwrap(api.PUT('/venues/{id}/status', { params: { path: { id } }, body: { status } })),
+    getResponseBody(api.PUT('/venues/{id}/status', { params: { path: { id } }, body: { status } })),
   );
 }
 
 export function useSaveHours(id: string): Mutation<OpeningPeriod[]> {
   return useVenueEdit((hours) =>
-    unwrap(api.PUT('/venues/{id}/hours', { params: { path: { id } }, body: { hours } })),
+    getResponseBody(api.PUT('/venues/{id}/hours', { params: { path: { id } }, body: { hours } })),
   );
 }
 
 export function useSavePriceRules(id: string): Mutation<PriceRule[]> {
   return useVenueEdit((priceRules) =>
-    unwrap(api.PUT('/venues/{id}/price-rules', { params: { path: { id } }, body: { priceRules } })),
+    getResponseBody(api.PUT('/venues/{id}/price-rules', { params: { path: { id } }, body: { priceRules } })),
   );
 }
 
 export function useAddCourts(id: string): Mutation<Pick<VenueCourt, 'name' | 'surface'>[]> {
   return useVenueEdit((courts) =>
-    unwrap(api.POST('/venues/{id}/courts', { params: { path: { id } }, body: { courts } })),
+    getResponseBody(api.POST('/venues/{id}/courts', { params: { path: { id } }, body: { courts } })),
   );
 }
 
 export function useUpdateCourt(id: string): Mutation<VenueCourt> {
   return useVenueEdit(({ id: courtId, ...body }) =>
-    unwrap(api.PUT('/venues/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body })),
+    getResponseBody(api.PUT('/venues/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body })),
   );
 }
 
@@ -71,7 +71,7 @@ export function useUploadVenuePhoto(id: string): Mutation<string, Venue> {
   return useMutation({
     mutationFn: async (photo) => {
       const upload = await createUploadOptions({ photo }, 'photo');
-      return unwrap(api.POST('/venues/{id}/photo', { params: { path: { id } }, ...upload }));
+      return getResponseBody(api.POST('/venues/{id}/photo', { params: { path: { id } }, ...upload }));
     },
     onSuccess: cacheVenue,
     meta,
@@ -80,7 +80,7 @@ export function useUploadVenuePhoto(id: string): Mutation<string, Venue> {
 
 export function useRemoveVenue(id: string): Mutation<void, unknown> {
   return useMutation({
-    mutationFn: () => unwrap(api.DELETE('/venues/{id}', { params: { path: { id } } })),
+    mutationFn: () => getResponseBody(api.DELETE('/venues/{id}', { params: { path: { id } } })),
     meta: { invalidates: [venueKeys.lists] },
   });
 }

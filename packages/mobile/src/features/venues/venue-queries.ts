@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api, unwrap } from '@/api/client';
+import { api, getResponseBody } from '@/api/client';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import type { Venue } from '@/api/schema';
 
@@ -13,13 +13,13 @@ export const venueKeys = {
 export function useVenue(id: string): UseQueryResult<Venue> {
   return useQuery({
     queryKey: venueKeys.detail(id),
-    queryFn: () => unwrap(api.GET('/venues/{id}', { params: { path: { id } } })),
+    queryFn: () => getResponseBody(api.GET('/venues/{id}', { params: { path: { id } } })),
   });
 }
 
 export function useOwnVenues(): PagedQuery<Venue> {
   return usePagedQuery({
     queryKey: venueKeys.own,
-    fetchPage: (cursor) => unwrap(api.GET('/me/venues', { params: { query: { cursor } } })),
+    fetchPage: (cursor) => getResponseBody(api.GET('/me/venues', { params: { query: { cursor } } })),
   });
 }

@@ -1,8 +1,8 @@
 import { MAX_TOURNAMENT_COURTS } from '@shuttle-adda/domain';
-import { guestApi, unwrap } from '@/api/client';
+import { guestApi, getResponseBody } from '@/api/client';
 
 /** The names of a listed venue's active courts, which are the ones that a guest gets. */
 export async function fetchCourtNames(id: string): Promise<string[]> {
-  const { courts } = await unwrap(guestApi.GET('/venues/{id}', { params: { path: { id } } }));
+  const { courts } = await getResponseBody(guestApi.GET('/venues/{id}', { params: { path: { id } } }));
   return courts.slice(0, MAX_TOURNAMENT_COURTS).map((court) => court.name);
 }
