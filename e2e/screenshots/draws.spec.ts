@@ -18,6 +18,7 @@ import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -39,11 +40,6 @@ async function findTournament(
 ): Promise<TournamentSummary> {
   const { body } = await client.get<ResultPage<TournamentSummary>>(`/tournaments?phase=${phase}`);
   return body.items.find((tournament) => tournament.name.startsWith(name))!;
-}
-
-async function captureWhenShown(page: Page, expectedText: string, name: string): Promise<void> {
-  await getText(page, expectedText).waitFor();
-  await captureState(page, name);
 }
 
 test('draw, standings and podium', async ({ server, openApp }) => {

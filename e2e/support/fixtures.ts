@@ -24,33 +24,52 @@ export type OpenApp = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
-interface WorkerFixtures {
-  /** Whether the database starts with the dev seed, instead of empty. */
-  isSeeded: boolean;
-  /** One per worker, so a test must not assume that it is alone in the database. */
+interface TestFixtures {
+  /** Each test has a server and a database of its own. */
   server: AppServer;
+  openApp: OpenApp;
 }
 
-export const test = base.extend<{ openApp: OpenApp }, WorkerFixtures>({
+interface WorkerFixtures {
+  /** Whether each database starts with the dev seed, instead of empty. */
+  isSeeded: boolean;
+  templateDatabaseName: string;
+}
+
+function startAppServer(databaseUrl: string): Promise<DevServer> {
+  return startDevServer({
+    databaseUrl,
+    port: 0,
+    publicHost: '127.0.0.1',
+    listenHost: '127.0.0.1',
+    webDirectory: WEB_DIRECTORY,
+  });
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { scope: 'worker', option: true }],
 
-  server: [
+  templateDatabaseName: [
     async ({ isSeeded }, use) => {
-      const database = await createTemporaryDatabase();
-      const server = await startDevServer({
-        databaseUrl: database.url,
-        port: 0,
-        publicHost: '127.0.0.1',
-        listenHost: '127.0.0.1',
-        webDirectory: WEB_DIRECTORY,
-      });
-      if (isSeeded) await seedEmptyDatabase(server.context);
-      await use({ ...server, clock: systemClock });
-      await server.stop();
-      await database.drop();
+      const template = await createTemporaryDatabase();
+      if (isSeeded) {
+        const server = await startAppServer(template.url);
+        await seedEmptyDatabase(server.context);
+        await server.stop();
+      }
+      await use(template.name);
+      await template.drop();
     },
     { scope: 'worker', timeout: 180_000 },
   ],
+
+  server: async ({ templateDatabaseName }, use) => {
+    const database = await createTemporaryDatabase(templateDatabaseName);
+    const server = await startAppServer(database.url);
+    await use({ ...server, clock: systemClock });
+    await server.stop();
+    await database.drop();
+  },
 
   openApp: async ({ browser, server }, use) => {
     const contexts: BrowserContext[] = [];

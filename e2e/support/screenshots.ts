@@ -8,6 +8,7 @@ import {
   type ApiClient,
 } from '../../packages/server/tests/support/api-client';
 import { expect, test as base, type AppServer } from './fixtures';
+import { getText } from './locators';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const OTHER_VIEWPORTS = [
@@ -34,9 +35,10 @@ async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
-async function checkAccessibility(page: Page, name: string): Promise<void> {
+/** Runs the axe rules `ruleIds`, or all of them. */
+async function checkAccessibility(page: Page, name: string, ruleIds?: string[]): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly: ruleIds })
     .analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -53,7 +55,18 @@ export async function captureState(page: Page, name: string): Promise<void> {
   await checkAccessibility(page, name);
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveScreenshot(page, `${name}.dark`);
+  await checkAccessibility(page, `${name} in dark`, ['color-contrast']);
   await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Waits for `expectedText`, then saves the page in light and dark. */
+export async function captureWhenShown(
+  page: Page,
+  expectedText: string | RegExp,
+  name: string,
+): Promise<void> {
+  await getText(page, expectedText).waitFor();
+  await captureState(page, name);
 }
 
 /** Saves a loaded screen in light and dark, and at widths 320 and 1280. */

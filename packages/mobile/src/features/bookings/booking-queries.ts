@@ -35,7 +35,9 @@ export function useTakenIntervals(id: string, date: PlainDate): UseQueryResult<C
   return useQuery({
     queryKey: bookingKeys.availability(id, date),
     queryFn: () =>
-      getResponseBody(api.GET('/venues/{id}/availability', { params: { path: { id }, query: { date } } })),
+      getResponseBody(
+        api.GET('/venues/{id}/availability', { params: { path: { id }, query: { date } } }),
+      ),
     select: selectTakenIntervals,
     refetchInterval: useIsFocused() && AVAILABILITY_REFRESH_MS,
   });
@@ -64,7 +66,9 @@ export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInp
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => getResponseBody(api.POST('/bookings', { params: { header }, body }))),
+      sendOnce(body, (header) =>
+        getResponseBody(api.POST('/bookings', { params: { header }, body })),
+      ),
     onSuccess: cacheBooking,
     // A refusal can mean new prices or hours, so the venue is refetched too.
     meta: { invalidates: [venueKeys.all] },

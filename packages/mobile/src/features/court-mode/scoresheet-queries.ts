@@ -53,7 +53,9 @@ export function useScoresheet(matchId: string): UseQueryResult<Scoresheet> {
     queryKey: scoresheetKeys.detail(matchId),
     queryFn: async () => {
       const params = { path: { id: matchId }, query: { deviceId: getDeviceId() } };
-      return keepNewerScoresheet(await getResponseBody(api.GET('/matches/{id}/scoresheet', { params })));
+      return keepNewerScoresheet(
+        await getResponseBody(api.GET('/matches/{id}/scoresheet', { params })),
+      );
     },
     refetchInterval: POLL_INTERVAL_MS,
   });

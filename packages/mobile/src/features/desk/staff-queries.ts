@@ -11,7 +11,8 @@ import { tournamentKeys } from '@/features/tournaments/tournament-queries';
 export function useStaff(id: string): UseQueryResult<StaffMember[]> {
   return useQuery({
     queryKey: [...tournamentKeys.scope(id), 'staff'],
-    queryFn: () => getResponseBody(api.GET('/tournaments/{id}/staff', { params: { path: { id } } })),
+    queryFn: () =>
+      getResponseBody(api.GET('/tournaments/{id}/staff', { params: { path: { id } } })),
   });
 }
 

@@ -143,7 +143,9 @@ export function useEditDraw(
 ): UseMutationResult<CategoryDraw, Error, DrawEditInput> {
   return useMutation({
     mutationFn: (body) =>
-      getResponseBody(api.PUT('/categories/{id}/draw', { ...createRequest(scope.categoryId), body })),
+      getResponseBody(
+        api.PUT('/categories/{id}/draw', { ...createRequest(scope.categoryId), body }),
+      ),
     onSuccess: (draw) => cacheRecord(getRecordKey(scope, 'draw.updated'), draw),
     meta: { invalidates: [getTournamentKey(scope.tournamentId)] },
   });

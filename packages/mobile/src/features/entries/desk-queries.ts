@@ -44,7 +44,8 @@ function patchDeskEntries(tournamentId: string, ids: string[], patch: Partial<De
 export function useDeskEntries(id: string): UseQueryResult<DeskEntry[]> {
   const query = useQuery({
     queryKey: getDeskKey(id),
-    queryFn: () => getResponseBody(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
+    queryFn: () =>
+      getResponseBody(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
   });
   useLiveEvents(query.data ? id : null, applyDeskEvent);
   return query;
@@ -55,7 +56,9 @@ export function useReviewEntry(
 ): DeskMutation<{ id: string; review: EntryReview }, Entry> {
   return useMutation({
     mutationFn: ({ id, review }) =>
-      getResponseBody(api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review })),
+      getResponseBody(
+        api.PATCH('/entries/{id}/review', { params: { path: { id } }, body: review }),
+      ),
     onSuccess({ id, name, status, payment }) {
       patchDeskEntries(tournamentId, [id], { status, ...payment });
       showToast(`${name} ${status}`);
@@ -68,7 +71,9 @@ export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntry
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => getResponseBody(api.POST('/desk-entries', { params: { header }, body }))),
+      sendOnce(body, (header) =>
+        getResponseBody(api.POST('/desk-entries', { params: { header }, body })),
+      ),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
@@ -100,7 +105,9 @@ export function useSetRefundOutcome(
 ): DeskMutation<{ id: string; outcome: RefundOutcome | null }> {
   return useMutation({
     mutationFn: ({ id, outcome }) =>
-      getResponseBody(api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } })),
+      getResponseBody(
+        api.PUT('/entries/{id}/refund', { params: { path: { id } }, body: { outcome } }),
+      ),
     onSuccess: (_result, { id, outcome }) =>
       patchDeskEntries(tournamentId, [id], { refundOutcome: outcome }),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
@@ -120,7 +127,9 @@ export function useLinkPlaceholder(tournamentId: string, id: string): DeskMutati
 export function useRenamePlaceholder(tournamentId: string, id: string): DeskMutation<string> {
   return useMutation({
     mutationFn: (name) =>
-      getResponseBody(api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } })),
+      getResponseBody(
+        api.PATCH('/placeholders/{id}', { params: { path: { id } }, body: { name } }),
+      ),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

@@ -78,7 +78,9 @@ export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, E
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => getResponseBody(api.POST('/entries', { params: { header }, body }))),
+      sendOnce(body, (header) =>
+        getResponseBody(api.POST('/entries', { params: { header }, body })),
+      ),
     onSuccess: cacheEntry,
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
@@ -124,7 +126,9 @@ export function useSetPartner(
 ): UseMutationResult<unknown, Error, PlayerChoice> {
   return useMutation({
     mutationFn: (partner) =>
-      getResponseBody(api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } })),
+      getResponseBody(
+        api.PUT('/entries/{id}/partner', { params: { path: { id } }, body: { partner } }),
+      ),
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }

@@ -48,7 +48,8 @@ export function useJoinedGames(period: Period, enabled = true): PagedQuery<GameS
   return usePagedQuery({
     queryKey: [...gameKeys.lists, 'joined', period],
     enabled,
-    fetchPage: (cursor) => getResponseBody(api.GET('/me/games', { params: { query: { period, cursor } } })),
+    fetchPage: (cursor) =>
+      getResponseBody(api.GET('/me/games', { params: { query: { period, cursor } } })),
   });
 }
 
@@ -71,7 +72,9 @@ export function useSaveGame(id: string | undefined): UseMutationResult<Game, Err
     mutationFn: (body) =>
       id
         ? getResponseBody(api.PUT('/games/{id}', { params: { path: { id } }, body }))
-        : sendOnce(body, (header) => getResponseBody(api.POST('/games', { params: { header }, body }))),
+        : sendOnce(body, (header) =>
+            getResponseBody(api.POST('/games', { params: { header }, body })),
+          ),
     onSuccess: cacheGame,
     meta: { invalidates: [gameKeys.all] },
   });
@@ -82,7 +85,8 @@ export function useGameAction(
   action: keyof typeof ACTION_MESSAGES,
 ): UseMutationResult<Game, Error, void> {
   return useMutation({
-    mutationFn: () => getResponseBody(api.POST(`/games/{id}/${action}`, { params: { path: { id } } })),
+    mutationFn: () =>
+      getResponseBody(api.POST(`/games/{id}/${action}`, { params: { path: { id } } })),
     onSuccess(game) {
       cacheGame(game);
       playSuccessHaptic();

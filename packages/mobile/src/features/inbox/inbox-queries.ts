@@ -11,7 +11,8 @@ const INBOX_KEY = ['inbox'];
 export function useInbox(): PagedQuery<InboxItem> {
   return usePagedQuery({
     queryKey: [...INBOX_KEY, 'list'],
-    fetchPage: (cursor) => getResponseBody(api.GET('/me/notifications', { params: { query: { cursor } } })),
+    fetchPage: (cursor) =>
+      getResponseBody(api.GET('/me/notifications', { params: { query: { cursor } } })),
     refetchInterval: MINUTE_MS,
   });
 }

@@ -33,7 +33,9 @@ export function useMatchTournamentId(matchId: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['matches', matchId, 'tournament-id'],
     queryFn: async () => {
-      const match = await getResponseBody(api.GET('/matches/{id}', { params: { path: { id: matchId } } }));
+      const match = await getResponseBody(
+        api.GET('/matches/{id}', { params: { path: { id: matchId } } }),
+      );
       return match.tournamentId;
     },
     initialData: () => findCachedTournamentId(matchId),
@@ -60,7 +62,9 @@ export function useMatchDetail(
 export function useCorrectResult(match: Match): UseMutationResult<Match, Error, CorrectionInput> {
   return useMutation({
     mutationFn: (body) =>
-      getResponseBody(api.POST('/matches/{id}/corrections', { params: { path: { id: match.id } }, body })),
+      getResponseBody(
+        api.POST('/matches/{id}/corrections', { params: { path: { id: match.id } }, body }),
+      ),
     meta: { invalidates: [tournamentKeys.scope(match.tournamentId)], showsOwnError: true },
   });
 }

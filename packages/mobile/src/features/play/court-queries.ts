@@ -23,7 +23,9 @@ export function useCourts(
     enabled: isReady,
     async fetchPage(cursor) {
       const near = isNearby ? await getNearParameter(cursor) : undefined;
-      return getResponseBody(guestApi.GET('/venues', { params: { query: { ...filter, near, cursor } } }));
+      return getResponseBody(
+        guestApi.GET('/venues', { params: { query: { ...filter, near, cursor } } }),
+      );
     },
   });
 }

@@ -14,6 +14,8 @@ export function useAwards(id: string): PagedQuery<Award> {
   return usePagedQuery({
     queryKey: ['players', id, 'awards'],
     fetchPage: (cursor) =>
-      getResponseBody(api.GET('/players/{id}/awards', { params: { path: { id }, query: { cursor } } })),
+      getResponseBody(
+        api.GET('/players/{id}/awards', { params: { path: { id }, query: { cursor } } }),
+      ),
   });
 }

@@ -83,7 +83,9 @@ export function useHoldMatch(tournamentId: string, id: string): Mutation<boolean
 
 export function useMoveMatch(tournamentId: string, id: string): Mutation<number> {
   return useDeskMutation(tournamentId, (index) =>
-    getResponseBody(api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } })),
+    getResponseBody(
+      api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } }),
+    ),
   );
 }
 

@@ -21,5 +21,8 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => getResponseBody(api.DELETE('/me')), onSuccess: endSession });
+  return useMutation({
+    mutationFn: () => getResponseBody(api.DELETE('/me')),
+    onSuccess: endSession,
+  });
 }

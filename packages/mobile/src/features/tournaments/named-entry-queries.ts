@@ -28,7 +28,9 @@ export function useNamedEntries(
   return useQuery({
     queryKey: [...getNamedEntriesKey(tournamentId), audience],
     queryFn: () =>
-      getResponseBody(client.GET('/tournaments/{id}/entries', { params: { path: { id: tournamentId } } })),
+      getResponseBody(
+        client.GET('/tournaments/{id}/entries', { params: { path: { id: tournamentId } } }),
+      ),
     select: indexById<NamedEntry>,
   });
 }

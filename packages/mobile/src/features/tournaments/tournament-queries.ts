@@ -44,7 +44,8 @@ export function useTournaments(filter: TournamentFilter): PagedQuery<TournamentS
 export function useOrganisedTournaments(): PagedQuery<TournamentSummary> {
   return usePagedQuery({
     queryKey: tournamentKeys.organised,
-    fetchPage: (cursor) => getResponseBody(api.GET('/me/tournaments', { params: { query: { cursor } } })),
+    fetchPage: (cursor) =>
+      getResponseBody(api.GET('/me/tournaments', { params: { query: { cursor } } })),
   });
 }
 
@@ -90,28 +91,33 @@ export function useChangeTournamentStatus(): UseMutationResult<
 > {
   return useMutation({
     mutationFn: ({ id, status }) =>
-      getResponseBody(api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } })),
+      getResponseBody(
+        api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } }),
+      ),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
 
 export function useCancelTournament(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => getResponseBody(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
+    mutationFn: () =>
+      getResponseBody(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
 
 export function useDeleteDraft(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => getResponseBody(api.DELETE('/tournaments/{id}', { params: { path: { id } } })),
+    mutationFn: () =>
+      getResponseBody(api.DELETE('/tournaments/{id}', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.lists] },
   });
 }
 
 export function useFinishTournament(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => getResponseBody(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
+    mutationFn: () =>
+      getResponseBody(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
     meta: { invalidates: [tournamentKeys.all, ['rankings']] },
   });
 }

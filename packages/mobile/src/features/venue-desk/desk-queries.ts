@@ -41,7 +41,9 @@ export function useDaySheet(id: string, date: PlainDate): UseQueryResult<ParsedD
   return useQuery({
     queryKey: [...bookingKeys.all, 'day-sheet', id, date],
     queryFn: () =>
-      getResponseBody(api.GET('/venues/{id}/day-sheet', { params: { path: { id }, query: { date } } })),
+      getResponseBody(
+        api.GET('/venues/{id}/day-sheet', { params: { path: { id }, query: { date } } }),
+      ),
     select: parseDaySheet,
     refetchInterval: useIsFocused() && DAY_SHEET_REFRESH_MS,
   });
@@ -70,8 +72,10 @@ export function useCreateDeskBooking(id: string): UseMutationResult<unknown, Err
     mutationFn: ({ kind, body }) =>
       sendOnce({ kind, body }, (header): Promise<unknown> => {
         const params = { path: { id }, header };
-        if (kind === 'walkin') return getResponseBody(api.POST('/venues/{id}/walk-ins', { params, body }));
-        if (kind === 'block') return getResponseBody(api.POST('/venues/{id}/blocks', { params, body }));
+        if (kind === 'walkin')
+          return getResponseBody(api.POST('/venues/{id}/walk-ins', { params, body }));
+        if (kind === 'block')
+          return getResponseBody(api.POST('/venues/{id}/blocks', { params, body }));
         return getResponseBody(api.POST('/venues/{id}/weekly-bookings', { params, body }));
       }),
     meta: { ...meta, showsOwnError: true },
@@ -91,7 +95,9 @@ export function useMoveBooking(
 export function useSetBookingPaid(id: string): UseMutationResult<unknown, Error, boolean> {
   return useMutation({
     mutationFn: (isPaid) =>
-      getResponseBody(api.PUT('/bookings/{id}/payment', { params: { path: { id } }, body: { isPaid } })),
+      getResponseBody(
+        api.PUT('/bookings/{id}/payment', { params: { path: { id } }, body: { isPaid } }),
+      ),
     meta,
   });
 }

@@ -24,7 +24,9 @@ export function useCreateVenue(): Mutation<VenueInput, Venue> {
   const sendOnce = useSendOnce();
   return useMutation({
     mutationFn: (body) =>
-      sendOnce(body, (header) => getResponseBody(api.POST('/venues', { params: { header }, body }))),
+      sendOnce(body, (header) =>
+        getResponseBody(api.POST('/venues', { params: { header }, body })),
+      ),
     onSuccess: cacheVenue,
     meta,
   });
@@ -50,19 +52,25 @@ export function useSaveHours(id: string): Mutation<OpeningPeriod[]> {
 
 export function useSavePriceRules(id: string): Mutation<PriceRule[]> {
   return useVenueEdit((priceRules) =>
-    getResponseBody(api.PUT('/venues/{id}/price-rules', { params: { path: { id } }, body: { priceRules } })),
+    getResponseBody(
+      api.PUT('/venues/{id}/price-rules', { params: { path: { id } }, body: { priceRules } }),
+    ),
   );
 }
 
 export function useAddCourts(id: string): Mutation<Pick<VenueCourt, 'name' | 'surface'>[]> {
   return useVenueEdit((courts) =>
-    getResponseBody(api.POST('/venues/{id}/courts', { params: { path: { id } }, body: { courts } })),
+    getResponseBody(
+      api.POST('/venues/{id}/courts', { params: { path: { id } }, body: { courts } }),
+    ),
   );
 }
 
 export function useUpdateCourt(id: string): Mutation<VenueCourt> {
   return useVenueEdit(({ id: courtId, ...body }) =>
-    getResponseBody(api.PUT('/venues/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body })),
+    getResponseBody(
+      api.PUT('/venues/{id}/courts/{courtId}', { params: { path: { id, courtId } }, body }),
+    ),
   );
 }
 
@@ -71,7 +79,9 @@ export function useUploadVenuePhoto(id: string): Mutation<string, Venue> {
   return useMutation({
     mutationFn: async (photo) => {
       const upload = await createUploadOptions({ photo }, 'photo');
-      return getResponseBody(api.POST('/venues/{id}/photo', { params: { path: { id } }, ...upload }));
+      return getResponseBody(
+        api.POST('/venues/{id}/photo', { params: { path: { id } }, ...upload }),
+      );
     },
     onSuccess: cacheVenue,
     meta,

@@ -20,6 +20,7 @@ export function useVenue(id: string): UseQueryResult<Venue> {
 export function useOwnVenues(): PagedQuery<Venue> {
   return usePagedQuery({
     queryKey: venueKeys.own,
-    fetchPage: (cursor) => getResponseBody(api.GET('/me/venues', { params: { query: { cursor } } })),
+    fetchPage: (cursor) =>
+      getResponseBody(api.GET('/me/venues', { params: { query: { cursor } } })),
   });
 }
