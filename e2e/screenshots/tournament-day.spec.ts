@@ -1,11 +1,10 @@
-import type { Tournament } from '../../packages/server/src/modules/tournaments/tournaments.schemas';
-import { requireSuccess, type ApiClient } from '../../packages/server/tests/support/api-client';
+import { requireSuccess } from '../../packages/server/tests/support/api-client';
 import { callMatch } from '../../packages/server/tests/support/schedule';
 import { sendRallies } from '../../packages/server/tests/support/scoring';
 import { createKnockout } from '../../packages/server/tests/support/scoring-setup';
 import { buildTournamentInput } from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
-import { getText, pressButton, selectTab } from '../support/locators';
+import { getText, pressButton } from '../support/locators';
 import {
   captureFetchStates,
   captureScreen,
@@ -13,6 +12,7 @@ import {
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
+import { getLiveTournamentId } from '../support/seed';
 
 const LONG_NAMES = [
   'Venkatalakshmi Subramaniam',
@@ -23,13 +23,6 @@ const LONG_NAMES = [
   'Tarun D',
   'Imran H',
 ];
-
-async function getLiveTournamentId(client: ApiClient): Promise<string> {
-  const { items } = await requireSuccess(
-    client.get<{ items: Tournament[] }>('/tournaments?phase=live'),
-  );
-  return items.find(({ name }) => name.startsWith('Deccan Open'))!.id;
-}
 
 test('live', async ({ server, openApp }) => {
   const page = await openApp('/live', await signInAsSeedUser(server, 'ananya'));
@@ -51,45 +44,6 @@ test('live list', async ({ openApp }) => {
   await page.reload();
   await getText(page, 'No tournament is on right now').waitFor();
   await captureState(page, 'live-empty');
-});
-
-test('schedule', async ({ server, openApp }) => {
-  const player = await signInAsSeedUser(server, 'ananya');
-  const page = await openApp(
-    `/tournaments/${await getLiveTournamentId(player)}?tab=schedule`,
-    player,
-  );
-  await getText(page, 'Order of play').waitFor();
-  await captureScreen(page, 'schedule');
-  await selectTab(page, 'Results');
-  await captureState(page, 'schedule-results');
-  await pressButton(page, /^Your next match/);
-  await getText(page, /^Times move with the pace of play/).waitFor();
-  await captureScreen(page, 'match-waiting');
-});
-
-test('desk courts', async ({ server, openApp }) => {
-  const organiser = await signInAsSeedUser(server, 'ravi');
-  const page = await openApp(
-    `/tournaments/${await getLiveTournamentId(organiser)}/desk?tab=courts`,
-    organiser,
-  );
-  await getText(page, 'Court 1').waitFor();
-  await captureScreen(page, 'desk-courts');
-  await pressButton(page, /min rest$/);
-  await captureState(page, 'desk-courts-timings');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Options for Court 1');
-  await captureState(page, 'desk-courts-court-menu');
-  await pressButton(page, 'Choose a scorer');
-  await captureState(page, 'desk-courts-scorer');
-  await pressButton(page, 'Close');
-  await getText(page, /^Queue$/).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-  await captureState(page, 'desk-courts-queue');
-  await pressButton(page, /^3\. /);
-  await captureState(page, 'desk-courts-match-menu');
-  await pressButton(page, 'Assign a court');
-  await captureState(page, 'desk-courts-assign-court');
 });
 
 test('hall display', async ({ server, openApp }) => {
