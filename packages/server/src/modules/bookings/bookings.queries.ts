@@ -2,6 +2,7 @@ import type { CourtInterval, TimeInterval } from '@shuttle-adda/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryColumn, queryOptionalRow, queryRow, queryRows } from '../../database/query';
+import { VENUE_POSITION, VENUE_SUMMARY } from '../../database/venue-columns';
 import type { Booking, BookingListQuery } from './bookings.schemas';
 import type { DeskBooking } from './desk.schemas';
 
@@ -17,10 +18,7 @@ export type NewBooking = Omit<DeskBooking, 'id' | 'isPaid'> & {
 const SELECT_BOOKINGS = sql`
   SELECT bookings.id, court_id, courts.name AS court_name, starts_at AS start, ends_at AS "end", source,
          amount_paise, is_paid, cancelled_by, cancel_reason, user_id, owner_id, series_id,
-         json_build_object('id', venues.id, 'name', venues.name, 'address', address, 'area', area,
-           'city', city, 'state', state, 'isListed', status = 'published') AS venue,
-         CASE WHEN status = 'published'
-              THEN json_build_object('latitude', latitude, 'longitude', longitude) END AS position
+         ${VENUE_SUMMARY} AS venue, ${VENUE_POSITION} AS position
   FROM bookings JOIN venues ON venues.id = bookings.venue_id JOIN courts ON courts.id = court_id`;
 
 export function findBooking(db: Database, bookingId: string): Promise<BookingRow | null> {

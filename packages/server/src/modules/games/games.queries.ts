@@ -2,6 +2,7 @@ import type { Coordinates, PlayerLevel } from '@shuttle-adda/domain';
 import sql from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryOptionalRow, queryRow } from '../../database/query';
+import { VENUE_POSITION, VENUE_SUMMARY } from '../../database/venue-columns';
 import type { VenueSummary } from '../venues/venue-choice.schemas';
 import type { GameInput } from './games.schemas';
 
@@ -30,10 +31,7 @@ export const GAME_COLUMNS = sql`
   games.id, host_id, games.status = 'cancelled' AS is_cancelled, starts_at, duration_min, level,
   cost_per_player_paise, slots, player_count,
   (SELECT json_agg(user_id ORDER BY join_order) FROM game_players WHERE game_id = games.id) AS player_ids,
-  json_build_object('id', venues.id, 'name', name, 'address', address, 'area', venues.area,
-    'city', venues.city, 'state', venues.state, 'isListed', venues.status = 'published') AS venue,
-  CASE WHEN venues.status = 'published'
-       THEN json_build_object('latitude', latitude, 'longitude', longitude) END AS position`;
+  ${VENUE_SUMMARY} AS venue, ${VENUE_POSITION} AS position`;
 
 export function findGame(db: Database, gameId: string): Promise<GameDetailRow | null> {
   return queryOptionalRow(

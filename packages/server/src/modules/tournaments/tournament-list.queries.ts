@@ -2,6 +2,7 @@ import type { PlainDate } from '@shuttle-adda/domain';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { queryRow, queryRows } from '../../database/query';
+import { VENUE_SUMMARY } from '../../database/venue-columns';
 import type {
   TournamentFilter,
   TournamentPageQuery,
@@ -13,8 +14,7 @@ export type SummaryRow = Omit<TournamentSummary, 'categories'>;
 const SELECT_SUMMARIES = sql`
   SELECT tournaments.id, tournaments.name, tournaments.status, version, start_date, end_date,
          prize_text, prize_paise,
-         json_build_object('id', venues.id, 'name', venues.name, 'address', address, 'area', area,
-           'city', city, 'state', state, 'isListed', venues.status = 'published') AS venue,
+         ${VENUE_SUMMARY} AS venue,
          CASE WHEN tournaments.status = 'live' THEN (
            SELECT count(*) FROM matches WHERE tournament_id = tournaments.id AND matches.status = 'live'
          ) ELSE 0 END AS live_match_count
