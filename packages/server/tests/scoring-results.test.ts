@@ -1,7 +1,7 @@
 import { formatGames } from '@shuttle-adda/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Match } from '../src/modules/matches/matches.schemas';
-import { editDraw } from './support/draws';
+import { createDrawnTournament, editDraw } from './support/draws';
 import { getSchedule } from './support/schedule';
 import {
   buildBatchHeader,
@@ -53,6 +53,25 @@ describe('a match that is undone to 0–0', () => {
       status: 'walkover',
       winner: semifinal.entryB,
     });
+  });
+});
+
+describe('a pool match', () => {
+  async function createPoolMatch() {
+    const { matches } = await createDrawnTournament(organiser, 3);
+    return matches.find(({ round }) => round === 'groups')!;
+  }
+
+  it("has its pool's name after a rally", async () => {
+    const match = await sendRallies(organiser, await createPoolMatch(), 'A');
+    expect(match.poolName).toBe('Pool A');
+  });
+
+  it("has its pool's name in the organiser's history", async () => {
+    const { categoryId } = await playMatch(organiser, await createPoolMatch());
+    const path = `/categories/${categoryId}/history`;
+    const { body } = await organiser.get<{ items: { summary: string }[] }>(path);
+    expect(body.items[0]?.summary).toMatch(/^Pool A: confirmed/);
   });
 });
 

@@ -35,6 +35,11 @@ export function formatRound(round: Round): string {
   return round.charAt(0).toUpperCase() + round.slice(1).replace('Of', ' of ');
 }
 
+/** `Pool A` for a pool match, and otherwise its round. */
+export function formatMatchRound(match: { round: Round; poolName: string | null }): string {
+  return match.poolName ?? formatRound(match.round);
+}
+
 /**
  * The scoring of `round`, or of the nearest round that has a setting. The groups count as the
  * round before the first knockout round that has one, so "best of 3 from the quarterfinals"

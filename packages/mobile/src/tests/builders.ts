@@ -118,6 +118,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     categoryId: 'category-1',
     round: 'final',
     poolId: null,
+    poolName: null,
     order: 0,
     entryA: 'entry-1',
     entryB: 'entry-2',

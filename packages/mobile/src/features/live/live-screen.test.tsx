@@ -100,6 +100,16 @@ describe('LiveScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Pool B', 'Open Singles · Pool B'],
+    // The previous release cached matches without the field.
+    [undefined, 'Open Singles · Groups'],
+  ])('labels a pool match with poolName %s as "%s"', async (poolName, expected) => {
+    mockTournamentDay({ matches: [{ ...LIVE_MATCH, round: 'groups', poolName }], queue: [] });
+    await renderLive();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('shows the state of the connection', async () => {
     await renderLive();
     await act(async () => MockWebSocket.instances.at(-1).onopen());

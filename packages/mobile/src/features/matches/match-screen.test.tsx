@@ -40,6 +40,11 @@ describe('MatchScreen', () => {
     expect(screen.getByText('Match point')).toBeOnTheScreen();
   });
 
+  it('names the pool of a pool match', async () => {
+    await openMatch({ ...LIVE_MATCH, round: 'groups', poolName: 'Pool B' });
+    expect(screen.getByRole('heading', { name: 'Pool B' })).toBeOnTheScreen();
+  });
+
   it('shows the court and estimated time of a waiting match', async () => {
     const estimate = { upNextCourtId: 'court-1', estimatedStartAt: '2027-01-10T06:10:00Z' };
     const queue = [buildQueuedMatch('match-1', estimate)];

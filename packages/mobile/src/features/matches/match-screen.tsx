@@ -1,5 +1,5 @@
 import {
-  formatRound,
+  formatMatchRound,
   formatScoring,
   formatScoringCap,
   formatTime,
@@ -84,7 +84,7 @@ function MatchView(detail: MatchDetail): ReactElement {
   const tournamentHref = `/tournaments/${tournament.id}` as const;
   return (
     <Screen
-      title={formatRound(match.round)}
+      title={formatMatchRound(match)}
       subtitle={tournament.categories.find(({ id }) => id === match.categoryId)?.name}
       parentHref={tournamentHref}
       actions={<ShareButton title={tournament.name} path={`/matches/${match.id}`} />}

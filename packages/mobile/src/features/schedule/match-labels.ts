@@ -1,8 +1,8 @@
 import {
   formatDecidingPoint,
   formatGames,
+  formatMatchRound,
   formatRelativeDate,
-  formatRound,
   formatTime,
   getCurrentGame,
   getDecidingPoint,
@@ -29,8 +29,8 @@ export function describeMatch(match: Match, entries: EntriesById): string {
 }
 
 /** `Open Singles · Quarterfinal` */
-export function formatStage({ categoryId, round }: Fixture, categories: Category[]): string {
-  return [categories.find(({ id }) => id === categoryId)?.name, formatRound(round)]
+export function formatStage(fixture: Fixture, categories: Category[]): string {
+  return [categories.find(({ id }) => id === fixture.categoryId)?.name, formatMatchRound(fixture)]
     .filter(Boolean)
     .join(' · ');
 }

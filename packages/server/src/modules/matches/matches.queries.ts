@@ -5,10 +5,12 @@ import type { Match } from './matches.schemas';
 
 export type MatchScope = { tournamentId: string } | { categoryId: string } | { matchIds: string[] };
 
-const MATCH_COLUMNS = sql`
+const STORED_COLUMNS = sql`
   id, tournament_id, category_id, round, pool_id, "order", entry_a, entry_b, status, scoring, games,
   winner, serving_side, retired_side, is_corrected, court_id, staff_id, called_at, started_at,
   finished_at, version`;
+const MATCH_COLUMNS = sql`
+  ${STORED_COLUMNS}, (SELECT name FROM pools WHERE pools.id = matches.pool_id) AS pool_name`;
 
 // The fields that a save writes, as a row source over one JSON parameter.
 function toRecordSet(matches: Match[]): Sql {
@@ -51,7 +53,7 @@ export function findMatches(db: Database, scope: MatchScope, isLocking: boolean)
 export function upsertMatches(db: Database, matches: Match[]): Promise<Match[]> {
   return queryRows(
     db,
-    sql`INSERT INTO matches (${MATCH_COLUMNS})
+    sql`INSERT INTO matches (${STORED_COLUMNS})
         SELECT * FROM ${toRecordSet(matches)}
         ON CONFLICT (id) DO UPDATE
         SET round = excluded.round, pool_id = excluded.pool_id, "order" = excluded."order",

@@ -24,6 +24,7 @@ export const matchSchema = z
     categoryId: idSchema,
     round: z.enum(ROUNDS),
     poolId: idSchema.nullable(),
+    poolName: z.string().nullable(),
     order: z.int(),
     entryA: idSchema.nullable(),
     entryB: idSchema.nullable(),

@@ -13,6 +13,7 @@ export function buildMatch(fields: MatchIdentity & Partial<Match>): Match {
   return {
     id: randomUUID(),
     poolId: null,
+    poolName: null,
     entryA: null,
     entryB: null,
     status: 'scheduled',

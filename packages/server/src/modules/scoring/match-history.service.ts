@@ -1,6 +1,6 @@
 import {
   formatGames,
-  formatRound,
+  formatMatchRound,
   getMatchEntryIds,
   removeUnplayedGames,
   type DeviceEvent,
@@ -19,7 +19,7 @@ export function recordMatchHistory(
     categoryId: match.categoryId,
     actorId,
     kind: 'result',
-    summary: `${formatRound(match.round)}: ${change.summary}`,
+    summary: `${formatMatchRound(match)}: ${change.summary}`,
     reason: change.reason,
     entryIds: getMatchEntryIds(match),
   });

@@ -8,7 +8,6 @@ export interface ScoresheetRow {
   id: string;
   tournamentName: string;
   categoryName: string;
-  poolName: string | null;
   courtName: string | null;
   scoringDeviceId: string | null;
   events: ScoringEvent[];
@@ -18,13 +17,12 @@ export function findScoresheetRows(db: Database, matchIds: string[]): Promise<Sc
   return queryRows(
     db,
     sql`SELECT matches.id, tournaments.name AS tournament_name, categories.name AS category_name,
-               pools.name AS pool_name, court.name AS court_name, scoring_device_id,
+               court.name AS court_name, scoring_device_id,
                (SELECT coalesce(jsonb_agg(event ORDER BY sequence), '[]')
                 FROM match_events WHERE match_id = matches.id) AS events
         FROM matches
         JOIN tournaments ON tournaments.id = matches.tournament_id
         JOIN categories ON categories.id = matches.category_id
-        LEFT JOIN pools ON pools.id = matches.pool_id
         LEFT JOIN tournament_courts court ON court.id = matches.court_id
         WHERE matches.id = ANY(${matchIds})`,
   );

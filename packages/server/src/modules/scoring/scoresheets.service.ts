@@ -1,4 +1,4 @@
-import { formatRound, getItemAt, getMatchEntryIds, indexById } from '@shuttle-adda/domain';
+import { formatMatchRound, getItemAt, getMatchEntryIds, indexById } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { createPage, type Page } from '../../http/pagination';
 import { loadEntryNames } from '../entries/entry-names.service';
@@ -29,7 +29,7 @@ async function loadScoresheets(
     return {
       ...row,
       match,
-      roundName: row.poolName ?? formatRound(match.round),
+      roundName: formatMatchRound(match),
       playerNames: { A: getPlayerNames(match.entryA), B: getPlayerNames(match.entryB) },
       isScoredElsewhere: row.scoringDeviceId !== null && row.scoringDeviceId !== deviceId,
     };

@@ -3,7 +3,7 @@ import {
   formatDate,
   formatDateRange,
   formatGames,
-  formatRound,
+  formatMatchRound,
   formatRupees,
   formatTimeRange,
   getIndiaDate,
@@ -53,7 +53,7 @@ async function previewMatch(context: Context, id: string): Promise<LinkPreview> 
     description: [
       formatGames(match.games),
       category?.name,
-      formatRound(match.round),
+      formatMatchRound(match),
       tournament.name,
     ]
       .filter(Boolean)
