@@ -6,17 +6,11 @@ import {
   isMatchResolved,
 } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import { ConflictError } from '../../http/errors';
 import type { Match } from '../matches/matches.schemas';
 import { lockMatches } from '../matches/matches.service';
 import { awardRankingPoints, type EntryResult } from '../rankings/awards.service';
-import {
-  lockTournament,
-  requireNotEnded,
-  requireOrganiser,
-} from '../tournaments/tournament-access.service';
-import { setTournamentStatus } from '../tournaments/tournament-status.service';
+import { endTournament } from '../tournaments/tournament-status.service';
 
 function requireAllResolved(matches: Match[]): void {
   if (matches.length === 0) {
@@ -52,16 +46,9 @@ export function finishTournament(
   userId: string,
   tournamentId: string,
 ): Promise<void> {
-  return runInTransaction(context, async (context) => {
-    const tournament = requireOrganiser(
-      await lockTournament(context, userId, tournamentId),
-      userId,
-    );
-    if (tournament.status === 'finished') return;
-    requireNotEnded(tournament);
+  return endTournament(context, userId, { tournamentId, status: 'finished' }, async (context) => {
     const matches = await lockMatches(context, { tournamentId });
     requireAllResolved(matches);
-    await setTournamentStatus(context, tournamentId, 'finished');
     await awardRankingPoints(context, tournamentId, listEntryResults(matches));
   });
 }

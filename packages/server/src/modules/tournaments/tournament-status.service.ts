@@ -84,21 +84,37 @@ export function changeEntryStatus(
   });
 }
 
-export function cancelTournament(
+/**
+ * Gives the user's tournament its last status, and runs `onEnd` in the same transaction. `onEnd`
+ * gets the tournament with its previous status, and refuses by throwing. A repeated call has no effect.
+ */
+export function endTournament(
   context: Context,
   userId: string,
-  tournamentId: string,
+  { tournamentId, status }: { tournamentId: string; status: 'finished' | 'cancelled' },
+  onEnd: (context: Context, tournament: TournamentRow) => Promise<void>,
 ): Promise<void> {
   return runInTransaction(context, async (context) => {
     const tournament = requireOrganiser(
       await lockTournament(context, userId, tournamentId),
       userId,
     );
-    if (tournament.status === 'cancelled') return;
-    if (requireNotEnded(tournament).status === 'draft') {
+    if (tournament.status === status) return;
+    await onEnd(context, requireNotEnded(tournament));
+    await setTournamentStatus(context, tournamentId, status);
+  });
+}
+
+export function cancelTournament(
+  context: Context,
+  userId: string,
+  tournamentId: string,
+): Promise<void> {
+  const ending = { tournamentId, status: 'cancelled' } as const;
+  return endTournament(context, userId, ending, async (context, tournament) => {
+    if (tournament.status === 'draft') {
       throw new ConflictError('tournament_draft', 'This is still a draft. Delete it instead.');
     }
-    await setTournamentStatus(context, tournamentId, 'cancelled');
     const involvedUserIds = await queries.findInvolvedUserIds(context.db, tournamentId);
     await notifyUsers(
       context,
