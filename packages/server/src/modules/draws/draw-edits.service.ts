@@ -3,15 +3,13 @@ import {
   deriveDraw,
   hasTournamentEnded,
   listDrawChanges,
-  sumBy,
   type Draw,
   type DrawEdit,
 } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError } from '../../http/errors';
-import { getEntryRecord, getEntryUserIds } from '../entries/entry-records.service';
-import { getRankingPoints } from '../rankings/awards.service';
+import { getEntryRecord } from '../entries/entry-records.service';
 import { callNextMatches } from '../schedule/court-queue.service';
 import { getCategory } from '../tournaments/categories.service';
 import {
@@ -32,6 +30,7 @@ import { getDrawRow } from './draws.queries';
 import type { CategoryDraw, DrawEditInput, DrawPreview } from './draws.schemas';
 import { describeEdit } from './edit-history';
 import { recordHistory } from './history.service';
+import { loadSeedingPoints } from './seeding-points.service';
 
 interface Editor {
   tournament: TournamentRow;
@@ -54,24 +53,6 @@ function waiveRetirements(state: DrawState, entryId: string): DrawState {
   return { ...state, row: { ...state.row, waivedRetirementMatchIds } };
 }
 
-/** The points of each entry at the category's level, summed for a pair. */
-async function loadRankingPoints(
-  context: Context,
-  { category, entries }: DrawState,
-): Promise<Map<string, number>> {
-  const pointsByUser = await getRankingPoints(
-    context,
-    category.level,
-    entries.flatMap(getEntryUserIds),
-  );
-  return new Map(
-    entries.map((entry) => [
-      entry.id,
-      sumBy(getEntryUserIds(entry), (userId) => pointsByUser.get(userId) ?? 0),
-    ]),
-  );
-}
-
 async function computeEdit(
   context: Context,
   storedState: DrawState,
@@ -84,7 +65,7 @@ async function computeEdit(
     : storedState;
   const previous = toDraw(
     state,
-    isGenerating ? await loadRankingPoints(context, state) : undefined,
+    isGenerating ? await loadSeedingPoints(context, state) : undefined,
   );
   return {
     edit,
