@@ -17,6 +17,8 @@ interface ListRowProps {
   onPress?: () => void;
   label?: string;
   isDestructive?: boolean;
+  /** Makes the row a checkbox for a screen reader. */
+  isChecked?: boolean;
 }
 
 export function ListRow({
@@ -28,6 +30,7 @@ export function ListRow({
   onPress,
   label,
   isDestructive,
+  isChecked,
 }: ListRowProps): ReactElement {
   const content = (
     <>
@@ -54,6 +57,8 @@ export function ListRow({
   return (
     <Touchable
       label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       onPress={() => onPress()}
       style={styles.row}
     >
