@@ -1,40 +1,20 @@
 import { hasTournamentEnded } from '@shuttle-adda/domain';
-import { router } from 'expo-router';
 import type { Tournament } from '@/api/schema';
 import { confirmAction } from '@/components/confirm-dialog';
 import type { MenuItem } from '@/components/menu-sheet';
 import {
   useCancelTournament,
   useChangeTournamentStatus,
-  useFinishTournament,
 } from '@/features/tournaments/tournament-queries';
 import { showToast } from '@/platform/toast';
+import { useFinishAction } from './use-finish-action';
 
 /** The menu items that move the tournament on from its current status. */
-export function useStatusActions({
-  id,
-  name,
-  status,
-  categories,
-}: Tournament): (MenuItem | false)[] {
+export function useStatusActions(tournament: Tournament): (MenuItem | false)[] {
+  const { id, name, status, categories } = tournament;
   const changeStatus = useChangeTournamentStatus();
-  const finishTournament = useFinishTournament(id);
+  const { confirmFinish } = useFinishAction(tournament);
   const cancelTournament = useCancelTournament(id);
-
-  async function confirmFinish(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: `Finish ${name}?`,
-      message: 'Results become final and ranking points are awarded. This cannot be undone.',
-      confirmTitle: 'Finish tournament',
-    });
-    if (!isConfirmed) return;
-    finishTournament.mutate(undefined, {
-      onSuccess: () => {
-        showToast('Tournament finished');
-        router.push(`/tournaments/${id}?tab=podium`);
-      },
-    });
-  }
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmAction({
