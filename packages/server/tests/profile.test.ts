@@ -58,4 +58,11 @@ describe('the profile photo', () => {
     const { status } = await user.put('/me/photo', createUploadForm('photo', Buffer.from('text')));
     expect([status, (await user.get('/me')).body.photoUrl]).toEqual([400, photoUrl]);
   });
+
+  it('is refused after 60 uploads by the same user in an hour', async () => {
+    const user = await createUser(server);
+    const uploadText = () => user.put('/me/photo', createUploadForm('photo', Buffer.from('text')));
+    const responses = await Promise.all(Array.from({ length: 61 }, uploadText));
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+  });
 });

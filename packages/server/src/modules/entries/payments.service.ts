@@ -1,7 +1,6 @@
 import type { PaymentMethod } from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { ConflictError, NotFoundError } from '../../http/errors';
-import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { FileResponse } from '../../http/route';
 import type { ImageSize } from '../images/images.schemas';
 import { deleteImages, encodeImage, readImage, saveImage } from '../images/images.service';
@@ -18,8 +17,6 @@ import {
 import { notifyAboutEntry } from './entry-notifications.service';
 import { saveEntryRecords, type EntryRecord } from './entry-records.service';
 
-const UPLOAD_LIMIT: RateLimit = { name: 'screenshot', maxAttempts: 60, windowSeconds: 3600 };
-
 /** A repeated submission keeps its position in the queue. */
 function toSubmitted(context: Context, entry: EntryRecord): EntryRecord {
   const submittedAt = entry.submittedAt ?? context.clock.now();
@@ -34,8 +31,7 @@ export async function submitScreenshot(
   { file, txnRef }: { file: Buffer; txnRef?: string },
 ): Promise<void> {
   requireAction(await getEntryAccess(context, userId, entryId), 'submit');
-  await consumeRateLimit(context, UPLOAD_LIMIT, userId);
-  const image = await encodeImage(file);
+  const image = await encodeImage(context, userId, file);
   await changeEntry(context, userId, entryId, async (context, access) => {
     requireAction(access, 'submit');
     const screenshotId = await saveImage(context, image);

@@ -3,6 +3,7 @@ import { MAX_IMAGE_WIDTH_PX } from '@shuttle-adda/domain';
 import sharp from 'sharp';
 import type { Context } from '../../context';
 import { HttpError, NotFoundError } from '../../http/errors';
+import { consumeRateLimit, type RateLimit } from '../../http/rate-limit';
 import type { FileResponse } from '../../http/route';
 import * as queries from './images.queries';
 import type { EncodedImage, ImageSize } from './images.schemas';
@@ -11,6 +12,7 @@ const MAX_INPUT_PIXELS = 50_000_000;
 const MAX_IMAGE_HEIGHT_PX = 8000;
 const THUMBNAIL_SIZE_PX = 320;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
+const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxAttempts: 60, windowSeconds: 3600 };
 
 function throwNotAnImage(): never {
   throw new HttpError(
@@ -28,8 +30,12 @@ function resizeToWebp(file: Buffer, width: number, height: number): Promise<Buff
     .catch(throwNotAnImage);
 }
 
-/** Re-encodes an upload without its metadata. It is slow, so call it before taking a lock. */
-export async function encodeImage(file: Buffer): Promise<EncodedImage> {
+/**
+ * Re-encodes an upload without its metadata. It is slow, so it counts against the uploader's rate
+ * limit. Call it before taking a lock.
+ */
+export async function encodeImage(context: Context, uploaderId: string, file: Buffer): Promise<EncodedImage> {
+  await consumeRateLimit(context, UPLOAD_LIMIT, uploaderId);
   if (file.length === 0) throwNotAnImage();
   const { format, width, height } = await sharp(file, { limitInputPixels: false })
     .metadata()

@@ -13,7 +13,7 @@ async function deleteCurrentPhoto(context: Context, userId: string): Promise<voi
 }
 
 export async function savePhoto(context: Context, userId: string, file: Buffer): Promise<Account> {
-  const image = await encodeImage(file);
+  const image = await encodeImage(context, userId, file);
   await runInTransaction(context, async (context) => {
     await deleteCurrentPhoto(context, userId);
     await queries.updatePhotoId(context.db, userId, await saveImage(context, image));

@@ -15,7 +15,7 @@ export async function replaceVenuePhoto(
 ): Promise<Venue> {
   // Encoding is slow, so a stranger is refused before it.
   await getOwnVenue(context, userId, venueId);
-  const image = await encodeImage(file);
+  const image = await encodeImage(context, userId, file);
   return runInTransaction(context, async (context) => {
     const { photoId: previousPhotoId } = await lockOwnVenue(context, userId, venueId);
     await queries.updatePhoto(context.db, venueId, await saveImage(context, image));
