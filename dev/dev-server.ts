@@ -62,6 +62,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       passcodeCost: 8,
       google: google.settings,
       mapTileUrl: `${standInUrl}/tiles/{z}/{x}/{y}`,
+      operatorName: 'Example Sports Pvt Ltd',
+      contactEmail: 'help@shuttleadda.example',
     },
   });
   const url = `http://${publicHost}:${server.port}`;

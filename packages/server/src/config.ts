@@ -23,6 +23,8 @@ const environmentSchema = z.object({
     .default([]),
   WEB_DIRECTORY: z.string().optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
+  OPERATOR_NAME: z.string().trim().max(200).optional(),
+  CONTACT_EMAIL: z.email().optional(),
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
@@ -97,6 +99,8 @@ export function readConfig(): Config {
       mapTileUrl: MAPBOX_PUBLIC_TOKEN
         ? `https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}@2x?access_token=${MAPBOX_PUBLIC_TOKEN}`
         : null,
+      operatorName: environment.OPERATOR_NAME,
+      contactEmail: environment.CONTACT_EMAIL,
       androidCertificateFingerprint: environment.ANDROID_CERTIFICATE_FINGERPRINT,
       appleTeamId: environment.APPLE_TEAM_ID,
     },

@@ -30,6 +30,9 @@ export interface Settings {
   google: GoogleSettings | null;
   /** A URL with `{z}`, `{x}` and `{y}`, or null if no map is configured. */
   mapTileUrl: string | null;
+  /** Who runs this deployment, for the privacy notice and Settings. */
+  operatorName?: string;
+  contactEmail?: string;
   /** The signing identities with which the phone apps may open shared links. */
   androidCertificateFingerprint?: string;
   appleTeamId?: string;

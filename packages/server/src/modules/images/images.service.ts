@@ -34,7 +34,11 @@ function resizeToWebp(file: Buffer, width: number, height: number): Promise<Buff
  * Re-encodes an upload without its metadata. It is slow, so it counts against the uploader's rate
  * limit. Call it before taking a lock.
  */
-export async function encodeImage(context: Context, uploaderId: string, file: Buffer): Promise<EncodedImage> {
+export async function encodeImage(
+  context: Context,
+  uploaderId: string,
+  file: Buffer,
+): Promise<EncodedImage> {
   await consumeRateLimit(context, UPLOAD_LIMIT, uploaderId);
   if (file.length === 0) throwNotAnImage();
   const { format, width, height } = await sharp(file, { limitInputPixels: false })

@@ -8,6 +8,8 @@ export const clientConfigSchema = z
   .object({
     publicUrl: z.string(),
     mapTileUrl: z.string().nullable(),
+    operatorName: z.string().optional(),
+    contactEmail: z.string().optional(),
     google: z
       .object({
         authorizationEndpoint: z.string(),
