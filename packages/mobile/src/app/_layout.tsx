@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScoringSync } from '@/features/court-mode/scoring-sync';
-import { PaymentResume } from '@/features/entries/payment-resume';
+import { PaymentResume } from '@/features/entries/payment/payment-resume';
 import { GameReminders } from '@/features/games/game-reminders';
 import { CallBanner } from '@/features/schedule/call-banner';
 import { AppProviders } from '@/features/shell/app-providers';

@@ -20,7 +20,7 @@ import {
   useLiveEvents,
 } from '@/features/live-updates/live-subscriptions';
 import { playSuccessHaptic } from '@/platform/haptics';
-import { usePaymentDraftStore } from './payment-draft';
+import { usePaymentDraftStore } from './payment/payment-draft';
 
 const entryKeys = {
   all: ['entries'],

@@ -15,7 +15,7 @@ import { CardsSkeleton } from '@/components/skeleton';
 import { useEntry, useEntryCommand } from './entry-queries';
 import { EntryHero, EntryPayment, EntryPlayers } from './entry-sections';
 import { EntryStatusCard } from './entry-status-card';
-import { PaymentForm } from './payment-form';
+import { PaymentForm } from './payment/payment-form';
 import { useEntryActions } from './use-entry-actions';
 
 const SCREEN_FRAME = { parentHref: '/me/entries', width: 'form' } as const;

@@ -20,7 +20,7 @@ import {
   formatTxnRef,
   PAYMENT_METHOD_LABELS,
 } from './entry-labels';
-import { ScreenshotThumbnail } from './screenshot-thumbnail';
+import { ScreenshotThumbnail } from './screenshot/screenshot-thumbnail';
 
 export function EntryHero({ entry: { tournament, category } }: { entry: Entry }): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DeskEntryScreen } from '@/features/entries/desk-entry-screen';
+import { DeskEntryScreen } from '@/features/desk/desk-entry/desk-entry-screen';
 
 export default function DeskEntryRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScanScreen } from '@/features/entries/scan-screen';
+import { ScanScreen } from '@/features/desk/scan/scan-screen';
 
 export default function ScanRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { DeskTaskScreen } from '../desk-task-screen';
 import { DeskEntryForm } from './desk-entry-form';
-import { DeskTaskScreen } from './desk-task-screen';
 
 export function DeskEntryScreen({ tournamentId }: { tournamentId: string }): ReactElement {
   return (

@@ -12,8 +12,8 @@ import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { DeskList } from './desk-list';
-import { useDeskEntries } from './desk-queries';
+import { DeskList } from '../desk-list';
+import { useDeskEntries } from '../desk-queries';
 import { RefundCard } from './refund-card';
 
 const TOTAL_ROWS = [

@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { playLightHaptic } from '@/platform/haptics';
 import { layout, spacing } from '@/theme';
-import { useSetCheckedIn } from './desk-queries';
+import { useSetCheckedIn } from '../desk-queries';
 
 interface CheckInSheetProps {
   tournamentId: string;

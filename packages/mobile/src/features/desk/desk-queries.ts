@@ -16,13 +16,13 @@ import type {
   LiveEvent,
   PassScanResult,
 } from '@/api/schema';
+import { getEntryChangeKeys } from '@/features/entries/entry-queries';
 import {
   getTournamentKey,
   refetchFromNow,
   useLiveEvents,
 } from '@/features/live-updates/live-subscriptions';
 import { showToast } from '@/platform/toast';
-import { getEntryChangeKeys } from './entry-queries';
 
 type DeskMutation<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 

@@ -9,7 +9,7 @@ import { createSubmitHandler } from '@/components/form/submit-handler';
 import { FormTextField, IDENTIFIER_INPUT } from '@/components/form/text-field';
 import { Sheet } from '@/components/sheet';
 import { showToast } from '@/platform/toast';
-import { useLinkPlaceholder, useRenamePlaceholder } from './desk-queries';
+import { useLinkPlaceholder, useRenamePlaceholder } from '../desk-queries';
 
 const placeholderFormSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.'),

@@ -11,7 +11,7 @@ import { createSubmitHandler } from '@/components/form/submit-handler';
 import { FormTextField } from '@/components/form/text-field';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
-import { useReviewEntry } from './desk-queries';
+import { useReviewEntry } from '../desk-queries';
 
 const COMMON_REASONS = [
   'Payment not received',

@@ -5,12 +5,12 @@ import type { DeskEntry } from '@/api/schema';
 import { confirmAction } from '@/components/confirm-dialog';
 import { MenuSheet, type MenuItem } from '@/components/menu-sheet';
 import { DrawEditSheet } from '@/features/draws/draw-edit-sheet';
+import { confirmWithdrawal } from '@/features/entries/entry-confirmations';
+import { useEntryCommand } from '@/features/entries/entry-queries';
+import { getPartnerActionTitle, PartnerSheet } from '@/features/entries/partner-sheet';
 import { showToast } from '@/platform/toast';
+import { useSetCheckedIn } from '../desk-queries';
 import { canCheckIn } from './check-in-filters';
-import { useSetCheckedIn } from './desk-queries';
-import { confirmWithdrawal } from './entry-confirmations';
-import { useEntryCommand } from './entry-queries';
-import { getPartnerActionTitle, PartnerSheet } from './partner-sheet';
 import { PlaceholderSheet, type Placeholder } from './placeholder-sheet';
 
 /** A change that goes through the draw, which previews the walkovers that follow from it. */

@@ -7,7 +7,7 @@ import { FieldMessage } from '@/components/form/field';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { pickImage } from '@/platform/pick-image';
-import { useThumbnailStyles } from './screenshot-thumbnail';
+import { useThumbnailStyles } from '../screenshot/screenshot-thumbnail';
 
 const PRIVACY_HINT = 'Only the organiser sees it';
 

@@ -4,9 +4,9 @@ import type { DeskEntry, DuplicatePayment } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Touchable } from '@/components/touchable';
+import { formatDuplicateKind } from '@/features/entries/entry-labels';
 import { layout } from '@/theme';
 import { ComparisonSheet, type Comparison } from './comparison-sheet';
-import { formatDuplicateKind } from './entry-labels';
 
 function describeDuplicate(duplicate: DuplicatePayment): string {
   const tournamentText = duplicate.otherTournamentName

@@ -9,7 +9,7 @@ import { Column, Divider, Row } from '@/components/layout';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
 import { showErrorToast, showToast } from '@/platform/toast';
-import { getPartnerName } from './entry-labels';
+import { getPartnerName } from '../entry-labels';
 
 const QR_CODE_SIZE = 104;
 

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { DeskEntry, Tournament } from '@/api/schema';
 import { StateMessage } from '@/components/state-message';
 import { useNow } from '@/platform/use-now';
-import { DeskList } from './desk-list';
-import { useDeskEntries } from './desk-queries';
+import { DeskList } from '../desk-list';
+import { useDeskEntries } from '../desk-queries';
 import { PaymentCard } from './payment-card';
 import { RejectSheet } from './reject-sheet';
 

@@ -4,9 +4,9 @@ import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { formatDuplicateKind, formatPaymentClaim } from './entry-labels';
-import { ScreenshotButton } from './screenshot-thumbnail';
-import { ScreenshotViewer, type Screenshot } from './screenshot-viewer';
+import { formatDuplicateKind, formatPaymentClaim } from '@/features/entries/entry-labels';
+import { ScreenshotButton } from '@/features/entries/screenshot/screenshot-thumbnail';
+import { ScreenshotViewer, type Screenshot } from '@/features/entries/screenshot/screenshot-viewer';
 
 export interface Comparison {
   entry: DeskEntry;

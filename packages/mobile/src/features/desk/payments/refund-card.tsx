@@ -7,7 +7,7 @@ import { confirmAction } from '@/components/confirm-dialog';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Tag, type TagProps } from '@/components/tag';
-import { useSetRefundOutcome } from './desk-queries';
+import { useSetRefundOutcome } from '../desk-queries';
 import { DuplicateNotices } from './duplicate-notices';
 import { PaymentSummary } from './payment-summary';
 

@@ -7,11 +7,11 @@ import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { getEntryStatusTag } from '@/features/entries/entry-labels';
 import { playLightHaptic } from '@/platform/haptics';
 import { spacing } from '@/theme';
+import { useSetCheckedIn } from '../desk-queries';
 import { canCheckIn } from './check-in-filters';
-import { useSetCheckedIn } from './desk-queries';
-import { getEntryStatusTag } from './entry-labels';
 
 interface CheckInRowProps {
   tournamentId: string;

@@ -4,6 +4,8 @@ import type { DeskEntry, Tournament } from '@/api/schema';
 import { Chip, ChipRow } from '@/components/chip';
 import { SearchField } from '@/components/form/search-field';
 import { StateMessage } from '@/components/state-message';
+import { DeskList } from '../desk-list';
+import { useDeskEntries } from '../desk-queries';
 import {
   canCheckIn,
   CHECK_IN_FILTERS,
@@ -12,8 +14,6 @@ import {
 } from './check-in-filters';
 import { CheckInRow } from './check-in-row';
 import { CheckInSheet } from './check-in-sheet';
-import { DeskList } from './desk-list';
-import { useDeskEntries } from './desk-queries';
 import { useDeskEntryMenu } from './use-desk-entry-menu';
 
 const FILTER_NAMES = Object.keys(CHECK_IN_FILTERS) as CheckInFilter[];

@@ -12,17 +12,17 @@ import { createSubmitHandler } from '@/components/form/submit-handler';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { formatFee } from '@/features/tournaments/tournament-labels';
-import { showToast } from '@/platform/toast';
-import { useCreateDeskEntry, useDeskEntries } from './desk-queries';
-import { formatSlots } from './entry-labels';
+import { formatSlots } from '@/features/entries/entry-labels';
 import {
   isDraftEmpty,
   optionalPlayerSchema,
   requiredPlayerSchema,
   type PlayerDraft,
-} from './player-draft';
-import { PlayerField } from './player-field';
+} from '@/features/entries/player-draft';
+import { PlayerField } from '@/features/entries/player-field';
+import { formatFee } from '@/features/tournaments/tournament-labels';
+import { showToast } from '@/platform/toast';
+import { useCreateDeskEntry, useDeskEntries } from '../desk-queries';
 
 const EMPTY_PLAYER: PlayerDraft = { kind: 'typed', text: '' };
 const FORM_PATHS: Record<string, string> = { 'players.0': 'player', 'players.1': 'partner' };

@@ -3,9 +3,9 @@ import type { DeskEntry } from '@/api/schema';
 import { IconCircle } from '@/components/icon-circle';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { formatPaymentClaim, formatTxnRef } from '@/features/entries/entry-labels';
+import { ScreenshotThumbnail } from '@/features/entries/screenshot/screenshot-thumbnail';
 import { formatFee } from '@/features/tournaments/tournament-labels';
-import { formatPaymentClaim, formatTxnRef } from './entry-labels';
-import { ScreenshotThumbnail } from './screenshot-thumbnail';
 
 /** Who paid how much, with the screenshot. `detail` follows the category's name. */
 export function PaymentSummary({

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { useReviewEntry } from './desk-queries';
+import { useReviewEntry } from '../desk-queries';
 import { DuplicateNotices } from './duplicate-notices';
 import { PaymentSummary } from './payment-summary';
 

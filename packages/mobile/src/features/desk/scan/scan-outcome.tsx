@@ -8,8 +8,8 @@ import { IconCircle } from '@/components/icon-circle';
 import { Column, Divider, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
-import { canCheckIn } from './check-in-filters';
-import { useSetCheckedIn } from './desk-queries';
+import { canCheckIn } from '../check-in/check-in-filters';
+import { useSetCheckedIn } from '../desk-queries';
 
 function ScannedEntry({
   tournamentId,
