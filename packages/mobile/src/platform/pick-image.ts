@@ -1,6 +1,10 @@
 import { MAX_IMAGE_WIDTH_PX } from '@shuttle-adda/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import { showErrorToast } from './toast';
 
 const JPEG_QUALITY = 0.8;
@@ -28,4 +32,14 @@ export async function pickImage(options: { isSquare?: boolean } = {}): Promise<s
     showErrorToast('That file is not a photo. Choose a JPEG, PNG or WebP image.');
     return null;
   }
+}
+
+/**
+ * Android can destroy the app's activity while the picker is open. Resolves with the URI of a
+ * compressed copy of the image that was picked meanwhile, or with null.
+ */
+export async function recoverPickedImage(): Promise<string | null> {
+  const result = await getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? compressImage(asset) : null;
 }

@@ -15,7 +15,9 @@ export const submitted = buildDeskEntry(1, 'Dev Chauhan', {
   txnRef: '401599120446',
 });
 export const arjun = buildDeskEntry(2, 'Arjun Reddy');
-export const pair = buildDeskEntry(3, 'Arjun Reddy / Kiran Shetty', { categoryName: 'Open Doubles' });
+export const pair = buildDeskEntry(3, 'Arjun Reddy / Kiran Shetty', {
+  categoryName: 'Open Doubles',
+});
 export const walkIn = buildDeskEntry(4, 'Omkar Lad', {
   paymentMethod: 'cash',
   members: [buildMember('Omkar Lad', { state: 'withoutAccount', placeholderId: 'placeholder-1' })],
@@ -31,6 +33,12 @@ export function renderDesk(element: ReactElement, entries: object, replies = {})
   });
   renderScreen(element);
   const getBody = (route: string) =>
-    waitFor(() => getItemAt(requests.filter((request) => request.route === route), 0).body);
+    waitFor(
+      () =>
+        getItemAt(
+          requests.filter((request) => request.route === route),
+          0,
+        ).body,
+    );
   return { requests, getBody };
 }

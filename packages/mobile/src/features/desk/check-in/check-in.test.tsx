@@ -54,6 +54,8 @@ describe('searchEntries', () => {
     ['#4', [4]],
     ['@kiran.shetty', [3]],
   ])('finds %j', (text, expectedNumbers) => {
-    expect(searchEntries([arjun, pair, walkIn], text).map(({ number }) => number)).toEqual(expectedNumbers);
+    expect(searchEntries([arjun, pair, walkIn], text).map(({ number }) => number)).toEqual(
+      expectedNumbers,
+    );
   });
 });

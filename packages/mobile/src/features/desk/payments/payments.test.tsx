@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildCategory } from '@/tests/builders';
-import { arjun, DESK_ROUTE, pair, renderDesk, submitted, tournament, walkIn } from '@/tests/desk-helpers';
+import {
+  arjun,
+  DESK_ROUTE,
+  pair,
+  renderDesk,
+  submitted,
+  tournament,
+  walkIn,
+} from '@/tests/desk-helpers';
 import { buildEntry } from '@/tests/entry-builders';
 import { pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
