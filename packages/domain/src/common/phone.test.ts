@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parsePhoneNumber } from './phone';
+import { formatPhoneNumber, parsePhoneNumber } from './phone';
 
 describe('parsePhoneNumber', () => {
   it.each(['9176543210', '+91 91765-43210', '091765 43210', '919176543210'])(
@@ -11,5 +11,11 @@ describe('parsePhoneNumber', () => {
 
   it.each(['98765', '1234567890', 'call me'])('refuses %s', (text) => {
     expect(parsePhoneNumber(text)).toBeNull();
+  });
+});
+
+describe('formatPhoneNumber', () => {
+  it('groups the digits in fives', () => {
+    expect(formatPhoneNumber('9176543210')).toBe('91765 43210');
   });
 });
