@@ -51,6 +51,8 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     position: location,
     courtId: 'court-1',
     courtName: 'Court 1',
+    contactName: 'Ananya Nair',
+    contactPhone: null,
     ...buildHour('18:00'),
     amountPaise: 60_000,
     isPaid: false,

@@ -47,6 +47,7 @@ export const READ_REQUESTS = [
   '/me/games',
   '/me/venues',
   '/me/bookings',
+  '/me/booking-contact',
   '/me/tournaments',
   '/me/entries',
   `/me/scoresheets?deviceId=${TEST_DEVICE_ID}`,

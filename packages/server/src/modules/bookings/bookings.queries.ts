@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/pool';
 import { execute, queryColumn, queryOptionalRow, queryRow, queryRows } from '../../database/query';
 import { VENUE_POSITION, VENUE_SUMMARY } from '../../database/venue-columns';
-import type { Booking, BookingListQuery } from './bookings.schemas';
+import type { Booking, BookingContact, BookingListQuery } from './bookings.schemas';
 import type { DeskBooking } from './desk.schemas';
 
 export type BookingRow = Omit<Booking, 'status' | 'viewerRole'> &
@@ -18,6 +18,7 @@ export type NewBooking = Omit<DeskBooking, 'id' | 'isPaid'> & {
 const SELECT_BOOKINGS = sql`
   SELECT bookings.id, court_id, courts.name AS court_name, starts_at AS start, ends_at AS "end", source,
          amount_paise, is_paid, cancelled_by, cancel_reason, user_id, owner_id, series_id,
+         label AS contact_name, contact_phone,
          ${VENUE_SUMMARY} AS venue, ${VENUE_POSITION} AS position
   FROM bookings JOIN venues ON venues.id = bookings.venue_id JOIN courts ON courts.id = court_id`;
 
@@ -48,6 +49,14 @@ export function findPlayerBookings(
     db,
     sql`${SELECT_BOOKINGS} WHERE user_id = ${userId} AND ${isInPeriod} AND ${isAfterCursor}
         ORDER BY starts_at ${direction}, bookings.id ${direction} LIMIT ${limit + 1}`,
+  );
+}
+
+export function findLatestContact(db: Database, userId: string): Promise<BookingContact | null> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT label AS contact_name, contact_phone FROM bookings
+        WHERE user_id = ${userId} ORDER BY created_at DESC LIMIT 1`,
   );
 }
 

@@ -3,7 +3,13 @@ import { defineGuestRoute, defineRoute, type Route } from '../../http/route';
 import { idParamsSchema } from '../../http/schemas';
 import { cancelBooking } from './booking-changes.service';
 import * as schemas from './bookings.schemas';
-import { createBooking, getAvailability, getBooking, listOwnBookings } from './bookings.service';
+import {
+  createBooking,
+  getAvailability,
+  getBooking,
+  getLatestContact,
+  listOwnBookings,
+} from './bookings.service';
 import { venueDeskRoutes } from './desk.router';
 
 export const bookingRoutes: Route[] = [
@@ -38,6 +44,14 @@ export const bookingRoutes: Route[] = [
     query: schemas.bookingListQuerySchema,
     response: createPageSchema(schemas.bookingSchema),
     handle: ({ context, userId, query }) => listOwnBookings(context, userId, query),
+  }),
+  defineRoute({
+    operationId: 'getBookingContact',
+    method: 'get',
+    path: '/me/booking-contact',
+    summary: 'Get the contact details of the booking that the user made last',
+    response: schemas.bookingContactSchema,
+    handle: ({ context, userId }) => getLatestContact(context, userId),
   }),
   defineRoute({
     operationId: 'getBooking',

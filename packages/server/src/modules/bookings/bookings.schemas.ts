@@ -82,7 +82,13 @@ export const availabilitySchema = z
   .object({ taken: z.array(courtIntervalSchema) })
   .meta({ id: 'Availability' });
 
+export const bookingContactSchema = z
+  .object({ contactName: z.string().nullable(), contactPhone: z.string().nullable() })
+  .meta({ id: 'BookingContact' });
+export type BookingContact = z.infer<typeof bookingContactSchema>;
+
 export const bookingSchema = courtIntervalSchema
+  .extend(bookingContactSchema.shape)
   .extend({
     id: idSchema,
     venue: venueSummarySchema,

@@ -18,7 +18,7 @@ import { getVenue, lockVenue } from '../venues/venues.service';
 import { getVisibleBooking } from './booking-access.service';
 import { notifyOtherParty } from './booking-notifications.service';
 import * as queries from './bookings.queries';
-import type { Booking, BookingInput, BookingListQuery } from './bookings.schemas';
+import type { Booking, BookingContact, BookingInput, BookingListQuery } from './bookings.schemas';
 import { refuseProblem, requireFreeSlot, requireListedPrice } from './slot-checks.service';
 
 function toBooking(row: queries.BookingRow, viewerId: string, now: Date): Booking {
@@ -48,6 +48,12 @@ export async function listOwnBookings(
   const rows = await queries.findPlayerBookings(context.db, userId, query, now);
   const bookings = rows.map((row) => toBooking(row, userId, now));
   return createPage(bookings, query.limit, ({ start, id }) => [start, id]);
+}
+
+/** Read from the booking itself, so that no further copy has to be erased with it. */
+export async function getLatestContact(context: Context, userId: string): Promise<BookingContact> {
+  const contact = await queries.findLatestContact(context.db, userId);
+  return contact ?? { contactName: null, contactPhone: null };
 }
 
 /** What a booking that starts on business day `date` could run into. */
