@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { formatTime } from '../common';
-import { listStartOptions } from './availability';
+import { findNextFreeStart, listStartOptions } from './availability';
 import { findStartProblem, listBookableDates } from './booking-rules';
 import {
   buildHours,
@@ -69,5 +69,30 @@ describe('listBookableDates', () => {
   it('runs from the current business day to 30 days ahead', () => {
     const dates = listBookableDates(buildHours('18:00', '02:00'), buildInstant(FRIDAY, '00:15'));
     expect([dates[0], dates.at(-1)]).toEqual(['2027-01-14', '2027-02-14']);
+  });
+});
+
+describe('findNextFreeStart', () => {
+  const request = { start: buildInstant(FRIDAY, '18:00'), durationMin: 60, now: NOON };
+  const buildTaken = (courtId, durationMin) => ({
+    courtId,
+    ...buildInterval(FRIDAY, '18:00', durationMin),
+  });
+
+  it('gives the time at which the first court becomes free', () => {
+    const taken = [buildTaken('a', 120), buildTaken('b', 90)];
+    expect(findNextFreeStart(buildVenue(), taken, request)).toEqual(buildInstant(FRIDAY, '19:30'));
+  });
+
+  it('gives the current half hour for a start that has passed', () => {
+    const now = buildInstant(FRIDAY, '19:10');
+    expect(findNextFreeStart(buildVenue(), [], { ...request, now })).toEqual(
+      buildInstant(FRIDAY, '19:00'),
+    );
+  });
+
+  it('gives null if no free interval is long enough before closing', () => {
+    const taken = [buildTaken('a', 210), buildTaken('b', 240)];
+    expect(findNextFreeStart(buildVenue(), taken, request)).toBeNull();
   });
 });

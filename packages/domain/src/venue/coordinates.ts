@@ -6,6 +6,8 @@ export interface Coordinates {
 const EARTH_RADIUS_KM = 6371;
 const INDIA_BOUNDS = { latitude: { min: 6, max: 38 }, longitude: { min: 68, max: 98 } };
 const DEGREES_PATTERN = /^\+?(-?\d+(?:\.\d+)?)\s*°?\s*[NE]?$/i;
+const SEXAGESIMAL_PATTERN = /^(\d+)°\s*([0-5]?\d)['′’]\s*([0-5]?\d(?:\.\d+)?)["″”]\s*[NE]?$/i;
+const POSITION_PATTERN = /^\(?(\d+[.°][^,N]*)(?:N\s*,?|,)\s*(\d+[.°][^)]+)\)?$/;
 
 /** The message for a venue's coordinate that lies outside India, or null. */
 export function findCoordinateProblem(axis: keyof Coordinates, degrees: number): string | null {
@@ -13,10 +15,21 @@ export function findCoordinateProblem(axis: keyof Coordinates, degrees: number):
   return degrees >= min && degrees <= max ? null : `In India, ${axis} is from ${min} to ${max}.`;
 }
 
-/** Parses `17.4483` or `17.4483° N`; null if `text` is not in decimal degrees. */
+/** Parses `17.4483`, `17.4483° N` or `17°26'53.9"N` to decimal degrees; null for other text. */
 export function parseDegrees(text: string): number | null {
-  const degrees = DEGREES_PATTERN.exec(text.trim())?.[1];
-  return degrees === undefined ? null : Number(degrees);
+  const decimalMatch = DEGREES_PATTERN.exec(text.trim());
+  if (decimalMatch) return Number(decimalMatch[1]);
+  const match = SEXAGESIMAL_PATTERN.exec(text.trim());
+  if (!match) return null;
+  return Number((Number(match[1]) + Number(match[2]) / 60 + Number(match[3]) / 3600).toFixed(6));
+}
+
+/** Parses a latitude and a longitude in one text, as map apps copy them; null for other text. */
+export function parsePosition(text: string): Coordinates | null {
+  const [, latitudeText = '', longitudeText = ''] = POSITION_PATTERN.exec(text.trim()) ?? [];
+  const latitude = parseDegrees(latitudeText);
+  const longitude = parseDegrees(longitudeText);
+  return latitude === null || longitude === null ? null : { latitude, longitude };
 }
 
 /** The great-circle distance, by the haversine formula. */

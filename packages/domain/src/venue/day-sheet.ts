@@ -80,16 +80,26 @@ function computeOccupancyPercent(
   return bookableCount === 0 ? 0 : Math.round((100 * bookedCount) / bookableCount);
 }
 
+/** Of the `bookings` that overlap business day `date`, those whose amount counts on it. */
+export function listChargedBookings<Booking extends SheetBooking>(
+  hours: OpeningPeriod[],
+  date: PlainDate,
+  bookings: Booking[],
+): Booking[] {
+  const dayStart = getBusinessDay(hours, date).start;
+  return bookings.filter(({ start, amountPaise }) => start >= dayStart && amountPaise > 0);
+}
+
 /** `bookings` are those that overlap the business day. An amount counts on its starting day. */
 export function computeDayTotals(
   venue: VenueSetup,
   date: PlainDate,
   bookings: SheetBooking[],
 ): DayTotals {
-  const dayStart = getBusinessDay(venue.hours, date).start;
+  const chargedBookings = listChargedBookings(venue.hours, date, bookings);
   const sumAmounts = (isPaid: boolean): number =>
     sumBy(
-      bookings.filter((booking) => booking.start >= dayStart && booking.isPaid === isPaid),
+      chargedBookings.filter((booking) => booking.isPaid === isPaid),
       (booking) => booking.amountPaise,
     );
   return {

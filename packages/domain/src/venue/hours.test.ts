@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  findClosingInstant,
   findHoursOverlap,
   findOpeningSlot,
   getBusinessDate,
@@ -108,5 +109,19 @@ describe('formatWeekdays', () => {
     [[1, 5, 6, 0], 'Mon, Fri–Sun'],
   ])('formats %j as %s', (weekdays, expected) => {
     expect(formatWeekdays(weekdays)).toBe(expected);
+  });
+});
+
+describe('findClosingInstant', () => {
+  it('gives the end of the last period', () => {
+    expect(findClosingInstant(SPLIT_HOURS, FRIDAY)).toEqual(buildInstant(FRIDAY, '22:00'));
+  });
+
+  it('gives a closing time after midnight on the next date', () => {
+    expect(findClosingInstant(FRIDAY_NIGHT, FRIDAY)).toEqual(buildInstant(SATURDAY, '02:00'));
+  });
+
+  it('gives null for a closed day', () => {
+    expect(findClosingInstant(FRIDAY_NIGHT, SATURDAY)).toBeNull();
   });
 });

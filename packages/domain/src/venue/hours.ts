@@ -101,3 +101,9 @@ export function findOpeningSlot(hours: OpeningPeriod[], instant: Date): Date {
   );
   return openSlots.find((slot) => slot >= currentSlot) ?? currentSlot;
 }
+
+/** The last closing time of business day `date`, or null if the venue does not open on it. */
+export function findClosingInstant(hours: OpeningPeriod[], date: PlainDate): Date | null {
+  const lastRange = listOpenRanges(hours, getWeekday(date)).at(-1);
+  return lastRange ? createIndiaInstant(date, lastRange.endMinute) : null;
+}
