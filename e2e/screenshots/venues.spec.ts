@@ -12,6 +12,7 @@ import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -24,7 +25,11 @@ async function captureSheet(page: Page, buttonName: string | RegExp, name: strin
 
 test('booking a court', async ({ server, openApp }) => {
   const page = await openApp('/me/bookings', await signInAsSeedUser(server, 'ananya'));
+  await getText(page, 'Confirmed').waitFor();
   await captureScreen(page, 'my-bookings');
+  await selectTab(page, 'Past');
+  await captureWhenShown(page, 'Completed', 'my-bookings-past');
+  await selectTab(page, 'Upcoming');
   await pressButton(page, /^Lakeview Shuttle Arena/);
   await captureScreen(page, 'booking');
   await pressButton(page, 'Cancel booking');
@@ -34,10 +39,17 @@ test('booking a court', async ({ server, openApp }) => {
   await getText(page, 'Pick a day').waitFor();
   await captureScreen(page, 'venue');
   await selectOption(page, formatDate(addDays(getIndiaDate(new Date()), 1)));
+  await captureWhenShown(page, 'Afternoon', 'venue-times');
+  await selectOption(page, /^10:00 pm/);
+  await pressButton(page, 'Increase length');
+  await captureWhenShown(page, 'is not available', 'venue-unavailable');
+  await pressButton(page, 'Decrease length');
   await selectOption(page, /^9:30 pm/);
-  await getText(page, 'Hours and prices').scrollIntoViewIfNeeded();
+  await pressButton(page, /^Booking for/);
+  await getField(page, 'Mobile number (optional)').fill('98765 01234');
+  await captureState(page, 'venue-contact');
+  await pressButton(page, 'Done');
   await captureScreen(page, 'venue-selected');
-  await captureSheet(page, /^Booking for/, 'venue-contact');
   await captureSheet(page, 'Hours and prices', 'venue-prices');
   await captureSheet(page, 'Courts', 'venue-courts');
   await captureFetchStates(page, 'venue');
@@ -55,6 +67,44 @@ test('a cancelled booking', async ({ server, openApp }) => {
   await getText(page, 'Booking cancelled').waitFor();
   await captureScreen(page, 'booking-cancelled');
   await captureFetchStates(page, 'booking');
+});
+
+test("a new booking, as its venue's owner", async ({ server, openApp }) => {
+  const owner = await createUser(server);
+  const venue = await createPublishedVenue(owner, {
+    name: 'ஸ்ரீ முருகன் Indoor Badminton Academy',
+    city: 'Warangal',
+    courtCount: 1,
+  });
+  const start = getSlotStart(server, '06:00');
+  const contact = { contactName: 'प्रिया वेंकटरमण सुब्रमण्यम', contactPhone: '9876501234' };
+  const { id } = await createBooking(await createUser(server), venue, { start, ...contact });
+  const page = await openApp(`/bookings/${id}`, owner);
+  await captureWhenShown(page, 'Court booked', 'booking-owner');
+  await pressButton(page, 'Open the day sheet');
+  await captureSheet(page, /^प्रिया/, 'venue-desk-booking-with-number');
+  await pressButton(page, 'Add walk-in');
+  await getText(page, 'Every court is taken').waitFor();
+  await captureScreen(page, 'venue-desk-walk-in-full');
+});
+
+test('the desk of a new venue', async ({ server, openApp }) => {
+  const page = await openApp('/venues/new', await createUser(server));
+  await getField(page, 'Venue name').fill('Drop Shot Den');
+  await pressButton(page, 'Save and continue');
+  await captureWhenShown(page, '0 of 5 steps done', 'venue-desk-setup-new');
+  for (const [tabName, name] of [
+    ['Day sheet', 'sheet'],
+    ['Courts', 'courts'],
+    ['Hours', 'hours'],
+  ] as const) {
+    await selectTab(page, tabName);
+    await captureWhenShown(page, /^No .* yet$/, `venue-desk-${name}-empty`);
+  }
+  await pressButton(page, 'Set opening hours');
+  await pressButton(page, 'Add a session');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await captureState(page, 'venue-desk-sessions-narrow');
 });
 
 test('a venue that cannot be opened or managed', async ({ server, openApp }) => {
@@ -118,6 +168,11 @@ test('the day sheet', async ({ server, openApp }) => {
   await captureState(page, 'venue-desk-unpublish');
   await pressButton(page, 'Go back');
   await pressButton(page, 'Next day');
+  await pressButton(page, /^\d+ to collect$/);
+  await pressButton(page, /^Mark paid: Morning members/);
+  await getText(page, 'Undo').waitFor();
+  await captureScreen(page, 'venue-desk-collect');
+  await pressButton(page, 'Close');
   await pressButton(page, /, Court 1, 8:00 – 10:00 pm/);
   await captureState(page, 'venue-desk-booking');
   await pressButton(page, 'Move');

@@ -1,7 +1,8 @@
-import { formatDistance } from '@shuttle-adda/domain';
+import { formatDistance, formatPhoneNumber } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '@/api/account';
+import { NetworkError } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import type { Venue } from '@/api/schema';
 import { runIfSignedIn } from '@/api/sign-in-guard';
@@ -13,15 +14,16 @@ import { ShareButton } from '@/features/sharing/share-button';
 import { VenueDetails, VenueTags } from '@/features/venues/venue-details';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { VenueLoader } from '@/features/venues/venue-loader';
-import { VenuePhoto } from '@/features/venues/venue-photo';
+import { VENUE_PHOTO_HEIGHT, VenuePhoto } from '@/features/venues/venue-photo';
 import { venueKeys } from '@/features/venues/venue-queries';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { useNow } from '@/platform/use-now';
 import { BookingBar } from './booking-bar';
 import { useCreateBooking } from './booking-queries';
-import type { Contact } from './contact-fields';
 import { ContactSheet } from './contact-sheet';
 import { SlotPicker } from './slot-picker';
+import { StartTimeSkeleton } from './start-time-grid';
+import { useContact } from './use-contact';
 import { INITIAL_CHOICE, useSlotSelection } from './use-slot-selection';
 
 interface BookingFormProps {
@@ -34,21 +36,22 @@ function BookingForm({ venue, distanceKm }: BookingFormProps): ReactElement {
   const [choice, setChoice] = useState(INITIAL_CHOICE);
   const now = useNow();
   const account = useAccount();
-  const selection = useSlotSelection(venue, choice, now);
   const createBooking = useCreateBooking();
-  const [typedContact, setTypedContact] = useState<Contact | null>(null);
+  const isUnanswered = createBooking.isPending || createBooking.error instanceof NetworkError;
+  const unansweredInput = isUnanswered ? createBooking.variables : undefined;
+  const selection = useSlotSelection(venue, choice, now, unansweredInput);
+  const [contact, setContact] = useContact();
   const [isContactOpen, setIsContactOpen] = useState(false);
-  const contact = typedContact ?? { contactName: account?.name ?? '', contactPhone: '' };
   const { slot } = selection;
 
   function bookSlot(): void {
     if (!slot) return;
     if (contact.contactName === '') return setIsContactOpen(true);
     const { court, start, amountPaise } = slot;
-    const location = { venueId: venue.id, courtId: court.id };
     createBooking.mutate(
       {
-        ...location,
+        venueId: venue.id,
+        courtId: court.id,
         ...contact,
         start: start.toISOString(),
         durationMin: choice.durationMin,
@@ -84,7 +87,8 @@ function BookingForm({ venue, distanceKm }: BookingFormProps): ReactElement {
       footer={
         <BookingBar
           venue={venue}
-          slot={slot}
+          selection={selection}
+          contactPhone={contact.contactPhone}
           isBooking={createBooking.isPending}
           onBook={() => runIfSignedIn(bookSlot)}
         />
@@ -101,7 +105,6 @@ function BookingForm({ venue, distanceKm }: BookingFormProps): ReactElement {
       <VenueTags venue={venue} now={now} />
       <SlotPicker
         selection={selection}
-        durationMin={choice.durationMin}
         onChange={(change) => setChoice({ ...choice, ...change })}
       />
       {slot && account && (
@@ -109,7 +112,11 @@ function BookingForm({ venue, distanceKm }: BookingFormProps): ReactElement {
           <ListRow
             icon="account"
             title={`Booking for ${contact.contactName || 'you'}`}
-            subtitle={contact.contactPhone || 'Only the venue sees this. Add a number?'}
+            subtitle={
+              contact.contactPhone
+                ? formatPhoneNumber(contact.contactPhone)
+                : 'Add a number, so the venue can reach you'
+            }
             onPress={() => setIsContactOpen(true)}
           />
         </ListGroup>
@@ -118,7 +125,7 @@ function BookingForm({ venue, distanceKm }: BookingFormProps): ReactElement {
       {isContactOpen && (
         <ContactSheet
           contact={contact}
-          onSave={setTypedContact}
+          onSave={setContact}
           onClose={() => setIsContactOpen(false)}
         />
       )}
@@ -134,7 +141,11 @@ export function BookCourtScreen({
   distanceKm: number;
 }): ReactElement {
   return (
-    <VenueLoader venueId={venueId} title="Venue">
+    <VenueLoader
+      venueId={venueId}
+      title="Venue"
+      skeleton={<StartTimeSkeleton heroHeight={VENUE_PHOTO_HEIGHT} />}
+    >
       {(venue) => <BookingForm venue={venue} distanceKm={distanceKm} />}
     </VenueLoader>
   );

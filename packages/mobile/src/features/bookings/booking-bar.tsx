@@ -1,60 +1,68 @@
 import {
   findLowestPrice,
+  formatDuration,
+  formatPhoneNumber,
   formatRupees,
-  formatTimeRange,
-  formatWeekday,
-  getIndiaDate,
-  getWeekday,
+  formatTime,
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import type { Venue } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { formatBookingTime } from './booking-labels';
 import type { SlotSelection } from './use-slot-selection';
 
 interface BookingBarProps {
   venue: Venue;
-  slot: SlotSelection['slot'];
+  selection: SlotSelection;
+  /** Empty if the booking has no number. */
+  contactPhone: string;
   isBooking: boolean;
   onBook: () => void;
 }
 
-function describeSlot({ venue, slot }: BookingBarProps): { price: string; detail: string } {
-  if (slot) {
-    const weekday = formatWeekday(getWeekday(getIndiaDate(slot.start)));
-    const detail = `${weekday}, ${formatTimeRange(slot.start, slot.end)} · ${slot.court.name}`;
-    return { price: formatRupees(slot.amountPaise), detail };
-  }
-  const lowestPrice = findLowestPrice(venue.hours, venue.priceRules);
-  const price = lowestPrice === null ? 'No prices yet' : `From ${formatRupees(lowestPrice)}/hr`;
-  return { price, detail: 'Pick a start time' };
+function formatLowestPrice({ hours, priceRules }: Venue): string {
+  const lowestPrice = findLowestPrice(hours, priceRules);
+  return lowestPrice === null ? 'No prices yet' : `From ${formatRupees(lowestPrice)} an hour`;
 }
 
 export function BookingBar(props: BookingBarProps): ReactElement {
-  const { venue, slot, isBooking, onBook } = props;
-  const { price, detail } = describeSlot(props);
+  const { venue, contactPhone, isBooking, onBook } = props;
+  const { slot, unavailableStart, durationMin } = props.selection;
   return (
-    <Row gap="md">
-      <Column gap="none" isFlexible aria-live="polite">
-        <Row align="baseline" isWrapping>
-          <Text variant={slot ? 'heading' : 'cardTitle'}>{price}</Text>
-          {slot && (
+    <Column gap="sm" aria-live="polite">
+      {slot && (
+        <Column gap="none">
+          <Text variant="label">{`${formatBookingTime(slot)} · ${slot.court.name}`}</Text>
+          {contactPhone !== '' && (
             <Text variant="caption" color="textSecondary">
-              Pay at venue
+              {`The venue gets your number, ${formatPhoneNumber(contactPhone)}`}
             </Text>
           )}
-        </Row>
-        <Text variant="caption" color="textSecondary">
-          {detail}
+        </Column>
+      )}
+      {unavailableStart && (
+        <Text variant="label" color="warning">
+          {`${formatTime(unavailableStart)} is not available for ${formatDuration(durationMin)}`}
         </Text>
-      </Column>
-      <Button
-        title="Book court"
-        isDisabled={!slot || venue.status !== 'published'}
-        isLoading={isBooking}
-        onPress={onBook}
-      />
-    </Row>
+      )}
+      <Row gap="md">
+        <Column gap="none" isFlexible>
+          <Text variant={slot ? 'heading' : 'cardTitle'} isTabular>
+            {slot ? formatRupees(slot.amountPaise) : formatLowestPrice(venue)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {slot ? 'Pay at the venue' : 'Pick a start time'}
+          </Text>
+        </Column>
+        <Button
+          title="Book court"
+          isDisabled={!slot || venue.status !== 'published'}
+          isLoading={isBooking}
+          onPress={onBook}
+        />
+      </Row>
+    </Column>
   );
 }

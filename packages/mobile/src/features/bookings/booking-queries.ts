@@ -10,7 +10,8 @@ import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
 import { queryClient } from '@/api/query-client';
-import type { Availability, Booking, BookingInput } from '@/api/schema';
+import type { Availability, Booking, BookingContact, BookingInput } from '@/api/schema';
+import { useIsSignedIn } from '@/api/session-store';
 import type { Period } from '@/components/period-list-screen';
 import { venueKeys } from '@/features/venues/venue-queries';
 import { parseInterval } from './booking-labels';
@@ -22,6 +23,7 @@ const BOOKINGS_KEY = [...venueKeys.all, 'bookings'];
 
 export const bookingKeys = {
   all: BOOKINGS_KEY,
+  contact: [...BOOKINGS_KEY, 'contact'],
   list: (period: Period) => [...BOOKINGS_KEY, 'list', period],
   detail: (id: string) => [...BOOKINGS_KEY, 'detail', id],
   availability: (venueId: string, date: PlainDate) => [...BOOKINGS_KEY, 'taken', venueId, date],
@@ -58,6 +60,15 @@ export function useOwnBookings(period: Period): PagedQuery<Booking> {
   });
 }
 
+/** The contact details of the player's last booking. */
+export function useLatestContact(): UseQueryResult<BookingContact> {
+  return useQuery({
+    queryKey: bookingKeys.contact,
+    queryFn: () => getResponseBody(api.GET('/me/booking-contact')),
+    enabled: useIsSignedIn(),
+  });
+}
+
 function cacheBooking(booking: Booking): void {
   queryClient.setQueryData(bookingKeys.detail(booking.id), booking);
 }
@@ -69,7 +80,11 @@ export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInp
       sendOnce(body, (header) =>
         getResponseBody(api.POST('/bookings', { params: { header }, body })),
       ),
-    onSuccess: cacheBooking,
+    onSuccess(booking) {
+      const { contactName, contactPhone } = booking;
+      cacheBooking(booking);
+      queryClient.setQueryData(bookingKeys.contact, { contactName, contactPhone });
+    },
     // A refusal can mean new prices or hours, so the venue is refetched too.
     meta: { invalidates: [venueKeys.all] },
   });

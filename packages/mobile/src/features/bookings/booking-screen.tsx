@@ -4,17 +4,18 @@ import type { ReactElement } from 'react';
 import type { Booking } from '@/api/schema';
 import { Button } from '@/components/button';
 import { confirmAction } from '@/components/confirm-dialog';
+import { ListGroup, ListRow } from '@/components/list-row';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { CardsSkeleton } from '@/components/skeleton';
-import { Text } from '@/components/text';
+import { ShareButton } from '@/features/sharing/share-button';
 import { showToast } from '@/platform/toast';
 import { useNow } from '@/platform/use-now';
 import { formatBookingTime, parseInterval } from './booking-labels';
 import { useBooking, useCancelBooking } from './booking-queries';
 import { BookingSummary } from './booking-summary';
 
-function CancelButton({ booking }: { booking: Booking }): ReactElement {
+function CancelRow({ booking }: { booking: Booking }): ReactElement {
   const cancelBooking = useCancelBooking(booking.id);
 
   async function confirmCancellation(): Promise<void> {
@@ -30,17 +31,16 @@ function CancelButton({ booking }: { booking: Booking }): ReactElement {
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        title="Cancel booking"
-        isLoading={cancelBooking.isPending}
+    <ListGroup>
+      <ListRow
+        icon="closeCircle"
+        title={cancelBooking.isPending ? 'Cancelling…' : 'Cancel booking'}
+        label="Cancel booking"
+        subtitle="Possible until the booking starts"
+        isDestructive
         onPress={confirmCancellation}
       />
-      <Text variant="caption" color="textSecondary" align="center">
-        You can cancel until the booking starts.
-      </Text>
-    </>
+    </ListGroup>
   );
 }
 
@@ -73,6 +73,14 @@ function renderMainAction(booking: Booking, isUpcoming: boolean): ReactElement |
   );
 }
 
+/** A booking opens for its two parties only, so the link leads to its venue. */
+function renderShareButton(booking: Booking): ReactElement | null {
+  const { venue, courtName, viewerRole } = booking;
+  if (viewerRole !== 'player' || !venue.isListed) return null;
+  const title = `${courtName} is booked at ${venue.name}: ${formatBookingTime(parseInterval(booking))}`;
+  return <ShareButton title={title} path={`/venues/${venue.id}`} />;
+}
+
 export function BookingScreen({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
   const now = useNow();
@@ -82,13 +90,14 @@ export function BookingScreen({ bookingId }: { bookingId: string }): ReactElemen
       title="Booking"
       parentHref="/me/bookings"
       onRefresh={query.refetch}
+      actions={query.data && isUpcoming && renderShareButton(query.data)}
       footer={query.data && renderMainAction(query.data, isUpcoming)}
     >
       <QueryState query={query} skeleton={<CardsSkeleton count={2} heroHeight={200} />}>
         {(booking) => (
           <>
             <BookingSummary booking={booking} />
-            {isUpcoming && booking.viewerRole === 'player' && <CancelButton booking={booking} />}
+            {isUpcoming && booking.viewerRole === 'player' && <CancelRow booking={booking} />}
           </>
         )}
       </QueryState>

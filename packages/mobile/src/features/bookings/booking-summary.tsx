@@ -1,6 +1,7 @@
 import {
   formatDate,
   formatDuration,
+  formatPhoneNumber,
   formatRupees,
   formatTimeRange,
   getIndiaDate,
@@ -10,6 +11,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Booking } from '@/api/schema';
+import { Button } from '@/components/button';
 import { HeroCard } from '@/components/hero-card';
 import { IconCircle } from '@/components/icon-circle';
 import { ListGroup, ListRow } from '@/components/list-row';
@@ -18,6 +20,7 @@ import { Text } from '@/components/text';
 import { AddressRow } from '@/features/venues/address-row';
 import { spacing } from '@/theme';
 import { parseInterval } from './booking-labels';
+import { callNumber } from './call-number';
 
 const HEADLINES = {
   booked: { title: 'Court booked', icon: 'check', tone: 'primary' },
@@ -37,6 +40,23 @@ function CancellationNotice({ booking }: { booking: Booking }): ReactElement {
     <Notice tone="warning" title={sentence} text={booking.cancelReason} />
   ) : (
     <Notice text={`${sentence}.`} />
+  );
+}
+
+function ContactRow({ booking, name }: { booking: Booking; name: string }): ReactElement {
+  const { contactPhone, viewerRole } = booking;
+  if (!contactPhone) return <ListRow icon="account" title={name} />;
+  return (
+    <ListRow
+      icon="account"
+      title={name}
+      subtitle={formatPhoneNumber(contactPhone)}
+      trailing={
+        viewerRole === 'owner' && (
+          <Button variant="text" isCompact title="Call" onPress={() => callNumber(contactPhone)} />
+        )
+      }
+    />
   );
 }
 
@@ -76,7 +96,10 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactElement 
           title={formatRupees(booking.amountPaise)}
           subtitle={describePayment(booking)}
         />
-        <AddressRow venue={{ ...venue, location: booking.position }} />
+        {booking.contactName ? <ContactRow booking={booking} name={booking.contactName} /> : null}
+        {booking.viewerRole === 'player' && (
+          <AddressRow venue={{ ...venue, location: booking.position }} />
+        )}
       </ListGroup>
     </>
   );

@@ -8,7 +8,8 @@ export const contactSchema = z.object({
   contactPhone: z
     .string()
     .trim()
-    .refine((text) => text === '' || parsePhoneNumber(text) !== null, PHONE_NUMBER_MESSAGE),
+    .refine((text) => text === '' || parsePhoneNumber(text) !== null, PHONE_NUMBER_MESSAGE)
+    .transform((text) => parsePhoneNumber(text) ?? ''),
 });
 export type Contact = z.infer<typeof contactSchema>;
 

@@ -24,7 +24,7 @@ export function ContactSheet({ contact, onSave, onClose }: ContactSheetProps): R
   return (
     <Sheet
       title="Your contact details"
-      subtitle="Only the venue sees them"
+      subtitle="Only the venue sees them. We fill them in for your next booking."
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button title="Done" onPress={submit} />}

@@ -19,16 +19,19 @@ import type { SlotChoice, SlotSelection } from './use-slot-selection';
 
 interface SlotPickerProps {
   selection: SlotSelection;
-  durationMin: number;
   onChange: (change: Partial<SlotChoice>) => void;
 }
 
-export function SlotPicker({ selection, durationMin, onChange }: SlotPickerProps): ReactElement {
-  const { dates, date, options, freeCourts, slot } = selection;
+export function SlotPicker({ selection, onChange }: SlotPickerProps): ReactElement {
+  const { dates, date, durationMin, options, freeCourts, slot } = selection;
   return (
     <>
       <Section title="Pick a day" action={<Text color="textSecondary">{formatDate(date)}</Text>}>
-        <DayPicker dates={dates} value={date} onChange={(date) => onChange({ date })} />
+        <DayPicker
+          dates={dates}
+          value={date}
+          onChange={(date) => onChange({ date, startMs: undefined })}
+        />
       </Section>
       <Section
         title="Start time"

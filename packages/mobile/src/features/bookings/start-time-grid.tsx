@@ -9,16 +9,14 @@ import {
 } from '@shuttle-adda/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ChipRow } from '@/components/chip';
 import { Column } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles, layout, radius, spacing, useIsWide } from '@/theme';
+import { createStyles, layout, radius, spacing } from '@/theme';
 
 const MIN_CELL_WIDTH = 82;
-const MIN_TILE_WIDTH = 72;
 const TILE_HEIGHT = 52;
 const SKELETON_TILE_COUNT = 12;
 
@@ -39,10 +37,17 @@ function TileGrid({ tiles }: { tiles: ReactNode[] }): ReactElement {
   );
 }
 
-export function StartTimeSkeleton(): ReactElement {
+/** `heroHeight` leaves room for the photo of a venue that has not loaded yet. */
+export function StartTimeSkeleton({ heroHeight }: { heroHeight?: number }): ReactElement {
   const tile = <SkeletonBlock height={TILE_HEIGHT} shape="field" />;
   return (
     <Skeleton>
+      {heroHeight !== undefined && (
+        <>
+          <SkeletonBlock height={heroHeight} shape="card" />
+          <SkeletonBlock width="60%" height={22} />
+        </>
+      )}
       <TileGrid tiles={Array.from({ length: SKELETON_TILE_COUNT }, () => tile)} />
     </Skeleton>
   );
@@ -56,7 +61,6 @@ interface StartTimeGridProps {
   onSelect: (start: Date) => void;
 }
 
-/** On a phone, each of several parts of the day is one scrolling row, so that the courts stay in view. */
 export function StartTimeGrid({
   date,
   options,
@@ -64,7 +68,6 @@ export function StartTimeGrid({
   onSelect,
 }: StartTimeGridProps): ReactElement {
   const styles = useStyles();
-  const isWide = useIsWide();
   if (options.length === 0) {
     return <Notice text="Nothing can be booked on this day for this length. Try another day." />;
   }
@@ -77,7 +80,6 @@ export function StartTimeGrid({
     const color = isTaken ? 'textSecondary' : freeColor;
     return (
       <Touchable
-        key={start.getTime()}
         role="radio"
         label={`${formatTime(start)}, ${detail}`}
         aria-checked={isSelected}
@@ -98,20 +100,16 @@ export function StartTimeGrid({
   const optionsByDayPart = groupBy(options, ({ start }) =>
     formatDayPart(getMinuteOnDate(date, start)),
   );
-  const isWrapping = isWide || optionsByDayPart.size === 1;
   return (
-    <Column gap="sm">
-      {[...optionsByDayPart].map(([dayPart, dayPartOptions]) => {
-        const tiles = dayPartOptions.map(renderTile);
-        return (
-          <Column key={dayPart} gap="xs" role="radiogroup" aria-label={dayPart}>
-            <Text variant="overline" color="textSecondary">
-              {dayPart}
-            </Text>
-            {isWrapping ? <TileGrid tiles={tiles} /> : <ChipRow>{tiles}</ChipRow>}
-          </Column>
-        );
-      })}
+    <Column>
+      {[...optionsByDayPart].map(([dayPart, dayPartOptions]) => (
+        <Column key={dayPart} gap="xs" role="radiogroup" aria-label={dayPart}>
+          <Text variant="overline" color="textSecondary">
+            {dayPart}
+          </Text>
+          <TileGrid tiles={dayPartOptions.map(renderTile)} />
+        </Column>
+      ))}
     </Column>
   );
 }
@@ -120,7 +118,6 @@ const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: {
-    minWidth: MIN_TILE_WIDTH,
     minHeight: TILE_HEIGHT,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',

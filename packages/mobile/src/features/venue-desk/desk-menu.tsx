@@ -5,6 +5,8 @@ import { confirmAction } from '@/components/confirm-dialog';
 import { IconButton } from '@/components/icon-button';
 import { MenuSheet } from '@/components/menu-sheet';
 import { Tag } from '@/components/tag';
+import { usePublicLink } from '@/features/sharing/share-button';
+import { shareLink } from '@/features/sharing/share-link';
 import { useChangeVenueStatus, useRemoveVenue } from '@/features/venues/venue-mutations';
 import { showToast } from '@/platform/toast';
 import { usePhotoPicker } from './use-photo-picker';
@@ -12,6 +14,7 @@ import { usePhotoPicker } from './use-photo-picker';
 export function DeskMenu({ venue }: { venue: Venue }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { pickPhoto, isUploading } = usePhotoPicker(venue.id);
+  const bookingLink = usePublicLink(`/venues/${venue.id}`);
   const changeStatus = useChangeVenueStatus(venue.id);
   const removeVenue = useRemoveVenue(venue.id);
 
@@ -62,6 +65,11 @@ export function DeskMenu({ venue }: { venue: Venue }): ReactElement {
               icon: 'eye',
               title: 'See what players see',
               onPress: () => router.push(`/venues/${venue.id}`),
+            },
+            venue.status === 'published' && {
+              icon: 'share',
+              title: 'Share the booking link',
+              onPress: () => void shareLink(`Book a court at ${venue.name}`, bookingLink),
             },
             venue.status === 'published'
               ? {

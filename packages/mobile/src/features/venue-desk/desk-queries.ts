@@ -9,6 +9,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
+import { queryClient } from '@/api/query-client';
 import type {
   BlockInput,
   DaySheet,
@@ -30,6 +31,7 @@ export type DeskRequest =
   | { kind: 'block'; body: BlockInput };
 
 const DAY_SHEET_REFRESH_MS = 10_000;
+const DAY_SHEETS_KEY = [...bookingKeys.all, 'day-sheet'];
 const meta = { invalidates: [bookingKeys.all] };
 
 function parseDaySheet({ bookings, totals }: DaySheet): ParsedDaySheet {
@@ -39,7 +41,7 @@ function parseDaySheet({ bookings, totals }: DaySheet): ParsedDaySheet {
 /** Polls while its screen is in front, so that players' bookings appear by themselves. */
 export function useDaySheet(id: string, date: PlainDate): UseQueryResult<ParsedDaySheet> {
   return useQuery({
-    queryKey: [...bookingKeys.all, 'day-sheet', id, date],
+    queryKey: [...DAY_SHEETS_KEY, id, date],
     queryFn: () =>
       getResponseBody(
         api.GET('/venues/{id}/day-sheet', { params: { path: { id }, query: { date } } }),
@@ -92,12 +94,24 @@ export function useMoveBooking(
   });
 }
 
+/** Shows a saved payment at once. The totals follow with the refetch, which can take long. */
+function cachePayment(bookingId: string, isPaid: boolean): void {
+  queryClient.setQueriesData<DaySheet>({ queryKey: DAY_SHEETS_KEY }, (sheet) => {
+    if (!sheet?.bookings.some(({ id }) => id === bookingId)) return undefined;
+    const bookings = sheet.bookings.map((booking) =>
+      booking.id === bookingId ? { ...booking, isPaid } : booking,
+    );
+    return { ...sheet, bookings };
+  });
+}
+
 export function useSetBookingPaid(id: string): UseMutationResult<unknown, Error, boolean> {
   return useMutation({
     mutationFn: (isPaid) =>
       getResponseBody(
         api.PUT('/bookings/{id}/payment', { params: { path: { id } }, body: { isPaid } }),
       ),
+    onSuccess: (_result, isPaid) => cachePayment(id, isPaid),
     meta,
   });
 }

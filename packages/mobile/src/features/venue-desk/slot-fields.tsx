@@ -46,7 +46,7 @@ interface SlotFieldsProps {
   venue: Venue;
   value: SlotValues;
   durationMin: number;
-  onChange: (value: SlotValues) => void;
+  onChange: (changedValues: Partial<SlotValues>) => void;
   allowsManyCourts?: boolean;
   /** A booking that is being moved does not take its own court. */
   movedBookingId?: string;
@@ -70,7 +70,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
   function selectCourt(courtId: string): void {
     const otherIds = allowsManyCourts ? value.courtIds.filter((id) => id !== courtId) : [];
     const isRemoval = allowsManyCourts && otherIds.length < value.courtIds.length;
-    onChange({ ...value, courtIds: isRemoval ? otherIds : [...otherIds, courtId] });
+    onChange({ courtIds: isRemoval ? otherIds : [...otherIds, courtId] });
   }
 
   return (
@@ -81,7 +81,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
             label="Date"
             value={value.date}
             minDate={getBusinessDate(venue.hours, new Date())}
-            onChange={(date) => isPlausibleDate(date) && onChange({ ...value, date })}
+            onChange={(date) => isPlausibleDate(date) && onChange({ date })}
           />
         </Column>
         <Column isFlexible>
@@ -91,15 +91,12 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
             minuteInterval={SLOT_MINUTES}
             hint={startDate === value.date ? undefined : `On ${formatDate(startDate)}`}
             error={start ? undefined : SLOT_TIME_MESSAGE}
-            onChange={(time) => onChange({ ...value, time })}
+            onChange={(time) => onChange({ time })}
           />
         </Column>
       </Row>
       {props.children}
-      <Field
-        label={allowsManyCourts ? 'Courts' : 'Court'}
-        error={value.courtIds.length === 0 ? 'Choose a court.' : undefined}
-      >
+      <Field label={allowsManyCourts ? 'Courts' : 'Court'}>
         <Row isWrapping>
           {courts.map(({ id, name }) => (
             <Chip
@@ -114,7 +111,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
             <Chip
               kind="button"
               title="All courts"
-              onPress={() => onChange({ ...value, courtIds: courts.map(({ id }) => id) })}
+              onPress={() => onChange({ courtIds: courts.map(({ id }) => id) })}
             />
           )}
         </Row>

@@ -2,7 +2,7 @@ import { useUploadVenuePhoto } from '@/features/venues/venue-mutations';
 import { pickImage } from '@/platform/pick-image';
 import { showToast } from '@/platform/toast';
 
-interface PhotoPicker {
+export interface PhotoPicker {
   pickPhoto: () => Promise<void>;
   isUploading: boolean;
   /** Sends the same photo again; null unless its upload failed. */

@@ -1,20 +1,20 @@
-import { getBusinessDate } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import type { Venue, VenueEdit } from '@/api/schema';
-import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { UnderlineTabs } from '@/components/underline-tabs';
 import { VenueLoader } from '@/features/venues/venue-loader';
 import { showToast } from '@/platform/toast';
 import { useNow } from '@/platform/use-now';
-import { DaySheetTab } from './day-sheet/day-sheet-tab';
+import { DaySheetFooter } from './day-sheet/day-sheet-footer';
+import { DaySheetSkeleton, DaySheetTab } from './day-sheet/day-sheet-tab';
 import { DeskMenu } from './desk-menu';
-import { openAddBooking, parseInstantParam, selectDeskTab, type DeskTab } from './desk-navigation';
+import { parseInstantParam, selectDeskTab, type DeskTab } from './desk-navigation';
 import { AffectedBookingsSheet } from './editors/affected-bookings-sheet';
 import { CourtsTab } from './editors/courts-tab';
 import { HoursTab } from './editors/hours-tab';
 import { PricesTab } from './editors/prices-tab';
-import { PublishButton, SetupTab } from './setup-tab';
+import { NextStepButton, PublishButton } from './setup/setup-buttons';
+import { SetupTab } from './setup/setup-tab';
 
 const TABS: { value: DeskTab; label: string }[] = [
   { value: 'setup', label: 'Setup' },
@@ -46,21 +46,9 @@ function VenueDesk({ venue, ...params }: DeskParams & { venue: Venue }): ReactEl
   function renderFooter(): ReactElement | null {
     if (tab === 'setup') return <PublishButton venue={venue} />;
     if (tab === 'sheet' && venue.courts.some((court) => court.active)) {
-      const isLaterDay =
-        shownInstant &&
-        getBusinessDate(venue.hours, shownInstant) > getBusinessDate(venue.hours, now);
-      const start = isLaterDay ? shownInstant : now;
-      return (
-        <Button icon="add" title="Add walk-in" onPress={() => openAddBooking(venue.id, start)} />
-      );
+      return <DaySheetFooter venue={venue} shownInstant={shownInstant} now={now} />;
     }
-    return isDraft ? (
-      <Button
-        variant="outline"
-        title="Back to the checklist"
-        onPress={() => selectDeskTab('setup')}
-      />
-    ) : null;
+    return isDraft ? <NextStepButton venue={venue} tab={tab} /> : null;
   }
 
   return (
@@ -91,7 +79,7 @@ export function VenueDeskScreen({
   ...params
 }: DeskParams & { venueId: string }): ReactElement {
   return (
-    <VenueLoader venueId={venueId} title="Venue desk" isOwnerOnly>
+    <VenueLoader venueId={venueId} title="Venue desk" isOwnerOnly skeleton={<DaySheetSkeleton />}>
       {(venue) => <VenueDesk venue={venue} {...params} />}
     </VenueLoader>
   );

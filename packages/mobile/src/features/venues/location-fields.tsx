@@ -1,4 +1,4 @@
-import type { Coordinates } from '@shuttle-adda/domain';
+import { parsePosition, type Coordinates } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { VenueInput } from '@/api/schema';
@@ -10,13 +10,13 @@ import { Tag } from '@/components/tag';
 import { useCitySearch } from '@/features/cities/city-queries';
 import { useTileUrl } from '@/features/map/map-queries';
 import { PinPicker } from '@/features/map/pin-picker';
+import { CurrentLocationButton } from './current-location-button';
 import { parseLocation, type VenueFormValues } from './venue-form-schema';
 
 const AXES = [
   { name: 'latitude', label: 'Latitude' },
   { name: 'longitude', label: 'Longitude' },
 ] as const;
-const PASTED_PAIR_PATTERN = /^\s*\(?(\d+\.\d+)[°N\s]*,\s*(\d+\.\d+)[°E\s]*\)?\s*$/;
 const CENTRE_OF_INDIA = { latitude: 21.1458, longitude: 79.0882 };
 
 export function LocationFields({
@@ -31,8 +31,8 @@ export function LocationFields({
   });
   const position = parseLocation({ latitude, longitude });
   const hint = useTileUrl()
-    ? 'Drag the map until the pin is on your venue, or type or paste its coordinates.'
-    : 'Type the coordinates of your venue, or paste them from a map app.';
+    ? 'Or drag the map until the pin is on your venue, or type its coordinates.'
+    : 'Or type the coordinates of your venue, or paste them from a map app.';
   const listedCities = useCitySearch(city?.city ?? '').data;
   const cityPosition = listedCities?.find(({ state }) => state === city?.state) ?? CENTRE_OF_INDIA;
 
@@ -46,8 +46,8 @@ export function LocationFields({
 
   /** Map apps copy a position as one text, which then fills both fields. */
   function changeText(axis: keyof Coordinates, text: string): void {
-    const pair = PASTED_PAIR_PATTERN.exec(text);
-    if (pair) movePin({ latitude: Number(pair[1]), longitude: Number(pair[2]) });
+    const pastedPosition = parsePosition(text);
+    if (pastedPosition) movePin(pastedPosition);
     else setDegrees(axis, text);
   }
 
@@ -62,6 +62,7 @@ export function LocationFields({
         )
       }
     >
+      <CurrentLocationButton onLocate={movePin} />
       <FieldMessage hint={hint} />
       <PinPicker position={position} fallbackPosition={cityPosition} onChange={movePin} />
       <Row gap="md" align="flex-start">

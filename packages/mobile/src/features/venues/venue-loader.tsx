@@ -5,8 +5,7 @@ import { useIsSignedIn } from '@/api/session-store';
 import { NotAllowedState, SignedOutState } from '@/components/error-state';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
-import { VENUE_PHOTO_HEIGHT } from './venue-photo';
+import { RowsSkeleton } from '@/components/skeleton';
 import { useVenue } from './venue-queries';
 
 interface VenueLoaderProps {
@@ -14,6 +13,7 @@ interface VenueLoaderProps {
   /** The title until the venue has loaded. */
   title: string;
   isOwnerOnly?: boolean;
+  skeleton?: ReactElement;
   /** Renders the whole screen. */
   children: (venue: Venue) => ReactElement;
 }
@@ -23,6 +23,7 @@ export function VenueLoader({
   venueId,
   title,
   isOwnerOnly,
+  skeleton = <RowsSkeleton />,
   children,
 }: VenueLoaderProps): ReactElement {
   const query = useVenue(venueId);
@@ -35,10 +36,7 @@ export function VenueLoader({
       {isOwnerOnly && !isSignedIn ? (
         <SignedOutState message="Sign in as the owner to manage this venue." />
       ) : (
-        <QueryState
-          query={query}
-          skeleton={<CardsSkeleton heroHeight={isOwnerOnly ? undefined : VENUE_PHOTO_HEIGHT} />}
-        >
+        <QueryState query={query} skeleton={skeleton}>
           {() => <NotAllowedState message="Only the owner of this venue can manage it." />}
         </QueryState>
       )}

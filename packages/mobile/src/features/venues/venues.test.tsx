@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 import { buildPage } from '@/tests/builders';
-import { fillField } from '@/tests/interactions';
+import { fillField, press, pressButton } from '@/tests/interactions';
 import { mockApi } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { buildVenue } from '@/tests/venue-builders';
@@ -8,6 +10,12 @@ import { MyVenuesScreen } from './my-venues-screen';
 import { EditVenueScreen, NewVenueScreen } from './venue-form-screens';
 
 jest.mock('react-native-maps', () => ({}));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
 
 beforeEach(() => {
   signIn();
@@ -36,6 +44,58 @@ describe('NewVenueScreen', () => {
     await fillField('Latitude', '78.39');
     fireEvent.press(screen.getByLabelText('Save and continue'));
     expect(await screen.findByText('In India, latitude is from 6 to 38.')).toBeOnTheScreen();
+  });
+});
+
+describe("placing the pin at the owner's location", () => {
+  const location = Location as unknown as Record<keyof typeof Location, jest.Mock>;
+  const COORDS = { latitude: 17.4483126, longitude: 78.3915, accuracy: 15 };
+  const UNAVAILABLE_MESSAGE = /^Your location is not available/;
+
+  async function requestLocation() {
+    renderScreen(<NewVenueScreen />);
+    await pressButton(/Use my location$/);
+  }
+
+  beforeEach(() => {
+    location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+    location.getCurrentPositionAsync.mockResolvedValue({ coords: COORDS });
+  });
+
+  it('fills the coordinates', async () => {
+    await requestLocation();
+    expect(await screen.findByDisplayValue('17.44831')).toBeOnTheScreen();
+  });
+
+  it('warns of an approximate position', async () => {
+    location.getCurrentPositionAsync.mockResolvedValue({ coords: { ...COORDS, accuracy: 2000 } });
+    await requestLocation();
+    expect(await screen.findByText(/only a rough location/)).toBeOnTheScreen();
+  });
+
+  it('points to the fields after a refusal', async () => {
+    location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+    await requestLocation();
+    expect(await screen.findByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('points to the fields after a timeout', async () => {
+    location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
+    await requestLocation();
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    expect(await screen.findByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it("offers the phone's settings after a permanent refusal", async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    location.getForegroundPermissionsAsync.mockResolvedValue({
+      granted: false,
+      canAskAgain: false,
+    });
+    await requestLocation();
+    await press('Open settings');
+    await waitFor(() => expect(openSettings).toHaveBeenCalled());
   });
 });
 

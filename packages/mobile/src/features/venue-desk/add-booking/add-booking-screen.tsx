@@ -1,17 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  formatDuration,
-  MAX_BOOKING_WEEKS,
-  MAX_DESK_BOOKING_MINUTES,
-  SLOT_MINUTES,
-} from '@shuttle-adda/domain';
+import { formatTime, getIndiaMinuteOfDay, toClockTime } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '@/api/errors';
 import type { Venue } from '@/api/schema';
 import { Button } from '@/components/button';
-import { StepperField } from '@/components/form/inline-fields';
 import { createSubmitHandler } from '@/components/form/submit-handler';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Notice } from '@/components/notice';
@@ -24,6 +18,7 @@ import { useCreateDeskBooking, useSeriesPreview } from '../desk-queries';
 import { SlotFields } from '../slot-fields';
 import { createDeskRequest, detailsSchema, EMPTY_DETAILS, KINDS } from './add-booking-form';
 import { LabelField, PaymentFields } from './detail-fields';
+import { LengthFields } from './length-fields';
 import { SeriesPreview } from './series-preview';
 import { useSchedule, type Schedule } from './use-schedule';
 
@@ -42,7 +37,7 @@ function AddBookingForm({ venue, at, courtId }: InitialSlot & { venue: Venue }):
   const { control, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
   const allowLeaving = useLeaveGuard(formState.isDirty);
-  const { values, change, slot, listedPaise, problem } = useSchedule(venue, kind, {
+  const { values, change, slot, listedPaise, problem, nextFreeStart } = useSchedule(venue, kind, {
     at: parseInstantParam(at),
     courtId,
   });
@@ -57,8 +52,21 @@ function AddBookingForm({ venue, at, courtId }: InitialSlot & { venue: Venue }):
     change(changedValues);
   };
 
+  const nextStartButton = nextFreeStart && (
+    <Button
+      variant="outline"
+      isCompact
+      title={`Use ${formatTime(nextFreeStart)}`}
+      onPress={() =>
+        changeSchedule({ time: toClockTime(getIndiaMinuteOfDay(nextFreeStart)), courtIds: [] })
+      }
+    />
+  );
+
   const submit = createSubmitHandler(form, async (details) => {
     if (!slot) return;
+    // After a lost response the court looks taken, and a retry must not book the next free one.
+    change({ courtIds });
     const skippedStarts = preview.data?.flatMap((week) => (week.conflict ? week.start : [])) ?? [];
     await createBooking.mutateAsync(
       createDeskRequest(details, { ...slot, courtIds, weekCount, skippedStarts }),
@@ -85,7 +93,9 @@ function AddBookingForm({ venue, at, courtId }: InitialSlot & { venue: Venue }):
       }
       footer={
         <>
-          {message !== null && <Notice tone="danger" icon="error" text={message} />}
+          {message !== null && (
+            <Notice tone="danger" icon="error" text={message} action={nextStartButton} />
+          )}
           <Button
             title="Add to day sheet"
             isDisabled={!slot || problem !== null || (series !== null && preview.isLoading)}
@@ -103,25 +113,8 @@ function AddBookingForm({ venue, at, courtId }: InitialSlot & { venue: Venue }):
         allowsManyCourts={kind === 'block'}
         onChange={changeSchedule}
       >
-        <StepperField
-          label="Length"
-          value={durationMin}
-          min={SLOT_MINUTES}
-          max={MAX_DESK_BOOKING_MINUTES}
-          step={SLOT_MINUTES}
-          formatValue={formatDuration}
-          onChange={(value) => changeSchedule({ durationMin: value })}
-        />
+        <LengthFields venue={venue} kind={kind} values={values} change={changeSchedule} />
       </SlotFields>
-      {kind === 'weekly' && (
-        <StepperField
-          label="Weeks"
-          value={weekCount}
-          min={2}
-          max={MAX_BOOKING_WEEKS}
-          onChange={(value) => changeSchedule({ weekCount: value })}
-        />
-      )}
       {series && <SeriesPreview query={preview} />}
       {kind !== 'block' && (
         <PaymentFields control={control} kind={kind} listedPaise={listedPaise} />

@@ -1,5 +1,6 @@
 import {
   createInterval,
+  findNextFreeStart,
   findOpeningSlot,
   findStartProblem,
   listFreeCourtIds,
@@ -28,6 +29,8 @@ export interface Schedule {
   listedPaise: number | null;
   /** Why the time cannot be booked, as far as the app can tell without the server. */
   problem: string | null;
+  /** With a `problem`, the next start on that day that has none. */
+  nextFreeStart: Date | null;
 }
 
 /** The time and courts of a new desk booking. Until a court is chosen, the first free one is used. */
@@ -53,12 +56,16 @@ export function useSchedule(
   const [courtId] = courtIds;
 
   const quote = interval && kind !== 'block' ? quoteInterval(venue, interval) : null;
-  const problem = (start && findStartProblem(kind, start, now)) ?? quote?.problem;
+  const timeProblem = (start && findStartProblem(kind, start, now)) ?? quote?.problem;
+  const courtProblem = start && !courtId ? 'Every court is taken at that time.' : null;
+  const problem = timeProblem?.message ?? courtProblem;
   return {
     values: { ...chosen, courtIds },
     change: (values) => setChosen({ ...chosen, ...values }),
     slot: start && courtId ? { start: start.toISOString(), durationMin, courtId } : null,
     listedPaise: quote?.amountPaise ?? null,
-    problem: problem?.message ?? null,
+    problem,
+    nextFreeStart:
+      start && problem ? findNextFreeStart(venue, bookings, { start, durationMin, now }) : null,
   };
 }

@@ -1,27 +1,23 @@
+import { formatPhoneNumber } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import type { Venue } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Tag } from '@/components/tag';
 import { formatBookingTime } from '@/features/bookings/booking-labels';
-import { showErrorToast, showToast } from '@/platform/toast';
+import { callNumber } from '@/features/bookings/call-number';
+import { showToast } from '@/platform/toast';
 import { formatPayment, getCourtName, SOURCE_STYLES } from '../desk-labels';
 import { useSetBookingPaid, type SheetBooking } from '../desk-queries';
+import { createSlotValues } from '../slot-fields';
 import { CancelForm } from './cancel-form';
-import { MoveForm } from './move-form';
+import { isSlotChanged, MoveForm } from './move-form';
 
 interface BookingSheetProps {
   venue: Venue;
   booking: SheetBooking;
   onClose: () => void;
-}
-
-function callNumber(phoneNumber: string): void {
-  Linking.openURL(`tel:+91${phoneNumber}`).catch(() =>
-    showErrorToast('This device cannot make calls.'),
-  );
 }
 
 function PaymentButton({
@@ -50,6 +46,7 @@ function PaymentButton({
 export function BookingSheet({ venue, booking, onClose }: BookingSheetProps): ReactElement {
   const [step, setStep] = useState<'actions' | 'move' | 'cancel'>('actions');
   const [cancelReason, setCancelReason] = useState('');
+  const [slot, setSlot] = useState(() => createSlotValues(venue, booking.start, booking.courtId));
   const { contactPhone } = booking;
   const isBlock = booking.source === 'block';
   const formProps = { booking, onDone: onClose, onBack: () => setStep('actions') };
@@ -57,10 +54,15 @@ export function BookingSheet({ venue, booking, onClose }: BookingSheetProps): Re
     <Sheet
       title={booking.label}
       subtitle={`${getCourtName(venue, booking.courtId)} · ${formatBookingTime(booking)}`}
-      hasUnsavedInput={step === 'cancel' && cancelReason !== ''}
+      hasUnsavedInput={
+        (step === 'move' && isSlotChanged(venue, booking, slot)) ||
+        (step === 'cancel' && cancelReason !== '')
+      }
       onClose={onClose}
     >
-      {step === 'move' && <MoveForm venue={venue} {...formProps} />}
+      {step === 'move' && (
+        <MoveForm venue={venue} slot={slot} onChangeSlot={setSlot} {...formProps} />
+      )}
       {step === 'cancel' && (
         <CancelForm reason={cancelReason} onChangeReason={setCancelReason} {...formProps} />
       )}
@@ -77,7 +79,7 @@ export function BookingSheet({ venue, booking, onClose }: BookingSheetProps): Re
             <Button
               variant="outline"
               icon="phone"
-              title={`Call ${contactPhone}`}
+              title={`Call ${formatPhoneNumber(contactPhone)}`}
               onPress={() => callNumber(contactPhone)}
             />
           )}

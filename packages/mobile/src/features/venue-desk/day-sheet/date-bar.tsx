@@ -9,46 +9,14 @@ import {
 } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/button';
-import { DateField } from '@/components/form/date-time-fields';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
-import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { layout, spacing } from '@/theme';
-import { isPlausibleDate, showDaySheet } from '../desk-navigation';
-
-interface DateSheetProps {
-  date: PlainDate;
-  today: PlainDate;
-  onSelect: (date: PlainDate) => void;
-  onClose: () => void;
-}
-
-function DateSheet({ date, today, onSelect, onClose }: DateSheetProps): ReactElement {
-  const [draft, setDraft] = useState(date);
-  return (
-    <Sheet
-      title="Go to a date"
-      onClose={onClose}
-      footer={
-        <Row>
-          <Button variant="tonal" isFlexible title="Today" onPress={() => onSelect(today)} />
-          <Button
-            isFlexible
-            title="Show"
-            isDisabled={!isPlausibleDate(draft)}
-            onPress={() => onSelect(draft)}
-          />
-        </Row>
-      }
-    >
-      <DateField label="Date" value={draft} onChange={setDraft} />
-    </Sheet>
-  );
-}
+import { showDaySheet } from '../desk-navigation';
+import { DateSheet } from './date-sheet';
 
 export function DateBar({
   hours,

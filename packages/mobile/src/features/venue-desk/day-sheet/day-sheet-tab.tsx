@@ -15,14 +15,14 @@ import { BookingSheet } from './booking-sheet';
 import { DateBar } from './date-bar';
 import { SheetGrid } from './sheet-grid';
 
-interface DaySheetTabProps {
+export interface DaySheetTabProps {
   venue: Venue;
   /** Null follows the current time. */
   shownInstant: Date | null;
   now: Date;
 }
 
-function DaySheetSkeleton(): ReactElement {
+export function DaySheetSkeleton(): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock height={68} shape="card" />

@@ -1,5 +1,5 @@
 import { getIntervalMinutes } from '@shuttle-adda/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import type { Venue } from '@/api/schema';
 import { Button } from '@/components/button';
@@ -7,25 +7,33 @@ import { FieldMessage } from '@/components/form/field';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { showToast } from '@/platform/toast';
+import { showDaySheet } from '../desk-navigation';
 import { useMoveBooking, type SheetBooking } from '../desk-queries';
-import { createSlotValues, getSlotStart, SlotFields, type SlotValues } from '../slot-fields';
+import { getSlotStart, SlotFields, type SlotValues } from '../slot-fields';
 
 interface MoveFormProps {
   venue: Venue;
   booking: SheetBooking;
+  slot: SlotValues;
+  onChangeSlot: (slot: SlotValues) => void;
   onDone: () => void;
   onBack: () => void;
 }
 
-export function MoveForm({ venue, booking, onDone, onBack }: MoveFormProps): ReactElement {
-  const [slot, setSlot] = useState(() => createSlotValues(venue, booking.start, booking.courtId));
+export function isSlotChanged(venue: Venue, booking: SheetBooking, slot: SlotValues): boolean {
+  const isSameStart = getSlotStart(venue, slot)?.getTime() === booking.start.getTime();
+  return !isSameStart || !slot.courtIds.includes(booking.courtId);
+}
+
+export function MoveForm(props: MoveFormProps): ReactElement {
+  const { venue, booking, slot, onChangeSlot, onDone, onBack } = props;
   const moveBooking = useMoveBooking(booking.id);
   const start = getSlotStart(venue, slot);
   const [courtId] = slot.courtIds;
 
-  function changeSlot(nextSlot: SlotValues): void {
+  function changeSlot(changedValues: Partial<SlotValues>): void {
     moveBooking.reset();
-    setSlot(nextSlot);
+    onChangeSlot({ ...slot, ...changedValues });
   }
 
   function submit(): void {
@@ -33,6 +41,7 @@ export function MoveForm({ venue, booking, onDone, onBack }: MoveFormProps): Rea
     const onSuccess = (): void => {
       showToast('Booking moved');
       onDone();
+      showDaySheet(start);
     };
     moveBooking.mutate({ courtId, start: start.toISOString() }, { onSuccess });
   }
@@ -57,7 +66,7 @@ export function MoveForm({ venue, booking, onDone, onBack }: MoveFormProps): Rea
         <Button
           isFlexible
           title="Move here"
-          isDisabled={!start}
+          isDisabled={!start || !isSlotChanged(venue, booking, slot)}
           isLoading={moveBooking.isPending}
           onPress={submit}
         />

@@ -5,7 +5,6 @@ import {
   MAX_VENUE_COURT_NAME_LENGTH,
   MAX_VENUE_COURTS,
   normaliseSearchText,
-  type CourtSurface,
 } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -43,9 +42,12 @@ function listNewCourtNames(courts: VenueCourt[], count: number): string[] {
 }
 
 export function AddCourtsSheet(props: EditorSheetProps): ReactElement {
-  const { id, courts } = props.venue;
+  // The names stay the same while the sheet is open, so the server refuses a retry after a lost
+  // response instead of adding further courts.
+  const [{ id, courts }] = useState(props.venue);
+  const initialSurface = courts.at(-1)?.surface ?? 'wood';
   const [count, setCount] = useState(1);
-  const [surface, setSurface] = useState<CourtSurface>(courts.at(-1)?.surface ?? 'wood');
+  const [surface, setSurface] = useState(initialSurface);
   const addCourts = useAddCourts(id);
   const names = listNewCourtNames(courts, count);
 
@@ -57,6 +59,7 @@ export function AddCourtsSheet(props: EditorSheetProps): ReactElement {
   return (
     <Sheet
       title="Add courts"
+      hasUnsavedInput={count !== 1 || surface !== initialSurface}
       onClose={props.onClose}
       footer={
         <Button

@@ -7,11 +7,9 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { useSaveHours } from '@/features/venues/venue-mutations';
 import { finishEdit, type EditorSheetProps } from './editor-props';
+import { addPeriod, DEFAULT_PERIOD } from './hours-form';
 import { isValidTimeRange, TimeRangeFields, type TimeRange } from './time-range-fields';
 import { WeekdayField } from './weekday-field';
-
-const DEFAULT_PERIOD: TimeRange = ['06:00', '22:00'];
-const DEFAULT_LATER_PERIOD: TimeRange = ['16:00', '22:00'];
 
 export function HoursSheet(props: EditorSheetProps & { initialWeekdays: number[] }): ReactElement {
   const { venue, initialWeekdays } = props;
@@ -73,7 +71,8 @@ export function HoursSheet(props: EditorSheetProps & { initialWeekdays: number[]
             isCompact
             icon="add"
             title="Add a session"
-            onPress={() => setPeriods([...periods, DEFAULT_LATER_PERIOD])}
+            isDisabled={!hasValidTimes}
+            onPress={() => setPeriods(addPeriod(periods))}
           />
         )}
         {periods.length > 1 && (

@@ -8,6 +8,7 @@ import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
 import { Tag } from '@/components/tag';
 import { WeekPrices } from '@/features/venues/week-prices';
+import { TwoColumns } from '../two-columns';
 import type { EditorProps } from './editor-props';
 import { PriceRuleSheet } from './price-rule-sheet';
 
@@ -16,6 +17,13 @@ export function PricesTab(props: EditorProps): ReactElement {
   // The index after the last rule stands for a new one.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const addAction = { title: 'Add a price rule', onPress: () => setEditedIndex(priceRules.length) };
+  const preview = hours.length > 0 && (
+    <Section title="What players pay">
+      <Card>
+        <WeekPrices hours={hours} priceRules={priceRules} />
+      </Card>
+    </Section>
+  );
   return (
     <ScrollBody>
       {priceRules.length === 0 ? (
@@ -26,7 +34,7 @@ export function PricesTab(props: EditorProps): ReactElement {
           action={addAction}
         />
       ) : (
-        <>
+        <TwoColumns aside={preview}>
           <ListGroup>
             {priceRules.map((rule, index) => (
               <ListRow
@@ -39,14 +47,7 @@ export function PricesTab(props: EditorProps): ReactElement {
             ))}
           </ListGroup>
           {priceRules.length < MAX_PRICE_RULES && <DashedTile icon="add" {...addAction} />}
-          {hours.length > 0 && (
-            <Section title="What players pay">
-              <Card>
-                <WeekPrices hours={hours} priceRules={priceRules} />
-              </Card>
-            </Section>
-          )}
-        </>
+        </TwoColumns>
       )}
       {editedIndex !== null && (
         <PriceRuleSheet {...props} index={editedIndex} onClose={() => setEditedIndex(null)} />

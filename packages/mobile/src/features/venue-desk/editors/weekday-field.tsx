@@ -5,11 +5,15 @@ import {
   WEEKDAYS_FROM_MONDAY,
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Field, type FieldProps } from '@/components/form/field';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles, layout, radius } from '@/theme';
+import { createStyles, layout, radius, spacing } from '@/theme';
+
+/** Seven toggles of this width fit one row of the narrowest phone. */
+const MIN_TOGGLE_WIDTH = 36;
 
 interface WeekdayFieldProps extends FieldProps {
   value: number[];
@@ -18,6 +22,7 @@ interface WeekdayFieldProps extends FieldProps {
 
 export function WeekdayField({ value, onChange, ...field }: WeekdayFieldProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_TOGGLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Field {...field}>
       <Row gap="xs" isWrapping>
@@ -34,7 +39,8 @@ export function WeekdayField({ value, onChange, ...field }: WeekdayFieldProps): 
                   isSelected ? value.filter((other) => other !== weekday) : [...value, weekday],
                 )
               }
-              style={[styles.toggle, isSelected && styles.selected]}
+              hitSlop={spacing.xs / 2}
+              style={[styles.toggle, { flexBasis }, isSelected && styles.selected]}
             >
               <Text variant="label" color={isSelected ? 'onPrimary' : 'neutral'}>
                 {formatWeekday(weekday)}
@@ -49,7 +55,7 @@ export function WeekdayField({ value, onChange, ...field }: WeekdayFieldProps): 
 
 const useStyles = createStyles((colors) => ({
   toggle: {
-    minWidth: layout.touchTarget,
+    flexGrow: 1,
     minHeight: layout.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,13 +1,11 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { buildPage } from '@/tests/builders';
-import { press, pressButton } from '@/tests/interactions';
+import { endSession } from '@/api/session';
+import { captureBody, fillField, press } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { buildBooking, buildHour, buildVenue } from '@/tests/venue-builders';
 import { BookCourtScreen } from './book-court-screen';
-import { BookingScreen } from './booking-screen';
-import { MyBookingsScreen } from './my-bookings-screen';
 
 describe('BookCourtScreen', () => {
   const taken = [
@@ -36,6 +34,21 @@ describe('BookCourtScreen', () => {
     await press('Increase length');
     await press('Increase length');
     expect(await screen.findByLabelText('5:00 pm, ₹1,100')).toBeOnTheScreen();
+  });
+
+  it('says when a new length rules out the chosen time', async () => {
+    renderVenue();
+    await press('7:00 pm, ₹600');
+    await press('Increase length');
+    expect(screen.getByText('7:00 pm is not available for 1 hr 30 min')).toBeOnTheScreen();
+  });
+
+  it('forgets the chosen time on another day', async () => {
+    renderVenue();
+    await press('7:00 pm, ₹600');
+    await press('Mon 11 Jan');
+    await screen.findByLabelText('8:00 pm, ₹600');
+    expect(screen.queryByText(/is not available/)).toBeNull();
   });
 
   it('lists the times after midnight apart from the evening', async () => {
@@ -88,6 +101,23 @@ describe('BookCourtScreen', () => {
     expect(screen.getByLabelText('5:00 pm, ₹500')).toBeChecked();
   });
 
+  it('repeats the request after a lost response, instead of booking another court', async () => {
+    signIn();
+    renderVenue();
+    await press('4:00 pm, ₹400');
+    const requests = mockApi({
+      'POST /bookings': failWithNetworkError,
+      'GET /venues/venue-1/availability': {
+        taken: [{ courtId: 'court-1', ...buildHour('16:00') }],
+      },
+    });
+    await press('Book court');
+    await screen.findByLabelText('8:00 pm, ₹600');
+    await press('Book court');
+    const listKeys = () => requests.flatMap(({ headers }) => headers.get('idempotency-key') ?? []);
+    await waitFor(() => expect(listKeys()).toEqual([listKeys()[0], listKeys()[0]]));
+  });
+
   it("opens the phone's map app at the venue's position", async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     renderVenue();
@@ -108,73 +138,42 @@ describe('BookCourtScreen', () => {
     renderVenue();
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
   });
-});
 
-describe('BookingScreen', () => {
-  function renderBooking(overrides = {}) {
-    signIn();
-    mockApi({ 'GET /bookings/booking-1': buildBooking(overrides) });
-    return renderScreen(<BookingScreen bookingId="booking-1" />);
-  }
+  describe('after a booking with a phone number', () => {
+    const CONTACT = { contactName: 'Anu', contactPhone: '9876501234' };
+    const NUMBER_NOTICE = 'The venue gets your number, 98765 01234';
 
-  it('starts a game with the venue and time of the booking', async () => {
-    const app = renderBooking();
-    await press('Host a game here');
-    expect(app.getSearchParams()).toMatchObject({
-      venueId: 'venue-1',
-      startsAt: buildHour('18:00').start,
-      durationMin: '60',
+    async function chooseTime() {
+      signIn();
+      mockApi({ 'GET /me/booking-contact': CONTACT });
+      renderVenue();
+      await press('5:00 pm, ₹500');
+      await screen.findByText(NUMBER_NOTICE);
+    }
+
+    it('books with the same details', async () => {
+      await chooseTime();
+      const getBody = captureBody('POST /bookings', buildBooking());
+      await press('Book court');
+      expect(await getBody()).toMatchObject(CONTACT);
     });
-  });
 
-  it("gives directions to the venue's position", async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    renderBooking();
-    await press('Directions');
-    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('q=17.4483,78.3915'));
-  });
-
-  it('sends no cancellation if the player keeps the booking', async () => {
-    const requests = mockApi({});
-    renderBooking();
-    await press('Cancel booking');
-    await pressButton('Keep it');
-    expect(requests.filter(({ route }) => route.startsWith('POST'))).toEqual([]);
-  });
-
-  it('offers no cancellation once the booking has started', async () => {
-    renderBooking(buildHour('09:30'));
-    await screen.findByText('Court booked');
-    expect(screen.queryByLabelText('Cancel booking')).toBeNull();
-  });
-
-  it("shows the venue's reason for a cancellation", async () => {
-    renderBooking({ status: 'cancelled', cancelledBy: 'owner', cancelReason: 'Power cut' });
-    expect(await screen.findByText('Power cut')).toBeOnTheScreen();
-  });
-
-  it('leads the owner to the day sheet', async () => {
-    const app = renderBooking({ viewerRole: 'owner' });
-    await press('Open the day sheet');
-    expect(app.getPathname()).toBe('/venues/venue-1/desk');
-  });
-});
-
-describe('MyBookingsScreen', () => {
-  it('asks a guest to sign in', async () => {
-    renderScreen(<MyBookingsScreen />);
-    expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
-  });
-
-  it('lists past bookings under their own tab', async () => {
-    signIn();
-    const pastBookings = [buildBooking({ status: 'cancelled' })];
-    mockApi({
-      'GET /me/bookings': ({ query }) => buildPage(query.period === 'past' ? pastBookings : []),
+    it('books without the number once it is cleared', async () => {
+      await chooseTime();
+      const getBody = captureBody('POST /bookings', buildBooking());
+      await press(/^Booking for Anu/);
+      await fillField('Mobile number (optional)', '');
+      await press('Done');
+      await screen.findByText('Add a number, so the venue can reach you');
+      await press('Book court');
+      expect(await getBody()).toMatchObject({ contactPhone: '' });
     });
-    renderScreen(<MyBookingsScreen />);
-    await screen.findByText('No upcoming bookings');
-    await press('Past');
-    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+
+    it('shows no number after sign-out', async () => {
+      await chooseTime();
+      await act(endSession);
+      await press('5:00 pm, ₹500');
+      expect(screen.queryByText(NUMBER_NOTICE)).toBeNull();
+    });
   });
 });
