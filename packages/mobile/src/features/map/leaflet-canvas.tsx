@@ -1,6 +1,6 @@
 import { divIcon, type DivIcon, type LatLngBoundsLiteral } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { MapContainer, Marker, TileLayer, useMapEvents } from 'react-leaflet';
 import { GLYPHS } from '@/components/icon/glyphs.generated';
 import { layout, lightColors } from '@/theme';
@@ -32,9 +32,11 @@ function getBounds(region: MapRegion): LatLngBoundsLiteral {
 }
 
 function MapController({ centre, onSelectPin, onRegionChange }: MapCanvasProps): null {
+  const isRecentring = useRef(false);
   const map = useMapEvents({
     click: () => onSelectPin?.(null),
     moveend() {
+      if (isRecentring.current) return;
       const { lat, lng } = map.getCenter().wrap();
       const bounds = map.getBounds();
       onRegionChange({
@@ -49,7 +51,10 @@ function MapController({ centre, onSelectPin, onRegionChange }: MapCanvasProps):
 
   useEffect(() => {
     if (latitude === undefined || longitude === undefined) return;
+    // Without animation, `panTo` fires `moveend` before it returns.
+    isRecentring.current = true;
     map.panTo([latitude, longitude], { animate: false });
+    isRecentring.current = false;
   }, [map, latitude, longitude]);
   return null;
 }

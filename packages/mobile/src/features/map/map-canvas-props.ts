@@ -18,6 +18,6 @@ export interface MapCanvasProps {
   selectedPinId?: string;
   /** Gets null when the map itself is tapped. */
   onSelectPin?: (pinId: string | null) => void;
-  /** Called when a drag or zoom ends. On iOS and the web, a change of `centre` calls it too. */
+  /** Called when the user's drag or zoom ends, and not for a change of `centre`. */
   onRegionChange: (region: MapRegion) => void;
 }

@@ -7,14 +7,21 @@ import { MAX_ZOOM, type MapCanvasProps } from './map-canvas-props';
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { tileUrl, initialRegion, centre, pins, selectedPinId, onSelectPin } = props;
   const map = useRef<MapView>(null);
+  // Apple's map does not report `isGesture`, so its drag and double-tap events set this instead.
+  const isMovedByUser = useRef(false);
   const [isReady, setIsReady] = useState(false);
   const { latitude, longitude } = centre ?? {};
 
   // Android drops a camera change that arrives before the map is ready, so it is sent again.
   useEffect(() => {
     if (latitude === undefined || longitude === undefined) return;
+    isMovedByUser.current = false;
     map.current?.setCamera({ center: { latitude, longitude } });
   }, [isReady, latitude, longitude]);
+
+  function markMovedByUser(): void {
+    isMovedByUser.current = true;
+  }
 
   return (
     <MapView
@@ -27,9 +34,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       pitchEnabled={false}
       toolbarEnabled={false}
       onMapReady={() => setIsReady(true)}
+      onPanDrag={markMovedByUser}
+      onDoublePress={markMovedByUser}
       onRegionChangeComplete={(region, { isGesture }) => {
-        // Only Android reports `isGesture`.
-        if (isGesture || Platform.OS !== 'android') props.onRegionChange(region);
+        if (Platform.OS === 'ios' ? isMovedByUser.current : isGesture) props.onRegionChange(region);
       }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onSelectPin?.(null);

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { PlayScreen } from '@/features/play/play-screen';
 import { buildPage } from '@/tests/builders';
@@ -34,11 +35,16 @@ jest.mock('expo-constants', () => {
 const TILE_URL = 'https://tiles.example/{z}/{x}/{y}';
 const VENUE_NAME = 'Lakeview Shuttle Arena';
 const HYDERABAD = { latitude: 17.385, longitude: 78.487 };
+const PUNE = { latitude: 18.52, longitude: 73.86 };
 const prefetchImage = jest.spyOn(Image, 'prefetch');
 
-function moveMap(centre: object, isGesture = true) {
+/** Sends the platform's events for a movement. Without `gestureEvent`, the app caused it. */
+function moveMap(centre: object, gestureEvent?: 'panDrag' | 'doublePress') {
+  const map = screen.getByTestId('map');
   const region = { ...centre, latitudeDelta: 0.01, longitudeDelta: 0.01 };
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture });
+  const isGesture = Platform.OS === 'android' && gestureEvent !== undefined;
+  if (gestureEvent) fireEvent(map, gestureEvent);
+  fireEvent(map, 'regionChangeComplete', region, { isGesture });
 }
 
 beforeEach(() => {
@@ -95,11 +101,11 @@ describe('the court map', () => {
   it('adds the venues where the map is moved to', async () => {
     await openMap();
     await screen.findByTestId('map');
-    moveMap({ latitude: 18.52, longitude: 73.86 });
+    moveMap(PUNE, 'panDrag');
     expect(await screen.findByLabelText('Deccan Courts')).toBeOnTheScreen();
   });
 
-  it('gives way to the list when tiles fail', async () => {
+  it('falls back to the list when tiles fail', async () => {
     prefetchImage.mockResolvedValue(false);
     await openMap();
     await screen.findByText('The map did not load, so here is the list.');
@@ -128,24 +134,23 @@ describe('PinPicker', () => {
     );
   }
 
-  it('reports the centre after a drag', async () => {
+  it.each(['panDrag', 'doublePress'] as const)('reports the centre after a %s', async (event) => {
     renderPicker();
     await screen.findByTestId('map');
-    moveMap({ latitude: 17.4483123, longitude: 78.3915789 });
+    moveMap({ latitude: 17.4483123, longitude: 78.3915789 }, event);
     expect(onChange).toHaveBeenCalledWith({ latitude: 17.44831, longitude: 78.39158 });
   });
 
-  it('reports nothing when the map settles where it started', async () => {
+  it('reports nothing when a gesture keeps the centre', async () => {
     renderPicker();
     await screen.findByTestId('map');
-    moveMap({ latitude: 17.385001, longitude: 78.487001 });
+    moveMap({ latitude: 17.385001, longitude: 78.487001 }, 'panDrag');
     expect(onChange).not.toHaveBeenCalled();
   });
 
   it('centres on the given position', async () => {
-    const center = { latitude: 18.52, longitude: 73.86 };
-    renderPicker(center);
-    await waitFor(() => expect(mockSetCamera).toHaveBeenCalledWith({ center }));
+    renderPicker(PUNE);
+    await waitFor(() => expect(mockSetCamera).toHaveBeenCalledWith({ center: PUNE }));
   });
 
   it('centres again once the map is ready', async () => {
@@ -156,11 +161,23 @@ describe('PinPicker', () => {
     expect(mockSetCamera).toHaveBeenCalledWith({ center: HYDERABAD });
   });
 
-  it('ignores a movement without a gesture on Android only', async () => {
+  it('ignores a movement without a gesture', async () => {
     renderPicker();
     await screen.findByTestId('map');
-    moveMap({ latitude: 21.1458, longitude: 79.0882 }, false);
-    expect(onChange).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+    moveMap(PUNE);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it('ignores a movement without a gesture after an earlier drag', async () => {
+    function ControlledPicker() {
+      const [position, setPosition] = useState(HYDERABAD);
+      return <PinPicker position={position} fallbackPosition={HYDERABAD} onChange={setPosition} />;
+    }
+    renderScreen(<ControlledPicker />);
+    await screen.findByTestId('map');
+    moveMap(PUNE, 'panDrag');
+    moveMap({ latitude: 21.1458, longitude: 79.0882 });
+    expect(mockSetCamera).toHaveBeenLastCalledWith({ center: PUNE });
   });
 
   it('asks for typed coordinates when tiles fail', async () => {

@@ -16,7 +16,7 @@ import { TileMap } from './tile-map';
 const PIN_SIZE = 48;
 /** Five decimals are about a metre. */
 const COORDINATE_DIGIT_COUNT = 5;
-/** A smaller offset comes from the map rounding to whole pixels, not from a drag. */
+/** A smaller offset comes from a zoom around the centre, which the map rounds to whole pixels. */
 const MIN_DRAG_OFFSET = 0.005;
 
 interface PinPickerProps {
