@@ -11,7 +11,7 @@ import {
 
 test('rankings', async ({ server, openApp }) => {
   const page = await openApp('/rankings', await signInAsSeedUser(server, 'ananya'));
-  await getText(page, 'behind the next rank').waitFor();
+  await getText(page, 'points to move up').waitFor();
   await captureScreen(page, 'rankings');
   await pressButton(page, 'How points work');
   await captureState(page, 'rankings-guide');

@@ -12,7 +12,7 @@ function renderSheet(reply) {
 
 describe('CitySheet', () => {
   it('selects a listed city with its coordinates', async () => {
-    const city = { city: 'Bengaluru', state: 'Karnataka', lat: 12.97, lng: 77.59 };
+    const city = { city: 'Bengaluru', state: 'Karnataka', latitude: 12.97, longitude: 77.59 };
     const onSelect = renderSheet([city]);
     fireEvent.press(await screen.findByText('Bengaluru'));
     expect(onSelect).toHaveBeenCalledWith(city);

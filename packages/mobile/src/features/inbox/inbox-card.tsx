@@ -7,7 +7,7 @@ import { IconCircle } from '@/components/icon-circle';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { createStyles, radius, spacing } from '@/theme';
-import { KIND_ICONS } from './inbox-kinds';
+import { getKindIcon } from './inbox-kinds';
 
 interface InboxCardProps {
   item: InboxItem;
@@ -18,6 +18,7 @@ interface InboxCardProps {
 export function InboxCard({ item, now, onPress }: InboxCardProps): ReactElement {
   const styles = useStyles();
   const { kind, title, body, isRead } = item;
+  const { icon, tone } = getKindIcon(kind);
   const timeText = formatTimeAgo(new Date(item.createdAt), now);
   return (
     <Card
@@ -25,9 +26,9 @@ export function InboxCard({ item, now, onPress }: InboxCardProps): ReactElement 
       onPress={onPress}
       style={styles.card}
     >
-      <IconCircle icon={KIND_ICONS[kind].icon} tone={isRead ? 'neutral' : KIND_ICONS[kind].tone} />
+      <IconCircle icon={icon} tone={isRead ? 'neutral' : tone} />
       <Column gap="none" isFlexible>
-        <Row justify="space-between">
+        <Row justify="space-between" align="flex-start">
           <Text variant={isRead ? 'bodyLarge' : 'cardTitle'}>{title}</Text>
           {!isRead && <View style={styles.unreadDot} />}
         </Row>
@@ -42,6 +43,12 @@ export function InboxCard({ item, now, onPress }: InboxCardProps): ReactElement 
 
 const useStyles = createStyles((colors) => ({
   card: { flexDirection: 'row', paddingVertical: spacing.md },
-  unreadDot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.primary },
+  unreadDot: {
+    width: 8,
+    height: 8,
+    marginTop: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
   time: { marginTop: spacing.xs },
 }));

@@ -3,7 +3,13 @@ import type { InboxItem } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/theme';
 
-export const KIND_ICONS: Record<InboxItem['kind'], { icon: IconName; tone: Tone }> = {
+interface KindIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
+const DEFAULT_ICON: KindIcon = { icon: 'bell', tone: 'primary' };
+const KIND_ICONS: Record<InboxItem['kind'], KindIcon> = {
   entryApproved: { icon: 'checkCircleOutline', tone: 'success' },
   entryRejected: { icon: 'alert', tone: 'danger' },
   entryInvitation: { icon: 'accountAdd', tone: 'info' },
@@ -19,6 +25,11 @@ export const KIND_ICONS: Record<InboxItem['kind'], { icon: IconName; tone: Tone 
   bookingChanged: { icon: 'calendar', tone: 'blue' },
   bookingCancelled: { icon: 'block', tone: 'danger' },
 };
+
+/** A server that is newer than the installed app may send a kind that has no icon here. */
+export function getKindIcon(kind: InboxItem['kind']): KindIcon {
+  return KIND_ICONS[kind] ?? DEFAULT_ICON;
+}
 
 export function getInboxItemHref({ kind, targetType, targetId }: InboxItem): Href {
   if (kind === 'scorerAdded') return '/me/scoring';

@@ -75,6 +75,12 @@ describe('InboxScreen', () => {
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
+  it('shows an item of a kind that a newer server added', async () => {
+    signInWithInbox([buildItem(1, { kind: 'entryRefunded' })]);
+    renderScreen(<InboxScreen />);
+    expect(await screen.findByText('Item 1')).toBeOnTheScreen();
+  });
+
   it('explains an empty inbox', async () => {
     signInWithInbox([]);
     renderScreen(<InboxScreen />);

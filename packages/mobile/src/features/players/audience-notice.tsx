@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/api/account';
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { VISIBILITY_TEXTS } from '@/features/profile/visibility-options';
 
@@ -12,6 +14,15 @@ export function AudienceNotice(): ReactElement | null {
       icon="eyeOff"
       title="Who sees this page"
       text={VISIBILITY_TEXTS[account.visibility].description}
+      action={
+        <Button
+          variant="text"
+          isCompact
+          title="Change"
+          label="Change who sees this page"
+          onPress={() => router.push('/settings/profile')}
+        />
+      }
     />
   );
 }

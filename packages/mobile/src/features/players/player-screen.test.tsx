@@ -125,6 +125,14 @@ describe('PlayerScreen', () => {
     expect(screen.getByText('Who sees this page')).toBeOnTheScreen();
   });
 
+  it('leads a private player to their visibility setting', async () => {
+    signIn({ visibility: 'private' });
+    mockApi({ [PAGE_ROUTE]: { ...page, player: { ...page.player, isViewer: true } } });
+    const app = await renderPlayer();
+    fireEvent.press(screen.getByLabelText('Change who sees this page'));
+    expect(app.getPathname()).toBe('/settings/profile');
+  });
+
   it('removes a cached profile once it is hidden', async () => {
     await renderPlayer();
     mockApi({ [PAGE_ROUTE]: refuse(403, 'This player has chosen not to show their profile.') });

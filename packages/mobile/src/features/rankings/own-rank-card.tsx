@@ -12,7 +12,7 @@ import { formatBoardArea } from './ranking-labels';
 function describeStanding({ standing }: OwnRank, board: RankingBoard): string {
   if (!standing) return `No ${board.level} points in ${formatBoardArea(board)} yet`;
   if (standing.pointsBehind === null) return `Top of ${formatBoardArea(board)}`;
-  return `${standing.pointsBehind} points behind the next rank`;
+  return `${standing.pointsBehind} points to move up`;
 }
 
 export function OwnRankCard({
