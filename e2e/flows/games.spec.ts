@@ -1,5 +1,5 @@
 import { addDays, getIndiaDate } from '@shuttle-adda/domain';
-import { createGame, joinGame } from '../../packages/server/tests/support/games';
+import { buildTypedVenue, createGame, joinGame } from '../../packages/server/tests/support/games';
 import { createUser } from '../../packages/server/tests/support/users';
 import { createPublishedVenue } from '../../packages/server/tests/support/venues';
 import { expect, test, type AppServer } from '../support/fixtures';
@@ -10,6 +10,54 @@ async function createVenueIn(server: AppServer, name: string, city: object) {
   const venue = await createPublishedVenue(owner, { name, ...city });
   await createGame(owner, { venue: { kind: 'existing', id: venue.id } });
 }
+
+test('a player joins a game in two taps from Play', async ({ server, openApp }) => {
+  const player = await createUser(server);
+  const game = await createGame(await createUser(server));
+  const page = await openApp('/', player);
+
+  await pressButton(page, /Colony Community Hall/);
+  await pressButton(page, 'Join game');
+
+  await expect(page.getByRole('button', { name: 'Leave game' })).toBeVisible();
+  expect((await player.get(`/games/${game.id}`)).body).toMatchObject({ viewerRole: 'player' });
+});
+
+test('a listed game shows its address offline', async ({ server, openApp }) => {
+  const host = await createUser(server);
+  await createGame(host, { venue: buildTypedVenue({ name: 'First Hall' }) });
+  await createGame(host, { venue: buildTypedVenue({ name: 'Second Hall', address: 'Lane 7' }) });
+  const page = await openApp('/', host);
+  // The web downloads a screen's code when it is first opened.
+  await pressButton(page, /First Hall/);
+  await pressButton(page, 'Back');
+
+  await page.context().setOffline(true);
+  await pressButton(page, /Second Hall/);
+  await expect(getText(page, /^Lane 7/)).toBeVisible();
+});
+
+test('a host repeats a cancelled game at its typed venue', async ({ server, openApp }) => {
+  const host = await createUser(server);
+  const game = await createGame(host, { notes: 'Bring feather shuttles.' });
+  await host.post(`/games/${game.id}/cancel`);
+  const page = await openApp(`/games/${game.id}`, host);
+
+  await pressButton(page, 'Host this game again');
+  await pressButton(page, 'Create game');
+
+  await expect(page.getByRole('button', { name: 'Invite players, 3 places left' })).toBeVisible();
+  await expect(getText(page, 'Bring feather shuttles.')).toBeVisible();
+});
+
+test('a player returns to Play from the link of a cancelled game', async ({ server, openApp }) => {
+  const host = await createUser(server);
+  const game = await createGame(host);
+  await host.post(`/games/${game.id}/cancel`);
+  const page = await openApp(`/games/${game.id}`);
+  await pressButton(page, 'Find another game');
+  await expect(page.getByRole('heading', { name: 'Play', exact: true })).toBeVisible();
+});
 
 test('a host creates a game at a typed venue, in India time', async ({ server, openApp }) => {
   const page = await openApp('/', await createUser(server, { city: 'Warangal' }));
@@ -45,7 +93,7 @@ test("a host's edit and cancellation reach the player", async ({ server, openApp
   await pressButton(page, 'Cancel game');
   await getText(page, 'Cancel this game?').waitFor();
   await pressButton(page, 'Cancel game');
-  await expect(getText(page, 'The host cancelled this game.')).toBeVisible();
+  await expect(getText(page, 'You cancelled this game.')).toBeVisible();
 
   const playerPage = await openApp('/me/games', player);
   await expect(playerPage.getByRole('button', { name: /₹175/ })).toContainText('Cancelled');

@@ -1,4 +1,4 @@
-import { addDays, createIndiaInstant, getIndiaDate, type PlainDate } from '../common';
+import { addDays, createIndiaInstant, DAY_MS, getIndiaDate, type PlainDate } from '../common';
 
 export const GAME_STATUSES = ['open', 'full', 'cancelled', 'done'] as const;
 export type GameStatus = (typeof GAME_STATUSES)[number];
@@ -10,6 +10,8 @@ export const MAX_GAME_MINUTES = 360;
 const MAX_GAME_DAYS_AHEAD = 90;
 export const MAX_GAME_COST_PAISE = 1_000_000;
 export const MAX_GAME_NOTES_LENGTH = 500;
+
+const WEEK_MS = 7 * DAY_MS;
 
 interface GameState {
   isCancelled: boolean;
@@ -31,6 +33,12 @@ export function isGameUpcoming(status: GameStatus): boolean {
 
 export function getLastGameDate(now: Date): PlainDate {
   return addDays(getIndiaDate(now), MAX_GAME_DAYS_AHEAD);
+}
+
+/** The first instant after `now` that is `startsAt` or a whole number of weeks later. */
+export function getNextWeeklyStart(startsAt: Date, now: Date): Date {
+  const weekCount = Math.max(0, Math.floor((now.getTime() - startsAt.getTime()) / WEEK_MS) + 1);
+  return new Date(startsAt.getTime() + weekCount * WEEK_MS);
 }
 
 /** The user-facing reason why a game cannot start at `startsAt`, or null if it can. */

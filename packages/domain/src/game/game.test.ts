@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addMinutes, createIndiaInstant } from '../common';
-import { findGameStartProblem, getGameStatus } from './game-rules';
+import { findGameStartProblem, getGameStatus, getNextWeeklyStart } from './game-rules';
 import { describeGameChanges, formatGameTime, formatPlacesLeft } from './game-text';
 import { getGameReminderTime } from './reminders';
 
@@ -24,6 +24,18 @@ describe('getGameStatus', () => {
 
   it('stays cancelled after the start time', () => {
     expect(getGameStatus({ ...game, isCancelled: true }, startsAt)).toBe('cancelled');
+  });
+});
+
+describe('getNextWeeklyStart', () => {
+  it.each([
+    ['keeps a start that is weeks ahead', '2026-12-20', '2027-01-10'],
+    ['adds a week at the instant of the start', '2027-01-10', '2027-01-17'],
+    ['skips the weeks that have passed', '2027-02-02', '2027-02-07'],
+  ])('%s', (_title, today, expectedDate) => {
+    expect(getNextWeeklyStart(startsAt, createIndiaInstant(today, 19 * 60))).toEqual(
+      createIndiaInstant(expectedDate, 19 * 60),
+    );
   });
 });
 

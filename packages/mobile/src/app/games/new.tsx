@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { CopyGameScreen } from '@/features/games/copy-game-screen';
 import { NewGameScreen } from '@/features/games/new-game-screen';
 
 export default function NewGameRoute(): ReactElement {
-  const params = useLocalSearchParams<{
+  const { copyOf, ...preset } = useLocalSearchParams<{
+    copyOf?: string;
     venueId?: string;
     startsAt?: string;
     durationMin?: string;
   }>();
-  return <NewGameScreen {...params} />;
+  return copyOf ? <CopyGameScreen id={copyOf} /> : <NewGameScreen {...preset} />;
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { confirmAction } from '@/components/confirm-dialog';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { openGameList } from './game-navigation';
 import { useGameAction } from './game-queries';
 
 function describePayment({ status, costPerPlayerPaise }: Game): string {
@@ -85,4 +86,16 @@ const ACTIONS_BY_ROLE = { viewer: JoinAction, player: LeaveAction, host: HostAct
 export function GameActions({ game }: { game: Game }): ReactElement {
   const Actions = ACTIONS_BY_ROLE[game.viewerRole];
   return <Actions game={game} />;
+}
+
+/** The footer of a game that has started or was cancelled. */
+export function NextGameAction({ game }: { game: Game }): ReactElement {
+  return game.viewerRole === 'host' ? (
+    <Button
+      title="Host this game again"
+      onPress={() => router.push({ pathname: '/games/new', params: { copyOf: game.id } })}
+    />
+  ) : (
+    <Button title="Find another game" onPress={openGameList} />
+  );
 }

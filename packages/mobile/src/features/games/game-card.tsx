@@ -1,39 +1,28 @@
 import { formatGameCost } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { GameSummary } from '@/api/schema';
-import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { createStyles, LEVEL_TONES, radius, spacing } from '@/theme';
+import { LEVEL_TONES } from '@/theme';
 import { describeDistance, DistanceLine } from './distance-line';
 import { describeGameTime, getGameStatusTag, ROLE_LABELS } from './game-labels';
+import { PlayerAvatars } from './player-avatars';
 
 const SKELETON_CARD_COUNT = 4;
-
-function PlayerAvatars({ game }: { game: GameSummary }): ReactElement {
-  const styles = useStyles();
-  const otherPlayerCount = game.playerCount - game.players.length;
-  return (
-    <Row gap="none">
-      {game.players.map((player, index) => (
-        <View key={index} style={[styles.avatar, index > 0 && styles.overlapping]}>
-          <Avatar player={player} size={28} />
-        </View>
-      ))}
-      {otherPlayerCount > 0 && (
-        <Text variant="tag" color="textSecondary" isTabular>{` +${otherPlayerCount}`}</Text>
-      )}
-    </Row>
-  );
-}
+/** Below this window width, a long time such as `Wed 20 Jan, 11:30 am – 1:00 pm` needs a whole line. */
+const MIN_WIDTH_FOR_COST_BESIDE_TIME = 375;
+/** Below this window width, four avatars do not fit beside the tags. */
+const MIN_WIDTH_FOR_FOUR_AVATARS = 360;
 
 export function GameCard({ game, now }: { game: GameSummary; now: Date }): ReactElement {
-  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const isCostBesideTime = scaledWidth >= MIN_WIDTH_FOR_COST_BESIDE_TIME;
   const { venue, distanceKm, level } = game;
   const time = describeGameTime(game, now);
   const cost = formatGameCost(game.costPerPlayerPaise);
@@ -42,30 +31,41 @@ export function GameCard({ game, now }: { game: GameSummary; now: Date }): React
   const role = ROLE_LABELS[game.viewerRole];
   const place = `${venue.name}, ${describeDistance(venue, distanceKm)}`;
   const label = [time, place, level, `${cost} ${costUnit}`, statusTag.text, role];
+  const heading = (
+    <>
+      {role && (
+        <Text variant="overline" color="primary">
+          {role}
+        </Text>
+      )}
+      <Text variant="cardTitle">{time}</Text>
+    </>
+  );
   return (
     <Card label={label.filter(Boolean).join(', ')} onPress={() => router.push(`/games/${game.id}`)}>
-      <Row align="flex-start">
-        <Column gap="none" isFlexible>
-          {role && (
-            <Text variant="overline" color="primary">
-              {role}
+      <Column gap="none">
+        {!isCostBesideTime && heading}
+        <Row align="flex-start">
+          <Column gap="none" isFlexible>
+            {isCostBesideTime && heading}
+            <Text numberOfLines={2}>{venue.name}</Text>
+            <DistanceLine venue={venue} distanceKm={distanceKm} />
+          </Column>
+          <Column gap="none" align="flex-end">
+            <Text variant={isCostBesideTime ? 'heading' : 'cardTitle'} isTabular>
+              {cost}
             </Text>
-          )}
-          <Text variant="cardTitle">{time}</Text>
-          <Text numberOfLines={2}>{venue.name}</Text>
-          <DistanceLine venue={venue} distanceKm={distanceKm} />
-        </Column>
-        <Column gap="none" align="flex-end">
-          <Text variant="heading" isTabular>
-            {cost}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {costUnit}
-          </Text>
-        </Column>
-      </Row>
+            <Text variant="caption" color="textSecondary">
+              {costUnit}
+            </Text>
+          </Column>
+        </Row>
+      </Column>
       <Row isWrapping>
-        <PlayerAvatars game={game} />
+        <PlayerAvatars
+          game={game}
+          maxCircleCount={scaledWidth >= MIN_WIDTH_FOR_FOUR_AVATARS ? 4 : 2}
+        />
         <Row isWrapping style={styles.tags}>
           {/* Beside the status tag, `Open` alone would read as a status. */}
           <Tag text={level === 'Open' ? 'Open level' : level} tone={LEVEL_TONES[level]} />
@@ -99,8 +99,4 @@ export function GameCardsSkeleton(): ReactElement {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  avatar: { borderWidth: 2, borderColor: colors.surface, borderRadius: radius.full },
-  overlapping: { marginLeft: -spacing.xs - 2 },
-  tags: { marginLeft: 'auto', flexShrink: 1 },
-}));
+const styles = StyleSheet.create({ tags: { marginLeft: 'auto', flexShrink: 1 } });

@@ -15,7 +15,13 @@ import { Text } from '@/components/text';
 import { DirectionsButton } from '@/features/venues/directions-button';
 import { formatAddress, formatLocality } from '@/features/venues/venue-labels';
 import { LEVEL_TONES, spacing } from '@/theme';
-import { describeGameTime, getCurrentStatus, getGameStatusTag, ROLE_LABELS } from './game-labels';
+import {
+  describeGameTime,
+  describeStartedGame,
+  getCurrentStatus,
+  getGameStatusTag,
+  ROLE_LABELS,
+} from './game-labels';
 import { GamePlayers } from './game-players';
 import { ReminderSwitch } from './reminder-switch';
 
@@ -26,9 +32,13 @@ export function GameDetails({ game, now }: { game: Game; now: Date }): ReactElem
   return (
     <>
       {status === 'cancelled' && (
-        <Notice tone="danger" icon="closeCircle" text="The host cancelled this game." />
+        <Notice
+          tone="danger"
+          icon="closeCircle"
+          text={`${game.viewerRole === 'host' ? 'You' : 'The host'} cancelled this game.`}
+        />
       )}
-      {status === 'done' && <Notice icon="history" text="This game has already started." />}
+      {status === 'done' && <Notice icon="history" text={describeStartedGame(game, now)} />}
       <HeroCard>
         <Row isWrapping style={styles.tags}>
           <Tag text={`${game.level} level`} tone={LEVEL_TONES[game.level]} />

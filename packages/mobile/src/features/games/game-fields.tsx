@@ -56,8 +56,13 @@ function StartFields({ control }: { control: GameControl }): ReactElement {
   );
 }
 
-export function GameFields(props: { control: GameControl; playerCount: number }): ReactElement {
-  const { control, playerCount } = props;
+interface GameFieldsProps {
+  control: GameControl;
+  playerCount: number;
+  isCourtBooked: boolean;
+}
+
+export function GameFields({ control, playerCount, isCourtBooked }: GameFieldsProps): ReactElement {
   const venue = useController({ control, name: 'venue' });
   const duration = useController({ control, name: 'durationMin' });
   const slots = useController({ control, name: 'slots' });
@@ -68,6 +73,7 @@ export function GameFields(props: { control: GameControl; playerCount: number })
           value={venue.field.value}
           onChange={venue.field.onChange}
           error={venue.fieldState.error?.message}
+          isCourtBooked={isCourtBooked}
         />
         <StartFields control={control} />
         <StepperField
@@ -102,7 +108,7 @@ export function GameFields(props: { control: GameControl; playerCount: number })
           control={control}
           name="notes"
           label="Notes (optional)"
-          placeholder="Singles or doubles, shuttles, what to bring"
+          placeholder="Format, shuttles, what to bring"
           hint="Anyone who opens the game can read this."
           multiline
         />

@@ -36,15 +36,22 @@ const startSchema = z
     return problem ? z.NEVER : startsAt.toISOString();
   });
 
+const costSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the cost, or 0 if the game is free.')
+  .pipe(amountSchema)
+  .refine(
+    (amountPaise) => amountPaise <= MAX_GAME_COST_PAISE,
+    `Enter ${formatRupees(MAX_GAME_COST_PAISE)} or less.`,
+  );
+
 export const gameFormSchema = z.object({
   venue: chosenVenueSchema,
   startsAt: startSchema,
   durationMin: z.number(),
   level: z.enum(PLAYER_LEVELS),
-  costPerPlayerPaise: amountSchema.refine(
-    (amountPaise) => amountPaise <= MAX_GAME_COST_PAISE,
-    `Enter ${formatRupees(MAX_GAME_COST_PAISE)} or less.`,
-  ),
+  costPerPlayerPaise: costSchema,
   slots: z.number(),
   notes: createTextSchema(MAX_GAME_NOTES_LENGTH),
 }) satisfies z.ZodType<GameInput>;

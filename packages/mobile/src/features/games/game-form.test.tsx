@@ -4,6 +4,7 @@ import { buildPage } from '@/tests/builders';
 import { buildGame, buildVenueCard, buildVenueSummary } from '@/tests/game-builders';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
+import { CopyGameScreen } from './copy-game-screen';
 import { EditGameScreen } from './edit-game-screen';
 import { NewGameScreen } from './new-game-screen';
 
@@ -73,6 +74,24 @@ describe('NewGameScreen', () => {
     });
   });
 
+  it('does not ask the holder of a booking to book a court', async () => {
+    await renderForm({ venueId: 'venue-1', startsAt: '2027-01-12T12:00:00.000Z' });
+    expect(screen.queryByLabelText('Book a court')).toBeNull();
+  });
+
+  it("asks to book a court once the time differs from the booking's", async () => {
+    await renderForm({ venueId: 'venue-1', startsAt: '2027-01-12T12:00:00.000Z' });
+    await pickTime('2027-01-12T15:00:00Z');
+    expect(await screen.findByLabelText('Book a court')).toBeOnTheScreen();
+  });
+
+  it('says that a free game needs a cost of 0', async () => {
+    await renderForm({ venueId: 'venue-1' });
+    fireEvent.changeText(screen.getByLabelText('Cost per player'), '');
+    submit();
+    expect(await screen.findByText('Enter the cost, or 0 if the game is free.')).toBeOnTheScreen();
+  });
+
   it('ignores presets that make no sense', async () => {
     await renderForm({ venueId: 'gone', startsAt: 'soon', durationMin: 'long' });
     expect(screen.getByLabelText('Start time: 7:00 pm')).toBeOnTheScreen();
@@ -127,6 +146,21 @@ describe('NewGameScreen', () => {
     const [first, second] = getSaveRequests().map(({ headers }) => headers.get('idempotency-key'));
     expect(first).toEqual(expect.any(String));
     expect(second).toBe(first);
+  });
+});
+
+describe('CopyGameScreen', () => {
+  it('creates the same game on the next matching weekday', async () => {
+    const pastGame = buildGame({ startsAt: '2026-12-29T13:30:00.000Z', notes: 'Feather shuttles' });
+    mockApi({ 'GET /games/game-1': pastGame });
+    renderScreen(<CopyGameScreen id="game-1" />);
+    fireEvent.press(await screen.findByRole('button', { name: 'Create game' }));
+    expect(await getSavedBody()).toMatchObject({
+      venue: { kind: 'existing', id: 'venue-1' },
+      startsAt: '2027-01-12T13:30:00.000Z',
+      costPerPlayerPaise: 12_000,
+      notes: 'Feather shuttles',
+    });
   });
 });
 

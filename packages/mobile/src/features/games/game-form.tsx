@@ -18,19 +18,26 @@ interface GameFormProps {
   defaultValues: GameFormValues;
   /** The game to edit. Without it, the form creates one. */
   game?: Game;
+  /** Whether the default venue and time are those of a court that the host has booked. */
+  isFromBooking?: boolean;
 }
 
-export function GameForm({ defaultValues, game }: GameFormProps): ReactElement {
+export function GameForm({
+  defaultValues,
+  game,
+  isFromBooking = false,
+}: GameFormProps): ReactElement {
   const form = useForm({ resolver: zodResolver(gameFormSchema), defaultValues });
-  const { isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const { mutateAsync: saveGame } = useSaveGame(game?.id);
   const allowLeaving = useLeaveGuard(isDirty);
   const playerCount = game?.playerCount ?? 1;
+  const isCourtBooked = isFromBooking && !dirtyFields.venue && !dirtyFields.startsAt;
 
   const submit = createSubmitHandler(form, async (input) => {
     const { id } = await saveGame(input);
     allowLeaving();
-    showToast(game ? 'Game updated' : 'Game created. Share it to fill the places.');
+    showToast(game ? 'Game updated' : 'Game created. Invite players to fill it.');
     if (game) goBack(`/games/${id}`);
     else router.replace(`/games/${id}`);
   });
@@ -50,7 +57,7 @@ export function GameForm({ defaultValues, game }: GameFormProps): ReactElement {
       {playerCount > 1 && (
         <Notice tone="info" icon="bell" text="Players who joined are told what you change." />
       )}
-      <GameFields control={form.control} playerCount={playerCount} />
+      <GameFields control={form.control} playerCount={playerCount} isCourtBooked={isCourtBooked} />
     </Screen>
   );
 }

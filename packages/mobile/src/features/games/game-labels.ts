@@ -1,10 +1,11 @@
 import {
+  addMinutes,
   formatGameTime,
   formatPlacesLeft,
   getGameStatus,
   type GameStatus,
 } from '@shuttle-adda/domain';
-import type { GameSummary } from '@/api/schema';
+import type { Game, GameSummary } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 
 type GameFacts = Pick<GameSummary, 'status' | 'startsAt' | 'durationMin' | 'slots' | 'playerCount'>;
@@ -13,6 +14,16 @@ export const ROLE_LABELS = { host: 'Hosting', player: 'Joined', viewer: null } a
 
 export function describeGameTime(game: GameFacts, now?: Date): string {
   return formatGameTime({ ...game, startsAt: new Date(game.startsAt) }, now);
+}
+
+export function getGameShareTitle(game: Game): string {
+  return `Badminton at ${game.venue.name}, ${describeGameTime(game)}`;
+}
+
+export function describeStartedGame({ startsAt, durationMin }: GameFacts, now: Date): string {
+  return addMinutes(new Date(startsAt), durationMin) <= now
+    ? 'This game is over.'
+    : 'This game has already started.';
 }
 
 /** A cached game may have started since the server described it. */

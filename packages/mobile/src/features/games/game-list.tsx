@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { PagedQuery } from '@/api/paging';
 import type { GameSummary } from '@/api/schema';
-import { runIfSignedIn } from '@/api/sign-in-guard';
 import { PagedList } from '@/components/paged-list';
 import { useNow } from '@/platform/use-now';
 import { GameCard, GameCardsSkeleton } from './game-card';
@@ -11,10 +9,6 @@ interface GameListProps {
   query: PagedQuery<GameSummary>;
   empty: ReactElement;
   header?: ReactElement | null;
-}
-
-export function openNewGame(venueId?: string): void {
-  runIfSignedIn(() => router.push({ pathname: '/games/new', params: venueId ? { venueId } : {} }));
 }
 
 export function GameList(props: GameListProps): ReactElement {

@@ -1,11 +1,15 @@
-import { formatPlacesLeft } from '@shuttle-adda/domain';
+import { formatCount, formatPlacesLeft } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Game, Player } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
+import { Icon } from '@/components/icon';
 import { IconCircle } from '@/components/icon-circle';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { usePublicLink } from '@/features/sharing/share-button';
+import { shareLink } from '@/features/sharing/share-link';
+import { getGameShareTitle } from './game-labels';
 
 const AVATAR_SIZE = 36;
 
@@ -21,20 +25,34 @@ function PlayerRow({ player, isHost }: { player: Player; isHost: boolean }): Rea
   );
 }
 
+function InviteRow({ game }: { game: Game }): ReactElement {
+  const url = usePublicLink(`/games/${game.id}`);
+  return (
+    <ListRow
+      leading={<IconCircle icon="accountAdd" size={AVATAR_SIZE} />}
+      title="Invite players"
+      subtitle={formatPlacesLeft(game)}
+      trailing={<Icon name="share" size={20} color="primary" />}
+      onPress={() => void shareLink(getGameShareTitle(game), url)}
+    />
+  );
+}
+
 export function GamePlayers({ game, isOpen }: { game: Game; isOpen: boolean }): ReactElement {
+  const unloadedPlayerCount = game.playerCount - game.players.length;
   return (
     <Section title="Players">
       <ListGroup>
         {game.players.map((player, index) => (
           <PlayerRow key={index} player={player} isHost={index === 0} />
         ))}
-        {isOpen && (
+        {unloadedPlayerCount > 0 && (
           <ListRow
-            leading={<IconCircle icon="accountAdd" tone="neutral" size={AVATAR_SIZE} />}
-            title={formatPlacesLeft(game)}
-            subtitle="Share the game to fill it sooner"
+            leading={<IconCircle icon="accounts" tone="neutral" size={AVATAR_SIZE} />}
+            title={formatCount(unloadedPlayerCount, 'more player')}
           />
         )}
+        {isOpen && <InviteRow game={game} />}
       </ListGroup>
     </Section>
   );

@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQuery,
+  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,6 +17,7 @@ import { playSuccessHaptic } from '@/platform/haptics';
 import { showToast } from '@/platform/toast';
 
 type GameFilter = NonNullable<operations['listGames']['parameters']['query']>;
+type GamePages = InfiniteData<{ items: GameSummary[] }>;
 
 const DETAIL_REFETCH_INTERVAL_MS = 30_000;
 const ACTION_MESSAGES = {
@@ -53,10 +55,24 @@ export function useJoinedGames(period: Period, enabled = true): PagedQuery<GameS
   });
 }
 
-export function useGame(id: string): UseQueryResult<Game> {
+/** The game from the newest cached list, which has no notes or position and only its first players. */
+function findListedGame(id: string): Game | undefined {
+  const summary = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: gameKeys.lists })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as GamePages | undefined)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((game) => game.id === id);
+  return summary && { ...summary, notes: '', position: null };
+}
+
+/** `hasPlaceholder` shows a list's copy until the game loads. A form must not start from that. */
+export function useGame(id: string, { hasPlaceholder = false } = {}): UseQueryResult<Game> {
   return useQuery({
     queryKey: gameKeys.detail(id),
     queryFn: () => getResponseBody(api.GET('/games/{id}', { params: { path: { id } } })),
+    placeholderData: hasPlaceholder ? () => findListedGame(id) : undefined,
     refetchInterval: useIsFocused() && DETAIL_REFETCH_INTERVAL_MS,
   });
 }

@@ -20,7 +20,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Keeps the device's reminders in step with the user's games, and opens a tapped one. */
+/** Synchronises the device's reminders with the user's games, and opens a tapped one. */
 export function GameReminders(): null {
   const isEnabled = useReminderStore((state) => state.isEnabled);
   const isHydrated = useIsHydrated(useReminderStore);

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { buildPage } from '@/tests/builders';
 import { buildGame } from '@/tests/game-builders';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
+import { EditGameScreen } from './edit-game-screen';
 import { GameScreen } from './game-screen';
 import { MyGamesScreen } from './my-games-screen';
 
@@ -84,7 +86,7 @@ describe('GameScreen', () => {
     fireEvent.press(screen.getByText('Cancel game'));
     await screen.findByText('Cancel this game?');
     fireEvent.press(screen.getAllByText('Cancel game').at(-1)!);
-    expect(await screen.findByText('The host cancelled this game.')).toBeOnTheScreen();
+    expect(await screen.findByText('You cancelled this game.')).toBeOnTheScreen();
   });
 
   it('offers no Join for a cached game whose start has passed', async () => {
@@ -92,10 +94,65 @@ describe('GameScreen', () => {
     expect(screen.queryByText('Join game')).toBeNull();
   });
 
+  it('says that a game is over after its end', async () => {
+    await renderGame({ startsAt: '2027-01-09T13:30:00.000Z' });
+    expect(screen.getByText('This game is over.')).toBeOnTheScreen();
+  });
+
+  it('shares its link from Invite players', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderGame();
+    fireEvent.press(screen.getByText('Invite players'));
+    expect(JSON.stringify(share.mock.lastCall)).toContain('/app/games/game-1');
+  });
+
+  it('offers a player another game after a cancellation', async () => {
+    await renderGame({ status: 'cancelled', viewerRole: 'player' });
+    expect(screen.getByRole('button', { name: 'Find another game' })).toBeOnTheScreen();
+  });
+
+  it('offers the host a copy of a past game', async () => {
+    const app = await renderGame({ status: 'done', viewerRole: 'host' });
+    fireEvent.press(screen.getByText('Host this game again'));
+    expect(app.getPathnameWithParams()).toBe('/games/new?copyOf=game-1');
+  });
+
   it('says when the game does not exist', async () => {
     mockApi({ 'GET /games/game-1': refuse(404, 'We could not find this game.') });
     renderScreen(<GameScreen id="game-1" />);
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
+  });
+});
+
+describe('a game opened from a list, before it loads', () => {
+  async function openListedGame() {
+    signIn();
+    mockApi({
+      'GET /me/games': buildPage([buildGame({ viewerRole: 'host', playerCount: 5, slots: 6 })]),
+      'GET /games/game-1': () => new Promise(() => undefined),
+    });
+    renderScreen(<MyGamesScreen />, {
+      'games/[id]/index': () => <GameScreen id="game-1" />,
+      'games/[id]/edit': () => <EditGameScreen id="game-1" />,
+    });
+    fireEvent.press(await screen.findByText('Hosting'));
+  }
+
+  it("shows the venue's address", async () => {
+    await openListedGame();
+    expect(await screen.findByText(/^Plot 12, Road 36/)).toBeOnTheScreen();
+  });
+
+  it('counts the players that the list omits', async () => {
+    await openListedGame();
+    expect(await screen.findByText('2 more players')).toBeOnTheScreen();
+  });
+
+  it('opens no edit form, which would erase the notes', async () => {
+    await openListedGame();
+    fireEvent.press(await screen.findByText('Edit game'));
+    await screen.findByRole('heading', { name: 'Edit game' });
+    expect(screen.queryByText('Save changes')).toBeNull();
   });
 });
 

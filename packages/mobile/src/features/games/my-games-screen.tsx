@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PeriodListScreen, type Period } from '@/components/period-list-screen';
 import { StateMessage } from '@/components/state-message';
 import { GameList } from './game-list';
+import { openGameList } from './game-navigation';
 import { useJoinedGames } from './game-queries';
 
 const EMPTY_TEXTS = {
@@ -11,7 +11,7 @@ const EMPTY_TEXTS = {
 };
 
 function JoinedGames({ period }: { period: Period }): ReactElement {
-  const action = { title: 'Find a game', onPress: () => router.dismissTo('/?tab=games') };
+  const action = { title: 'Find a game', onPress: openGameList };
   return (
     <GameList
       query={useJoinedGames(period)}

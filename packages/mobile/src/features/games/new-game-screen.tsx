@@ -9,7 +9,10 @@ import { getNewGameValues, type GamePreset } from './game-form-values';
 
 function NewGameForm(props: GamePreset & { venue: VenueSummary | null }): ReactElement {
   const level = useAccount()?.level ?? 'Intermediate';
-  return <GameForm defaultValues={getNewGameValues({ ...props, level })} />;
+  const isFromBooking = props.venue !== null && props.startsAt !== undefined;
+  return (
+    <GameForm defaultValues={getNewGameValues({ ...props, level })} isFromBooking={isFromBooking} />
+  );
 }
 
 /** A venue that does not load, or is no longer listed, leaves the field empty. */

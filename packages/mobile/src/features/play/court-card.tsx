@@ -7,12 +7,14 @@ import { Card } from '@/components/card';
 import { CourtLines } from '@/components/court-lines';
 import { Column, Row } from '@/components/layout';
 import { RemoteImage } from '@/components/remote-image';
+import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { describeDistance, DistanceLine } from '@/features/games/distance-line';
 import { formatSurfaces } from '@/features/venues/venue-labels';
 import { radius, spacing } from '@/theme';
 
 const PHOTO_SIZE = 88;
+const SKELETON_CARD_COUNT = 4;
 
 export function CourtCard({ venue }: { venue: VenueCard }): ReactElement {
   const { id, name, photoUrl, priceFromPaise, distanceKm } = venue;
@@ -65,6 +67,25 @@ export function CourtCard({ venue }: { venue: VenueCard }): ReactElement {
         </Column>
       </Row>
     </Card>
+  );
+}
+
+export function CourtCardsSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_item, index) => (
+        <Card key={index} style={styles.card}>
+          <Row gap="md">
+            <SkeletonBlock width={PHOTO_SIZE} height={PHOTO_SIZE} shape="field" />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width="80%" height={18} />
+              <SkeletonBlock width="55%" height={12} />
+              <SkeletonBlock width="40%" height={16} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/notice';
 import { PagedList } from '@/components/paged-list';
 import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
-import { CourtCard } from './court-card';
+import { CourtCard, CourtCardsSkeleton } from './court-card';
 import { CourtMap } from './court-map';
 import { useCourts } from './court-queries';
 import { LocationPrompt } from './location-prompt';
@@ -29,6 +29,7 @@ export function Courts({ location, place, tileUrl }: CourtsProps): ReactElement 
   const courtsQuery = useCourts(location, place);
   const venues = courtsQuery.data ?? [];
   const isGroupedByCity = !location.isNearby && !place;
+  const question = place ? null : location.question;
   const [firstVenue] = venues;
   const cityName = location.city?.city;
   const isCityEmpty = isGroupedByCity && cityName && firstVenue && firstVenue.city !== cityName;
@@ -43,7 +44,7 @@ export function Courts({ location, place, tileUrl }: CourtsProps): ReactElement 
   function renderList(notice: string | null): ReactElement {
     const header = (
       <>
-        {location.isUnanswered && <LocationPrompt />}
+        {question && <LocationPrompt question={question} />}
         {notice !== null && <Notice text={notice} />}
       </>
     );
@@ -52,7 +53,8 @@ export function Courts({ location, place, tileUrl }: CourtsProps): ReactElement 
         query={courtsQuery}
         getKey={(venue) => venue.id}
         renderItem={renderVenue}
-        header={location.isUnanswered || notice ? header : null}
+        skeleton={<CourtCardsSkeleton />}
+        header={question || notice ? header : null}
         empty={
           <StateMessage
             icon="court"

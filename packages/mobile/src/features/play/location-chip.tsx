@@ -11,7 +11,7 @@ interface LocationChipProps {
 }
 
 export function LocationChip({ location, onChange }: LocationChipProps): ReactElement {
-  const { isNearby, city, profileCity } = location;
+  const { isNearby, isPositionUnavailable, city, profileCity } = location;
   const [openSheet, setOpenSheet] = useState<'menu' | 'city' | null>(null);
   const title = isNearby ? 'Near me' : (city?.city ?? 'All of India');
   const closeSheet = (): void => setOpenSheet(null);
@@ -43,7 +43,9 @@ export function LocationChip({ location, onChange }: LocationChipProps): ReactEl
             {
               icon: 'locate',
               title: 'Near me',
-              subtitle: 'Needs your location, which is never stored',
+              subtitle: isPositionUnavailable
+                ? 'Your phone gave no location. Switch it on and try again.'
+                : 'Needs your location, which is never stored',
               isSelected: isNearby,
               onPress: selectNearby,
             },

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
-import { declineLocation, shareLocation } from './play-location';
+import { CitySheet } from '@/features/cities/city-sheet';
+import { chooseCity, declineLocation, shareLocation } from './play-location';
 
-export function LocationPrompt(): ReactElement {
+function SharingPrompt(): ReactElement {
   return (
     <Card>
       <Row gap="md">
@@ -24,4 +26,36 @@ export function LocationPrompt(): ReactElement {
       </Row>
     </Card>
   );
+}
+
+function CityPrompt(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="primary"
+        icon="earth"
+        text="Showing all of India"
+        action={
+          <Button
+            variant="text"
+            isCompact
+            title="Pick your city"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      />
+      {isSheetOpen && (
+        <CitySheet
+          onSelect={({ city, state }) => chooseCity({ city, state })}
+          onClear={() => chooseCity('all')}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function LocationPrompt({ question }: { question: 'sharing' | 'city' }): ReactElement {
+  return question === 'sharing' ? <SharingPrompt /> : <CityPrompt />;
 }

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { queryClient } from '@/api/query-client';
 import { Button } from '@/components/button';
 import { StateMessage } from '@/components/state-message';
-import { GameList, openNewGame } from '@/features/games/game-list';
+import { GameList } from '@/features/games/game-list';
 import { gameKeys, useGames } from '@/features/games/game-queries';
 import { useNow } from '@/platform/use-now';
 import type { GameChipFilter } from './game-filter-chips';
 import { LocationPrompt } from './location-prompt';
+import { NoGamesMessage } from './no-games-message';
 import type { PlayLocation } from './play-location';
 import type { SearchedPlace } from './searched-place';
 
@@ -44,7 +45,6 @@ export function OpenGames({
   const gamesQuery = useGames({ ...scope, date, level }, location);
   useFocusEffect(refetchStaleLists);
 
-  const placeName = place?.title ?? city?.city;
   const empty =
     date || level ? (
       <StateMessage
@@ -54,17 +54,11 @@ export function OpenGames({
         action={{ title: 'Clear filters', onPress: onClearFilter }}
       />
     ) : (
-      <StateMessage
-        icon="shuttle"
-        title={
-          placeName ? `No open games ${venue ? 'at' : 'in'} ${placeName}` : 'No open games yet'
-        }
-        message="Host one, and players nearby can join you."
-        action={{ title: 'Host a game', onPress: () => openNewGame(venue?.id) }}
-      />
+      <NoGamesMessage place={place} city={city} />
     );
 
-  let header: ReactElement | null = location.isUnanswered ? <LocationPrompt /> : null;
+  const question = place ? null : location.question;
+  let header = question && <LocationPrompt question={question} />;
   if (venue?.isListed) {
     header = (
       <Button

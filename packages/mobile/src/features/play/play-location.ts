@@ -43,7 +43,10 @@ export function chooseCity(cityChoice: LocationSettings['cityChoice']): void {
 export interface PlayLocation {
   /** False until the stored settings and the account have been read. */
   isReady: boolean;
-  isUnanswered: boolean;
+  /** What Play still has to ask: whether to share location, and failing that, which city. */
+  question: 'sharing' | 'city' | null;
+  /** Location is shared, but the device gave no position. */
+  isPositionUnavailable: boolean;
   /** Whether lists go by distance: location is shared, and reading it has not failed. */
   isNearby: boolean;
   city: PlayCity | null;
@@ -57,16 +60,27 @@ export function usePlayLocation(): PlayLocation {
   const { data: position } = useQuery({ ...positionQueryOptions, enabled: isShared });
 
   const { data: account, isLoading, failureCount } = useAccountQuery();
+  const isSignedIn = useIsSignedIn();
   const profileCity =
-    useIsSignedIn() && account?.city && account.state
+    isSignedIn && account?.city && account.state
       ? { city: account.city, state: account.state }
       : null;
   const isAwaitingAccount = isLoading && failureCount === 0;
 
+  const isReady = isHydrated && !isAwaitingAccount;
+  const isNearby = isShared && position !== null;
+  const needsCity = isReady && !isSignedIn && !isNearby && cityChoice === 'profile';
+
+  function getQuestion(): PlayLocation['question'] {
+    if (isHydrated && sharing === 'unanswered') return 'sharing';
+    return needsCity ? 'city' : null;
+  }
+
   return {
-    isReady: isHydrated && !isAwaitingAccount,
-    isUnanswered: isHydrated && sharing === 'unanswered',
-    isNearby: isShared && position !== null,
+    isReady,
+    question: getQuestion(),
+    isPositionUnavailable: isShared && position === null,
+    isNearby,
     city:
       typeof cityChoice === 'object' ? cityChoice : { profile: profileCity, all: null }[cityChoice],
     profileCity,

@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '@/components/chip';
 import { SearchField } from '@/components/form/search-field';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
-import { openNewGame } from '@/features/games/game-list';
+import { openNewGame } from '@/features/games/game-navigation';
 import { InboxButton } from '@/features/inbox/inbox-button';
 import { useTileUrl } from '@/features/map/map-queries';
 import { useHardwareBack } from '@/platform/use-hardware-back';
@@ -148,6 +148,7 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
           text={searchText}
           preferredCity={location.city?.city}
           onSelect={selectPlace}
+          onClear={clearSearch}
         />
       ) : (
         list

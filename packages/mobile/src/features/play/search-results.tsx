@@ -15,19 +15,22 @@ interface SearchResultsProps {
   text: string;
   preferredCity: string | undefined;
   onSelect: (place: SearchedPlace) => void;
+  onClear: () => void;
 }
 
 function Matches({
   results,
   onSelect,
-}: { results: Results } & Pick<SearchResultsProps, 'onSelect'>): ReactElement {
+  onClear,
+}: { results: Results } & Pick<SearchResultsProps, 'onSelect' | 'onClear'>): ReactElement {
   const { places, venues, isApproximate } = results;
   if (places.length + venues.length === 0) {
     return (
       <StateMessage
         icon="search"
         title="Nothing found"
-        message="Check the spelling, or try the area or the city."
+        message="No court or game is listed under that name yet. Try a nearby area or city."
+        action={{ title: 'Back to the list', onPress: onClear }}
       />
     );
   }
@@ -68,11 +71,15 @@ function Matches({
   );
 }
 
-export function SearchResults({ text, preferredCity, onSelect }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  text,
+  preferredCity,
+  ...handlers
+}: SearchResultsProps): ReactElement {
   return (
     <ScrollBody>
       <QueryState query={usePlaceSearch(text, preferredCity)} skeleton={<RowsSkeleton />}>
-        {(results) => <Matches results={results} onSelect={onSelect} />}
+        {(results) => <Matches results={results} {...handlers} />}
       </QueryState>
     </ScrollBody>
   );

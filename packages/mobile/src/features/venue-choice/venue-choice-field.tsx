@@ -14,10 +14,13 @@ interface VenueChoiceFieldProps {
   value: ChosenVenue | null;
   onChange: (venue: ChosenVenue) => void;
   error?: string;
+  /** Hides the reminder to book a court. */
+  isCourtBooked?: boolean;
 }
 
 /** Picks a listed venue for a game or tournament, or takes one that is typed in. */
-export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldProps): ReactElement {
+export function VenueChoiceField(props: VenueChoiceFieldProps): ReactElement {
+  const { value, onChange, error, isCourtBooked } = props;
   const [openSheet, setOpenSheet] = useState<'list' | 'typed' | 'booking' | null>(null);
   // The form outlives its sheet, so that closing the sheet loses no typed text.
   const typedVenueForm = useTypedVenueForm(value);
@@ -51,18 +54,20 @@ export function VenueChoiceField({ value, onChange, error }: VenueChoiceFieldPro
         error={error}
         onPress={() => setOpenSheet('list')}
       />
-      <Notice
-        text="Choosing a venue does not reserve a court."
-        action={
-          <Button
-            variant="text"
-            isCompact
-            title="Book"
-            label="Book a court"
-            onPress={() => openBooking(value)}
-          />
-        }
-      />
+      {!isCourtBooked && (
+        <Notice
+          text="Choosing a venue does not reserve a court."
+          action={
+            <Button
+              variant="text"
+              isCompact
+              title="Book"
+              label="Book a court"
+              onPress={() => openBooking(value)}
+            />
+          }
+        />
+      )}
       {openSheet === 'list' && (
         <VenueListSheet
           title="Choose a venue"

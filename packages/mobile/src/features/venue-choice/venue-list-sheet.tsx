@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { QueryState } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { RowsSkeleton } from '@/components/skeleton';
-import { Text } from '@/components/text';
+import { StateMessage } from '@/components/state-message';
 import { useCourts } from '@/features/play/court-queries';
 import { usePlayLocation } from '@/features/play/play-location';
 import { usePlaceSearch } from '@/features/search/search-queries';
@@ -24,9 +24,11 @@ interface VenueRowsProps {
 function VenueRows({ venues, onSelect }: VenueRowsProps): ReactElement | ReactElement[] {
   if (venues.length === 0) {
     return (
-      <Text color="textSecondary" align="center" style={styles.empty}>
-        No listed venue found.
-      </Text>
+      <StateMessage
+        icon="venue"
+        title="No listed venue found"
+        message="Only venues that take bookings in Shuttle Adda are listed."
+      />
     );
   }
   return venues.map((venue) => (
@@ -95,5 +97,4 @@ export function VenueListSheet(props: VenueListSheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   rows: { marginHorizontal: -spacing.lg },
-  empty: { padding: spacing.xxl },
 });
