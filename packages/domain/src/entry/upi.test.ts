@@ -33,6 +33,13 @@ describe('buildUpiLink', () => {
     );
   });
 
+  it('replaces a payee name that would make the QR code too dense', () => {
+    const payeeName = 'राज्यस्तरीय बॅडमिंटन स्पर्धा';
+    expect(buildUpiLink({ upiId: 'ravi.k@okaxis', payeeName, amountPaise: 30_000 })).toContain(
+      '&pn=ravi.k&',
+    );
+  });
+
   it('writes a whole amount with two decimals', () => {
     const payment = { upiId: 'club@upi', payeeName: 'Club', amountPaise: 30_000 };
     expect(buildUpiLink(payment)).toContain('&am=300.00&');

@@ -1,4 +1,10 @@
-import { getIndiaDate, type PlainDate, type TournamentStatus } from '@shuttle-adda/domain';
+import {
+  getIndiaDate,
+  MISSING_UPI_ID_MESSAGE,
+  needsUpiId,
+  type PlainDate,
+  type TournamentStatus,
+} from '@shuttle-adda/domain';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { ConflictError, InvalidFieldsError } from '../../http/errors';
@@ -53,8 +59,8 @@ export function requireCurrentDates(context: Context, { endDate }: { endDate: Pl
 export function requirePublishable(upiId: string | null, categories: { feePaise: number }[]): void {
   if (categories.length === 0)
     throw new InvalidFieldsError({ categories: 'Add at least one category.' });
-  if (!upiId && categories.some((category) => category.feePaise > 0)) {
-    throw new InvalidFieldsError({ upiId: 'Add the UPI ID that receives the entry fees.' });
+  if (!upiId && needsUpiId(categories)) {
+    throw new InvalidFieldsError({ upiId: MISSING_UPI_ID_MESSAGE });
   }
 }
 
