@@ -106,6 +106,57 @@ describe('partners', () => {
   });
 });
 
+describe('an unaccepted invitation', () => {
+  async function createInvitationFixture() {
+    const fixture = await createEntryFixture(server);
+    const { organiser, player, doublesId } = fixture;
+    const partner = await createUser(server);
+    const { id: entryId } = await createEntry(player, doublesId, partner);
+    const addAtDesk = () =>
+      organiser.post('/desk-entries', {
+        categoryId: doublesId,
+        players: [toPlayerChoice(partner)],
+      });
+    return { ...fixture, partner, entryId, addAtDesk };
+  }
+
+  it('is cancelled by a desk entry for the invited player', async () => {
+    const { player, entryId, addAtDesk } = await createInvitationFixture();
+    expect((await addAtDesk()).status).toBe(201);
+    expect((await getEntry(player, entryId)).members).toHaveLength(1);
+  });
+
+  it('notifies its sender when a desk entry cancels it', async () => {
+    const { player, entryId, addAtDesk } = await createInvitationFixture();
+    await addAtDesk();
+    expect((await player.get('/me/notifications')).body.items).toMatchObject([
+      { kind: 'invitationDeclined', targetId: entryId },
+    ]);
+  });
+
+  it('blocks a desk entry once it is accepted', async () => {
+    const { partner, entryId, addAtDesk } = await createInvitationFixture();
+    await acceptInvitation(partner, entryId);
+    expect((await addAtDesk()).status).toBe(400);
+  });
+
+  it('blocks a desk entry if it came from the desk', async () => {
+    const { addAtDesk } = await createInvitationFixture();
+    await addAtDesk();
+    expect((await addAtDesk()).status).toBe(400);
+  });
+
+  it("blocks another player's invitation", async () => {
+    const { partner, doublesId } = await createInvitationFixture();
+    const otherPlayer = await createUser(server);
+    const { body } = await otherPlayer.post('/entries', {
+      categoryId: doublesId,
+      partner: toPlayerChoice(partner),
+    });
+    expect(body.fields).toEqual({ partner: 'This player is already in Open Doubles.' });
+  });
+});
+
 describe('placeholders', () => {
   async function createPlaceholderFixture() {
     const fixture = await createEntryFixture(server);

@@ -69,6 +69,27 @@ interface PlayerSlot {
   fieldPath: string;
 }
 
+/**
+ * Takes `userId` off the undrawn pair in this category to which another player invited them, if
+ * they have not accepted. A desk entry or a linked name is the organiser's own record, and stays.
+ */
+async function cancelPartnerInvitation(
+  context: Context,
+  access: EntryAccess,
+  userId: string,
+): Promise<void> {
+  const entry = (await listEntryRecords(context, { userId })).find(
+    ({ categoryId, status }) => categoryId === access.category.id && status !== 'withdrawn',
+  );
+  if (entry?.source !== 'app' || entry.isDrawn) return;
+  const [entrant, partner] = entry.players;
+  if (partner?.userId !== userId || partner.isAccepted || partner.placeholderId) return;
+
+  await queries.deleteEntryPlayers(context.db, entry.id, [1]);
+  const recipientIds = entrant?.userId ? [entrant.userId] : [];
+  await notifyAboutEntry(context, { ...access, entry }, 'invitationDeclined', recipientIds);
+}
+
 /** Anyone with an account, other than the user who adds them, is invited. */
 export async function insertEntryPlayer(
   context: Context,
@@ -76,6 +97,8 @@ export async function insertEntryPlayer(
   { userId, placeholderId }: PlayerIdentity,
   { position, fieldPath }: PlayerSlot,
 ): Promise<void> {
+  if (userId && access.userId === access.tournament.organiserId)
+    await cancelPartnerInvitation(context, access, userId);
   const player = { userId, placeholderId, isAccepted: userId === access.userId };
   if (!(await queries.insertEntryPlayer(context.db, access.entry.id, position, player))) {
     const subject = player.isAccepted ? 'You are' : 'This player is';
