@@ -1,12 +1,14 @@
-import { formatDateRange, formatRupees } from '@shuttle-adda/domain';
+import { formatCount, formatDateRange, formatRupees } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { queryClient } from '@/api/query-client';
 import type { Tournament } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { HeroCard } from '@/components/hero-card';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { ScrollBody } from '@/components/screen';
@@ -15,10 +17,12 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { MyTournamentEntries } from '@/features/entries/my-tournament-entries';
 import { NextMatchCard } from '@/features/schedule/next-match-card';
-import { formatLocality } from '@/features/venues/venue-labels';
+import { DirectionsButton } from '@/features/venues/directions-button';
+import { formatAddress } from '@/features/venues/venue-labels';
 import { CategoryCard } from './category-card';
 import { getStatusTag } from './tournament-labels';
 import { tournamentKeys } from './tournament-queries';
+import { useInviteAction } from './use-invite-action';
 
 function SummaryHero({ tournament }: { tournament: Tournament }): ReactElement {
   const { startDate, endDate, venue, prizePaise } = tournament;
@@ -43,6 +47,25 @@ function SummaryHero({ tournament }: { tournament: Tournament }): ReactElement {
   );
 }
 
+/** The organiser's next step after publishing, until the first entry arrives. */
+function InviteCard({ tournament }: { tournament: Tournament }): ReactElement | null {
+  const inviteAction = useInviteAction(tournament);
+  if (!inviteAction || tournament.categories.some(({ entryCount }) => entryCount > 0)) return null;
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="cardTitle" role="heading">
+          Get your first entries
+        </Text>
+        <Text color="textSecondary">
+          Send the link to your club’s groups. It opens in the app or in any browser.
+        </Text>
+      </Column>
+      <Button variant="outline" icon="share" isCompact {...inviteAction} />
+    </Card>
+  );
+}
+
 function AboutSection({
   tournament: { venue, organiser, prizeText },
 }: {
@@ -54,7 +77,8 @@ function AboutSection({
         <ListRow
           icon="location"
           title={venue.name}
-          subtitle={[venue.address, formatLocality(venue)].filter(Boolean).join(', ')}
+          subtitle={formatAddress(venue)}
+          trailing={venue.isListed ? undefined : <DirectionsButton venue={venue} />}
           onPress={venue.isListed ? () => router.push(`/venues/${venue.id}`) : undefined}
         />
         {prizeText !== '' && <ListRow icon="trophy" title="Prizes" subtitle={prizeText} />}
@@ -92,7 +116,9 @@ export function CategoriesTab({ tournament }: { tournament: Tournament }): React
       )}
       <NextMatchCard tournamentId={tournament.id} />
       <SummaryHero tournament={tournament} />
+      {tournament.viewerRole === 'organiser' && <InviteCard tournament={tournament} />}
       <MyTournamentEntries tournament={tournament} />
+      <Section title={formatCount(tournament.categories.length, 'category', 'categories')} />
       {tournament.categories.map((category) => (
         <CategoryCard key={category.id} tournament={tournament} category={category} />
       ))}

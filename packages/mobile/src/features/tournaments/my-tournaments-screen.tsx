@@ -1,3 +1,4 @@
+import { formatCount } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { TournamentSummary } from '@/api/schema';
@@ -8,10 +9,16 @@ import { SignInGate } from '@/components/sign-in-gate';
 import { StateMessage } from '@/components/state-message';
 import { openWizard } from './open-wizard';
 import { TournamentCard } from './tournament-card';
+import { countEntriesToReview } from './tournament-labels';
 import { useOrganisedTournaments } from './tournament-queries';
 
 function openAsOrganiser({ id, status }: TournamentSummary): void {
   router.push(status === 'draft' ? `/tournaments/${id}/edit` : `/tournaments/${id}/desk`);
+}
+
+function describeTask(tournament: TournamentSummary): string | undefined {
+  const entryCount = countEntriesToReview(tournament);
+  return entryCount > 0 ? `${formatCount(entryCount, 'entry', 'entries')} to review` : undefined;
 }
 
 function OrganisedTournamentList(): ReactElement {
@@ -20,7 +27,11 @@ function OrganisedTournamentList(): ReactElement {
       query={useOrganisedTournaments()}
       getKey={(tournament) => tournament.id}
       renderItem={(tournament) => (
-        <TournamentCard tournament={tournament} onPress={() => openAsOrganiser(tournament)} />
+        <TournamentCard
+          tournament={tournament}
+          taskText={describeTask(tournament)}
+          onPress={() => openAsOrganiser(tournament)}
+        />
       )}
       empty={
         <StateMessage

@@ -22,7 +22,7 @@ export function OrganiserGate({ tournamentId, title, children }: OrganiserGatePr
     return children(tournamentQuery.data);
   return (
     <Screen title={title} parentHref={`/tournaments/${tournamentId}`}>
-      <SignInGate message="This page is for the tournament's organiser.">
+      <SignInGate message="This page is for the tournament’s organiser.">
         {isLoaded ? (
           <NotAllowedState message="Only the organiser can open this page." />
         ) : (

@@ -6,19 +6,26 @@ import { Card } from '@/components/card';
 import { DateTile } from '@/components/date-tile';
 import { Icon } from '@/components/icon';
 import { Column, Divider, Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { LevelTag, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatLocality } from '@/features/venues/venue-labels';
-import { CATEGORY_TYPE_LABELS, formatFeeRange, getStatusTag } from './tournament-labels';
 import { useIsNarrow } from '@/theme';
+import { CATEGORY_TYPE_LABELS, formatFeeRange, getStatusTag } from './tournament-labels';
 
 interface TournamentCardProps {
   tournament: TournamentSummary;
   /** Replaces opening the tournament's public screen. */
   onPress?: () => void;
+  /** What awaits the organiser, such as `4 entries to review`. */
+  taskText?: string;
 }
 
-export function TournamentCard({ tournament, onPress }: TournamentCardProps): ReactElement {
+export function TournamentCard({
+  tournament,
+  onPress,
+  taskText,
+}: TournamentCardProps): ReactElement {
   const { id, name, startDate, endDate, venue, categories, prizePaise } = tournament;
   const statusTag = getStatusTag(tournament);
   const isNarrow = useIsNarrow();
@@ -26,7 +33,15 @@ export function TournamentCard({ tournament, onPress }: TournamentCardProps): Re
   const types = new Set(categories.map((category) => category.type));
   return (
     <Card
-      label={`${name}, ${formatDateRange(startDate, endDate)}, ${formatLocality(venue)}, ${statusTag.text}`}
+      label={[
+        name,
+        formatDateRange(startDate, endDate),
+        formatLocality(venue),
+        statusTag.text,
+        taskText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress ?? (() => router.push(`/tournaments/${id}`))}
     >
       <Row gap="md">
@@ -71,6 +86,7 @@ export function TournamentCard({ tournament, onPress }: TournamentCardProps): Re
           </Row>
         </>
       )}
+      {taskText && <Notice tone="warning" icon="clock" text={taskText} />}
     </Card>
   );
 }

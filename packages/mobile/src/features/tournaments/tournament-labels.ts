@@ -1,6 +1,7 @@
 import {
   CATEGORY_TYPES,
   formatRupees,
+  hasTournamentEnded,
   sumBy,
   type CategoryFormat,
   type CategoryType,
@@ -47,6 +48,11 @@ export function getStatusTag({ status, categories }: TournamentSummary): TagProp
   return freeSlotCount === 0
     ? { text: 'Full' }
     : { text: `${freeSlotCount} left`, tone: 'warning' };
+}
+
+/** Nothing can be reviewed after the tournament has ended. */
+export function countEntriesToReview({ status, categories }: TournamentSummary): number {
+  return hasTournamentEnded(status) ? 0 : sumBy(categories, (category) => category.submittedCount);
 }
 
 export function formatFee(feePaise: number): string {

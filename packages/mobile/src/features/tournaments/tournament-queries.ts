@@ -84,6 +84,14 @@ export function useSaveTournament(): UseMutationResult<
   });
 }
 
+/** Shows a saved status at once; the refetch that follows can take long on hall Wi-Fi. */
+function cacheStatus(id: string, status: Tournament['status']): void {
+  queryClient.setQueryData<Tournament>(
+    tournamentKeys.detail(id),
+    (tournament) => tournament && { ...tournament, status },
+  );
+}
+
 export function useChangeTournamentStatus(): UseMutationResult<
   unknown,
   Error,
@@ -94,6 +102,7 @@ export function useChangeTournamentStatus(): UseMutationResult<
       getResponseBody(
         api.PUT('/tournaments/{id}/status', { params: { path: { id } }, body: { status } }),
       ),
+    onSuccess: (_result, { id, status }) => cacheStatus(id, status),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
@@ -102,6 +111,7 @@ export function useCancelTournament(id: string): UseMutationResult<unknown, Erro
   return useMutation({
     mutationFn: () =>
       getResponseBody(api.POST('/tournaments/{id}/cancel', { params: { path: { id } } })),
+    onSuccess: () => cacheStatus(id, 'cancelled'),
     meta: { invalidates: [tournamentKeys.all] },
   });
 }
@@ -118,6 +128,7 @@ export function useFinishTournament(id: string): UseMutationResult<unknown, Erro
   return useMutation({
     mutationFn: () =>
       getResponseBody(api.POST('/tournaments/{id}/finish', { params: { path: { id } } })),
+    onSuccess: () => cacheStatus(id, 'finished'),
     meta: { invalidates: [tournamentKeys.all, ['rankings']] },
   });
 }

@@ -85,6 +85,18 @@ describe('TournamentScreen', () => {
     );
   });
 
+  it('lets the organiser invite players until the first entry', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    renderTournament({ viewerRole: 'organiser', categories: [buildCategory({ entryCount: 0 })] });
+    fireEvent.press(await screen.findByLabelText('Invite players'));
+    expect(share).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers directions to an unlisted venue', async () => {
+    renderTournament({ venue: { ...buildTournament().venue, isListed: false } });
+    expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+  });
+
   it('goes back to the list after a deep link', async () => {
     const app = renderTournament();
     await screen.findByText('Open Singles');
@@ -106,6 +118,14 @@ describe('MyTournamentsScreen', () => {
     const app = renderScreen(<MyTournamentsScreen />);
     fireEvent.press(await screen.findByText('Deccan Open'));
     expect(app.getPathname()).toBe('/tournaments/tournament-1/edit');
+  });
+
+  it('counts the entries that await review', async () => {
+    signIn();
+    const categories = [buildCategory({ submittedCount: 4 })];
+    mockApi({ 'GET /me/tournaments': buildPage([buildTournament({ categories })]) });
+    renderScreen(<MyTournamentsScreen />);
+    expect(await screen.findByText('4 entries to review')).toBeOnTheScreen();
   });
 
   it('asks a guest to sign in', async () => {

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/date-time-fields';
 import { StepperField } from '@/components/form/inline-fields';
-import { AMOUNT_INPUT, FormTextField, IDENTIFIER_INPUT } from '@/components/form/text-field';
+import { AMOUNT_INPUT, FormTextField } from '@/components/form/text-field';
 import { Column, Row } from '@/components/layout';
 import { getListedVenueId, type ChosenVenue } from '@/features/venue-choice/chosen-venue';
 import { VenueChoiceField } from '@/features/venue-choice/venue-choice-field';
+import { UpiIdField } from './upi-id-field';
 import { fetchCourtNames } from './venue-courts';
 import { resizeCourtNames, type WizardForm } from './wizard-form';
 
@@ -110,14 +111,9 @@ export function BasicsStep({ form }: { form: WizardForm }): ReactElement {
           />
         )}
       />
-      <FormTextField
-        control={control}
-        name="upiId"
-        label="UPI ID"
-        placeholder="name@bank"
+      <UpiIdField
+        form={form}
         hint="Entry fees go straight to this ID. A free tournament needs none."
-        inputMode="email"
-        {...IDENTIFIER_INPUT}
       />
       <FormTextField
         control={control}

@@ -1,5 +1,6 @@
-import { formatCount, MAX_CATEGORY_COUNT } from '@shuttle-adda/domain';
+import { formatCount, MAX_CATEGORY_COUNT, needsUpiId } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { confirmAction } from '@/components/confirm-dialog';
@@ -12,6 +13,7 @@ import { CategoryHeading } from '@/features/tournaments/category-summary';
 import { showErrorToast } from '@/platform/toast';
 import { CategorySheet } from './category-sheet';
 import { DEFAULT_ROUND_SCORING } from './scoring-presets';
+import { UpiIdField } from './upi-id-field';
 import { useWizardCategories } from './use-wizard-categories';
 import type { WizardCategory, WizardForm } from './wizard-form';
 
@@ -26,6 +28,22 @@ const NEW_CATEGORY: WizardCategory = {
   tieBreak: 'standard',
   roundScoring: DEFAULT_ROUND_SCORING,
 };
+
+/** Asks for the UPI ID beside the first fee, if the first step left it empty. */
+function MissingUpiIdCard({ form }: { form: WizardForm }): ReactElement | null {
+  const [upiId, categories] = useWatch({ control: form.control, name: ['upiId', 'categories'] });
+  const [wasEmpty] = useState(upiId.trim() === '');
+  // Typed text stays visible without a fee, since it is still validated.
+  if (!wasEmpty || (upiId === '' && !needsUpiId(categories))) return null;
+  return (
+    <Card>
+      <Text variant="cardTitle" role="heading">
+        Where should players pay?
+      </Text>
+      <UpiIdField form={form} hint="Entry fees go straight to this ID." />
+    </Card>
+  );
+}
 
 export function CategoriesStep({ form }: { form: WizardForm }): ReactElement {
   const { categories, setCategories, changeCategory, getError } = useWizardCategories(form);
@@ -87,10 +105,12 @@ export function CategoriesStep({ form }: { form: WizardForm }): ReactElement {
         />
       )}
       <FieldMessage error={getError()} />
+      <MissingUpiIdCard form={form} />
       {editedIndex !== null && (
         <CategorySheet
           title={editedCategory ? 'Edit category' : 'New category'}
           category={editedCategory ?? NEW_CATEGORY}
+          otherCategories={categories.filter((other) => other !== editedCategory)}
           onSave={(category) =>
             editedCategory
               ? changeCategory(editedIndex, category)

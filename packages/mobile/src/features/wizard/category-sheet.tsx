@@ -6,6 +6,7 @@ import {
   MAX_CATEGORY_ENTRIES,
   MAX_TITLE_LENGTH,
   MIN_CATEGORY_ENTRIES,
+  normaliseSearchText,
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -50,6 +51,7 @@ function getDefaultName({ level, type }: Pick<WizardCategory, 'level' | 'type'>)
 interface CategorySheetProps {
   title: string;
   category: WizardCategory;
+  otherCategories: WizardCategory[];
   onSave: (category: WizardCategory) => void;
   onClose: () => void;
 }
@@ -57,12 +59,18 @@ interface CategorySheetProps {
 export function CategorySheet({
   title,
   category,
+  otherCategories,
   onSave,
   onClose,
 }: CategorySheetProps): ReactElement {
   const { name, level, type, feePaise, cap } = category;
+  const otherNames = otherCategories.map((other) => normaliseSearchText(other.name));
+  const uniqueCategorySchema = categorySchema.refine(
+    (changes) => !otherNames.includes(normaliseSearchText(changes.name)),
+    { path: ['name'], error: 'Another category has this name.' },
+  );
   const { control, formState, handleSubmit, watch } = useForm({
-    resolver: zodResolver(categorySchema),
+    resolver: zodResolver(uniqueCategorySchema),
     defaultValues: { name, level, type, feePaise: formatAmountInput(feePaise), cap: String(cap) },
   });
   const values = watch();
@@ -112,7 +120,7 @@ export function CategorySheet({
           <FormTextField
             control={control}
             name="cap"
-            label="Most entries"
+            label="Maximum entries"
             inputMode="numeric"
             selectTextOnFocus
           />

@@ -1,39 +1,51 @@
 import {
-  estimateTournamentMinutes,
   formatCount,
   formatDateRange,
-  formatDuration,
   formatRupees,
   normaliseUpiId,
   parseRupees,
 } from '@shuttle-adda/domain';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { HeroCard } from '@/components/hero-card';
 import { Column } from '@/components/layout';
-import { Notice } from '@/components/notice';
+import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { CategoryHeading, CategoryRules } from '@/features/tournaments/category-summary';
 import { FactRow } from '@/features/tournaments/fact-row';
 import { formatLocality } from '@/features/venues/venue-labels';
-import type { WizardForm } from './wizard-form';
+import { DurationNotice } from './duration-notice';
+import type { Step, WizardForm } from './wizard-form';
 
-const ESTIMATE_STEP_MINUTES = 15;
+interface ReviewStepProps {
+  form: WizardForm;
+  onOpenStep: (step: Step) => void;
+}
 
-export function ReviewStep({ form }: { form: WizardForm }): ReactElement {
-  const { name, startDate, endDate, venue, upiId, prizeText, prizePaise, courtNames } =
-    form.getValues();
+export function ReviewStep({ form, onOpenStep }: ReviewStepProps): ReactElement {
+  const values = form.getValues();
+  const { name, startDate, endDate, venue, upiId, prizeText, prizePaise, courtNames } = values;
   const categories = useWatch({ control: form.control, name: 'categories' });
-  const courtCount = courtNames.length;
-  const minuteCount = useMemo(
-    () => estimateTournamentMinutes(categories, courtCount),
-    [categories, courtCount],
-  );
   const prizeAmountPaise = parseRupees(prizePaise);
   const prizes = [prizeAmountPaise && formatRupees(prizeAmountPaise), prizeText]
     .filter(Boolean)
     .join(' · ');
+
+  function renderHeading(step: Step): ReactElement {
+    const editButton = (
+      <Button
+        variant="text"
+        isCompact
+        icon="edit"
+        title="Edit"
+        label={`Edit ${step.toLowerCase()}`}
+        onPress={() => onOpenStep(step)}
+      />
+    );
+    return <Section title={step} action={editButton} />;
+  }
 
   return (
     <>
@@ -45,10 +57,12 @@ export function ReviewStep({ form }: { form: WizardForm }): ReactElement {
           {formatDateRange(startDate, endDate)} {endDate.slice(0, 4)}
         </Text>
       </HeroCard>
+      <DurationNotice values={{ ...values, categories }} />
+      {renderHeading('Basics')}
       <Card>
         <Column gap="sm">
           {venue && <FactRow icon="location" text={`${venue.name}, ${formatLocality(venue)}`} />}
-          <FactRow icon="court" text={formatCount(courtCount, 'court')} />
+          <FactRow icon="court" text={formatCount(courtNames.length, 'court')} />
           <FactRow
             icon="rupee"
             text={upiId ? `Fees go to ${normaliseUpiId(upiId)}` : 'No UPI ID'}
@@ -56,12 +70,7 @@ export function ReviewStep({ form }: { form: WizardForm }): ReactElement {
           {prizes !== '' && <FactRow icon="trophy" text={prizes} />}
         </Column>
       </Card>
-      <Notice
-        tone="primary"
-        icon="timer"
-        title={`About ${formatDuration(Math.ceil(minuteCount / ESTIMATE_STEP_MINUTES) * ESTIMATE_STEP_MINUTES)} of play`}
-        text={`If every category fills, on ${formatCount(courtCount, 'court')}.`}
-      />
+      {renderHeading('Categories')}
       {categories.map((category, index) => (
         <Card key={category.id ?? index}>
           <CategoryHeading category={category} />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { MISSING_UPI_ID_MESSAGE, needsUpiId } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,10 +13,13 @@ import {
 } from '@/features/tournaments/tournament-queries';
 import { goBack } from '@/platform/navigation';
 import { showToast } from '@/platform/toast';
-import { createWizardValues, wizardSchema, type WizardForm } from './wizard-form';
-
-export const STEP_TITLES = ['Basics', 'Categories', 'Format', 'Scoring', 'Review'] as const;
-export type Step = (typeof STEP_TITLES)[number];
+import {
+  createWizardValues,
+  STEP_TITLES,
+  wizardSchema,
+  type Step,
+  type WizardForm,
+} from './wizard-form';
 
 export interface Wizard {
   form: WizardForm;
@@ -93,6 +97,11 @@ export function useWizard(tournament?: Tournament): Wizard {
     }
     const nextStep = STEP_TITLES[STEP_TITLES.indexOf(step) + 1];
     if (isDraft && isDirty) await save(body);
+    // Checked after the save, so that the categories are kept while the organiser finds the ID.
+    if (step === 'Categories' && !body.upiId && needsUpiId(body.categories ?? [])) {
+      form.setError('upiId', { message: MISSING_UPI_ID_MESSAGE }, { shouldFocus: true });
+      return;
+    }
     setStep(nextStep ?? step);
   }
 

@@ -14,6 +14,9 @@ import type { Category, CategoryInput, Tournament, TournamentInput } from '@/api
 import { amountSchema, createTextSchema } from '@/components/form/field-schemas';
 import { chosenVenueSchema, createChosenVenue } from '@/features/venue-choice/chosen-venue';
 
+export const STEP_TITLES = ['Basics', 'Categories', 'Format', 'Scoring', 'Review'] as const;
+export type Step = (typeof STEP_TITLES)[number];
+
 const DEFAULT_COURT_COUNT = 4;
 const DEFAULT_DAYS_AHEAD = 14;
 

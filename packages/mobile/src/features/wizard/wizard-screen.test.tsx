@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { queryClient } from '@/api/query-client';
+import { TournamentScreen } from '@/features/tournaments/tournament-screen';
 import { buildCategory, buildTournament } from '@/tests/builders';
+import { fillField, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
-import { resizeCourtNames } from './wizard-form';
 import { EditTournamentScreen, WizardScreen } from './wizard-screen';
 
 const PATH = '/tournaments/tournament-1';
@@ -28,7 +29,9 @@ function renderEditor(overrides = {}) {
   const getSavedBodies = () =>
     requests.filter(({ route }) => route === `PUT ${PATH}`).map(({ body }) => body);
   return {
-    app: renderScreen(<EditTournamentScreen id="tournament-1" />),
+    app: renderScreen(<EditTournamentScreen id="tournament-1" />, {
+      'tournaments/[id]': () => <TournamentScreen id="tournament-1" />,
+    }),
     requests,
     getSavedBodies,
   };
@@ -57,12 +60,6 @@ async function refetchWithName(name: string) {
     jest.runOnlyPendingTimers();
   });
 }
-
-describe('resizeCourtNames', () => {
-  it('skips a number that a court already has', () => {
-    expect(resizeCourtNames(['Court 2', 'Court 3'], 3)).toEqual(['Court 2', 'Court 3', 'Court 4']);
-  });
-});
 
 describe('the wizard', () => {
   it('shows what the first step is missing under its fields', async () => {
@@ -118,6 +115,36 @@ describe('the wizard', () => {
     expect(await screen.findByText('Open Doubles')).toBeOnTheScreen();
   });
 
+  it("refuses a category's duplicate name in its sheet", async () => {
+    renderEditor();
+    await advanceToStep(2);
+    await pressButton('Add a category');
+    await pressButton('Save category');
+    expect(await screen.findByText('Another category has this name.')).toBeOnTheScreen();
+  });
+
+  it('asks for a missing UPI ID on the step that sets a fee', async () => {
+    renderEditor({ upiId: null });
+    await advanceToStep(2);
+    await pressButton('Next');
+    expect(await screen.findByText(/^Add the UPI ID/)).toBeOnTheScreen();
+  });
+
+  it('saves a UPI ID that is typed beside the categories', async () => {
+    const { getSavedBodies } = renderEditor({ upiId: null });
+    await advanceToStep(2);
+    await fillField('UPI ID', 'club@upi');
+    await pressButton('Next');
+    await screen.findByText(/Step 3 of 5/);
+    expect(getSavedBodies()[0].upiId).toBe('club@upi');
+  });
+
+  it('asks for no UPI ID if every category is free', async () => {
+    renderEditor({ upiId: null, categories: [buildCategory({ feePaise: 0 })] });
+    await advanceToStep(2);
+    expect(screen.queryByLabelText('UPI ID')).toBeNull();
+  });
+
   it('states the cap of the BWF preset in words', async () => {
     renderEditor();
     await advanceToStep(4);
@@ -139,6 +166,27 @@ describe('the wizard', () => {
     renderEditor();
     await advanceToStep(5);
     expect(screen.getByText(/^About \d+ hr.* of play$/)).toBeOnTheScreen();
+  });
+
+  it('warns when the play does not fit the days', async () => {
+    renderEditor({ categories: [buildCategory({ cap: 256, poolSize: 8 })] });
+    await advanceToStep(5);
+    expect(screen.getByText(/That is a lot for 2 days/)).toBeOnTheScreen();
+  });
+
+  it('opens an earlier step from the review', async () => {
+    renderEditor();
+    await advanceToStep(5);
+    await pressButton('Edit categories');
+    expect(screen.getByText(/Step 2 of 5/)).toBeOnTheScreen();
+  });
+
+  it('shows the tournament as published before the refetch', async () => {
+    renderEditor();
+    await advanceToStep(5);
+    mockApi({ [`GET ${PATH}`]: failWithNetworkError });
+    await pressButton('Publish');
+    expect(await screen.findByText('Entries open')).toBeOnTheScreen();
   });
 
   it('opens the tournament after publishing', async () => {

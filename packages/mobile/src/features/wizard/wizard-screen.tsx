@@ -15,8 +15,9 @@ import { CategoriesStep } from './categories-step';
 import { FormatStep } from './format-step';
 import { ReviewStep } from './review-step';
 import { ScoringStep } from './scoring-step';
-import { STEP_TITLES, useWizard } from './use-wizard';
+import { useWizard } from './use-wizard';
 import { WizardFooter } from './wizard-footer';
+import { STEP_TITLES } from './wizard-form';
 
 const EDIT_TITLE = 'Edit tournament';
 const STEP_COMPONENTS = {
@@ -79,7 +80,7 @@ export function WizardScreen({ tournament }: { tournament?: Tournament }): React
       scrollKey={step}
       footer={<WizardFooter wizard={wizard} />}
     >
-      <StepContent form={form} />
+      <StepContent form={form} onOpenStep={setStep} />
     </Screen>
   );
 }
