@@ -35,6 +35,19 @@ test('the payment form returns with its reference after the app is ended', async
   await expect(getField(page, 'Transaction reference (optional)')).toHaveValue('401522338871');
 });
 
+test('a reload asks again for a screenshot that the browser dropped', async ({
+  server,
+  openApp,
+}) => {
+  const { player, singlesId } = await createEntryFixture(server);
+  const { id } = await createEntry(player, singlesId);
+  const page = await openApp(`/entries/${id}`, player);
+  await pickScreenshot(page);
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Add screenshot' })).toBeVisible();
+});
+
 test('Back from the payment form skips the finished steps', async ({ server, openApp }) => {
   const { player, tournament } = await createEntryFixture(server);
   const page = await openApp(`/tournaments/${tournament.id}`, player);

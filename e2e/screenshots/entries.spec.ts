@@ -4,9 +4,12 @@ import type { TournamentSummary } from '../../packages/server/src/modules/tourna
 import {
   approveEntry,
   createApprovedEntry,
+  createEntry,
+  createSubmittedEntry,
   rejectEntry,
 } from '../../packages/server/tests/support/entries';
 import { createEntryFixture } from '../../packages/server/tests/support/entry-fixture';
+import { createDeskEntry } from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
 import { installCamera, pickScreenshot } from '../support/entries';
 import type { AppServer } from '../support/fixtures';
@@ -15,6 +18,7 @@ import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -37,6 +41,9 @@ test('entry flow', async ({ server, openApp }) => {
   await pressButton(page, 'Continue to payment');
   await getText(page, 'Pay entry fee').waitFor();
   await captureScreen(page, 'entry-payment');
+  await pressButton(page, 'Entry options');
+  await captureState(page, 'entry-menu');
+  await pressButton(page, 'Close');
 
   await pickScreenshot(page);
   await getField(page, 'Transaction reference (optional)').fill('401522338871');
@@ -50,7 +57,7 @@ test('entry flow', async ({ server, openApp }) => {
   const entryId = page.url().split('/').at(-1)!;
   await rejectEntry(organiser, entryId, 'The screenshot shows ₹30, not ₹300.');
   await getText(page, 'Resubmit payment').waitFor();
-  await captureState(page, 'entry-rejected');
+  await captureScreen(page, 'entry-rejected');
   await pickScreenshot(page);
   await pressButton(page, 'Resubmit entry');
   await getText(page, 'Payment submitted').waitFor();
@@ -73,6 +80,10 @@ test('my entries', async ({ server, openApp }) => {
   const invitationPage = await openApp(`/entries/${invitation.id}`, player);
   await getText(invitationPage, 'Invitation').waitFor();
   await captureScreen(invitationPage, 'entry-invitation');
+  await pressButton(invitationPage, 'Decline');
+  await captureState(invitationPage, 'entry-decline-dialog');
+  const signedOutPage = await openApp(`/entries/${invitation.id}`);
+  await captureWhenShown(signedOutPage, 'Sign in to continue', 'entry-signed-out');
 
   const page = await openApp('/me/entries', player);
   await getText(page, 'Invitation').waitFor();
@@ -113,7 +124,9 @@ test('desk payments, check-in and money', async ({ server, openApp }) => {
     .first()
     .click();
   await captureState(page, 'desk-entry-menu');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Paid in cash');
+  await captureState(page, 'desk-cash-dialog');
+  await pressButton(page, 'Go back');
   await selectTab(page, 'Money');
   await captureScreen(page, 'desk-money');
   await captureFetchStates(page, 'desk');
@@ -144,6 +157,21 @@ test('cancelled tournament', async ({ server, openApp }) => {
   const enterPage = await openApp(`/tournaments/${tournament.id}/enter`, player);
   await getText(enterPage, 'Entries are closed').waitFor();
   await captureState(enterPage, 'enter-closed');
+  await captureFetchStates(enterPage, 'enter');
+});
+
+test('full category', async ({ server, openApp }) => {
+  const { organiser, player, tournament, singlesId } = await createEntryFixture(server, { cap: 2 });
+  const { id } = await createEntry(player, singlesId);
+  await createSubmittedEntry(await createUser(server, { name: 'प्रिया देशपांडे' }), singlesId);
+  for (const name of ['Dev', 'Jai']) await createDeskEntry(organiser, singlesId, name);
+  const entryPage = await openApp(`/entries/${id}`, player);
+  await captureWhenShown(entryPage, 'so do not pay', 'entry-payment-full');
+  const page = await openApp(`/tournaments/${tournament.id}/desk`, organiser);
+  await captureWhenShown(page, 'is full', 'desk-payments-full');
+  await pressButton(page, 'Desk entry');
+  await selectOption(page, 'Open Singles');
+  await captureWhenShown(page, 'is full', 'desk-entry-full');
 });
 
 test('desk entry', async ({ server, openApp }) => {

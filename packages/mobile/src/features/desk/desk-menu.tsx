@@ -85,7 +85,11 @@ export function DeskMenu({ tournament }: { tournament: Tournament }): ReactEleme
       {openMenu === 'exports' && (
         <MenuSheet
           title="Print or export"
-          subtitle="Paper keeps the day going if the network fails."
+          subtitle={
+            hasDraw
+              ? 'Paper keeps the day going if the network fails.'
+              : 'Sheets to print appear here once a draw is made.'
+          }
           items={exportItems}
           onClose={closeMenu}
         />

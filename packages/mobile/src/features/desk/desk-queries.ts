@@ -67,6 +67,27 @@ export function useReviewEntry(
   });
 }
 
+const COMMAND_CHANGES = {
+  'cash-payment': { status: 'approved', paymentMethod: 'cash', refundReason: null },
+  withdraw: { status: 'withdrawn', checkedIn: false, actions: [] },
+} satisfies Record<string, Partial<DeskEntry>>;
+
+/** Sends one of the commands that take no input. */
+export function useDeskCommand(
+  tournamentId: string,
+): DeskMutation<{ entry: DeskEntry; command: keyof typeof COMMAND_CHANGES }> {
+  return useMutation({
+    mutationFn: ({ entry: { id }, command }) =>
+      getResponseBody(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
+    onSuccess(_result, { entry, command }) {
+      const changes = COMMAND_CHANGES[command];
+      patchDeskEntries(tournamentId, [entry.id], changes);
+      showToast(`${entry.name} ${changes.status}`);
+    },
+    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+  });
+}
+
 export function useCreateDeskEntry(tournamentId: string): DeskMutation<DeskEntryInput> {
   const sendOnce = useSendOnce();
   return useMutation({
@@ -85,7 +106,7 @@ export function useSetCheckedIn(
     mutationFn: (body) =>
       getResponseBody(api.POST('/tournaments/{id}/check-ins', { params: { path: { id } }, body })),
     onSuccess: (_result, { entryIds, checkedIn }) => patchDeskEntries(id, entryIds, { checkedIn }),
-    meta: { invalidates: [getDeskKey(id)] },
+    meta: { invalidates: [getTournamentKey(id)] },
   });
 }
 
@@ -96,7 +117,7 @@ export function useScanPass(id: string): DeskMutation<string, PassScanResult> {
         api.POST('/tournaments/{id}/pass-scans', { params: { path: { id } }, body: { text } }),
       ),
     onSuccess: ({ entry }) => patchDeskEntries(id, [entry.id], entry),
-    meta: { invalidates: [getDeskKey(id)], showsOwnError: true },
+    meta: { invalidates: [getTournamentKey(id)], showsOwnError: true },
   });
 }
 

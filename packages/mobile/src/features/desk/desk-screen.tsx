@@ -1,4 +1,4 @@
-import { hasTournamentEnded, sumBy } from '@shuttle-adda/domain';
+import { hasTournamentEnded } from '@shuttle-adda/domain';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -8,7 +8,7 @@ import { UnderlineTabs } from '@/components/underline-tabs';
 import { DeskDrawsTab } from '@/features/draws/desk-draws-tab';
 import { DeskCourtsTab } from '@/features/schedule/desk-courts-tab';
 import { OrganiserGate } from '@/features/tournaments/organiser-gate';
-import { STATUS_TAGS } from '@/features/tournaments/tournament-labels';
+import { countEntriesToReview, STATUS_TAGS } from '@/features/tournaments/tournament-labels';
 import { DeskCheckInTab } from './check-in/desk-check-in-tab';
 import { DeskFooter } from './desk-footer';
 import { DeskMenu } from './desk-menu';
@@ -32,17 +32,16 @@ const TABS = [
 ] as const;
 
 function Desk({ tournament, tab }: { tournament: Tournament; tab?: string }): ReactElement {
-  const { id, name, status, categories } = tournament;
+  const { id, name, status } = tournament;
   const isKeyboardOpen = useIsKeyboardOpen();
   const { height } = useWindowDimensions();
   if (status === 'draft') return <Redirect href={`/tournaments/${id}/edit`} />;
 
   const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
   const hasEnded = hasTournamentEnded(status);
-  const submittedCount = hasEnded ? 0 : sumBy(categories, (category) => category.submittedCount);
   const tabs = TABS.map((item) => ({
     ...item,
-    badgeCount: item.value === 'payments' ? submittedCount : 0,
+    badgeCount: item.value === 'payments' ? countEntriesToReview(tournament) : 0,
   }));
   // Above a keyboard, the search results need the room of the summary and the footer.
   const hasSummary = height >= MIN_SUMMARY_WINDOW_HEIGHT && !isKeyboardOpen;

@@ -116,6 +116,22 @@ describe('EntryScreen', () => {
     expect(await screen.findByText('Approved')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Accept', 'accept', { ...approvedEntry, actions: ['accept'], passText: null }, 'Approved'],
+    [
+      'Resubmit entry',
+      'resubmit',
+      buildEntry({ status: 'rejected', feePaise: 0 }),
+      'Awaiting approval',
+    ],
+  ])('shows the result of %s before the refetch', async (title, command, entry, expectedText) => {
+    renderEntry(entry, { [`POST /entries/entry-1/${command}`]: null });
+    await screen.findByText(title);
+    mockApi({ 'GET /entries/entry-1': failWithNetworkError });
+    await pressButton(title);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('withdraws only after a confirmation', async () => {
     const requests = renderEntry(approvedEntry, { 'POST /entries/entry-1/withdraw': null });
     await pressButton('Withdraw entry');
@@ -141,6 +157,23 @@ describe('EntryScreen', () => {
 });
 
 describe('MyEntriesScreen', () => {
+  it('shows a withdrawal before the refetch', async () => {
+    signIn();
+    mockApi({
+      'GET /me/entries': buildPage([approvedEntry]),
+      'GET /entries/entry-1': failWithNetworkError,
+      'POST /entries/entry-1/withdraw': null,
+    });
+    renderScreen(<MyEntriesScreen />, { 'entries/[id]': () => <EntryScreen entryId="entry-1" /> });
+    await pressButton('Deccan Open, Open Singles, Approved');
+    mockApi({ 'GET /me/entries': failWithNetworkError });
+    await pressButton('Withdraw entry');
+    await pressButton('Withdraw');
+    await screen.findByText('This entry is out of the tournament.');
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Deccan Open, Open Singles, Withdrawn')).toBeOnTheScreen();
+  });
+
   it('leads to tournaments when there is no entry', async () => {
     signIn();
     mockApi({ 'GET /me/entries': buildPage([]) });

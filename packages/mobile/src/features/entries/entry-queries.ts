@@ -4,11 +4,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { api, getResponseBody } from '@/api/client';
 import { useSendOnce } from '@/api/idempotency';
 import { usePagedQuery, type PagedQuery } from '@/api/paging';
-import { queryClient } from '@/api/query-client';
 import type { Entry, EntryInput, LiveEvent, PlayerChoice } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { createUploadOptions } from '@/api/upload';
@@ -16,26 +14,22 @@ import type { Period } from '@/components/period-list-screen';
 import {
   getTournamentKey,
   refetchFromNow,
-  useIsLiveConnected,
   useLiveEvents,
+  useRefetchOnConnect,
 } from '@/features/live-updates/live-subscriptions';
 import { playSuccessHaptic } from '@/platform/haptics';
+import {
+  cacheChangedEntry,
+  cacheCommandResult,
+  cacheEntryDetail,
+  entryKeys,
+  type EntryCommand,
+} from './entry-cache';
 import { usePaymentDraftStore } from './payment/payment-draft';
-
-const entryKeys = {
-  all: ['entries'],
-  lists: ['entries', 'list'],
-  list: (period: Period, tournamentId?: string) => [...entryKeys.lists, period, tournamentId],
-  detail: (id: string) => ['entries', 'detail', id],
-};
 
 /** The key prefixes that a change to one of the tournament's entries makes stale. */
 export function getEntryChangeKeys(tournamentId: string): string[][] {
   return [entryKeys.all, getTournamentKey(tournamentId)];
-}
-
-function cacheEntry(entry: Entry): void {
-  queryClient.setQueryData(entryKeys.detail(entry.id), entry);
 }
 
 export function useOwnEntries(period: Period, tournamentId?: string): PagedQuery<Entry> {
@@ -47,7 +41,7 @@ export function useOwnEntries(period: Period, tournamentId?: string): PagedQuery
         api.GET('/me/entries', { params: { query: { period, tournamentId, cursor } } }),
       );
       // A pass then opens without a connection, even if its entry was never opened before.
-      page.items.forEach(cacheEntry);
+      page.items.forEach(cacheEntryDetail);
       return page;
     },
   });
@@ -65,12 +59,7 @@ export function useEntry(id: string): UseQueryResult<Entry> {
   });
   const tournamentId = query.data?.tournament.id ?? null;
   useLiveEvents(tournamentId, applyEntryEvent);
-
-  // The key cannot start with the tournament's, so a connect does not refetch it by itself.
-  const isConnected = useIsLiveConnected(tournamentId ?? '');
-  useEffect(() => {
-    if (isConnected) void refetchFromNow(entryKeys.detail(id));
-  }, [isConnected, id]);
+  useRefetchOnConnect(tournamentId, entryKeys.detail(id));
   return query;
 }
 
@@ -81,7 +70,7 @@ export function useCreateEntry(tournamentId: string): UseMutationResult<Entry, E
       sendOnce(body, (header) =>
         getResponseBody(api.POST('/entries', { params: { header }, body })),
       ),
-    onSuccess: cacheEntry,
+    onSuccess: cacheEntryDetail,
     meta: { invalidates: getEntryChangeKeys(tournamentId) },
   });
 }
@@ -99,24 +88,22 @@ export function useSubmitScreenshot({
         }),
       ),
     onSuccess(entry) {
-      cacheEntry(entry);
-      usePaymentDraftStore.setState({ reference: null });
+      cacheChangedEntry(entry);
+      usePaymentDraftStore.setState({ reference: null, screenshot: null });
       playSuccessHaptic();
     },
     meta: { invalidates: getEntryChangeKeys(tournament.id), showsOwnError: true },
   });
 }
 
-type EntryCommand = 'accept' | 'decline' | 'withdraw' | 'resubmit' | 'cash-payment';
-
 /** Sends one of the commands that take no input. */
-export function useEntryCommand(
-  tournamentId: string,
-): UseMutationResult<unknown, Error, { id: string; command: EntryCommand }> {
+export function useEntryCommand(entry: Entry): UseMutationResult<unknown, Error, EntryCommand> {
+  const { id, tournament } = entry;
   return useMutation({
-    mutationFn: ({ id, command }) =>
+    mutationFn: (command) =>
       getResponseBody(api.POST(`/entries/{id}/${command}`, { params: { path: { id } } })),
-    meta: { invalidates: getEntryChangeKeys(tournamentId) },
+    onSuccess: (_result, command) => cacheCommandResult(entry, command),
+    meta: { invalidates: getEntryChangeKeys(tournament.id) },
   });
 }
 

@@ -50,9 +50,8 @@ function EntryOverview({
   entry: Entry;
   onRefresh: () => Promise<unknown>;
 }): ReactElement {
-  const { id } = entry;
   const { items, sheet, leaveEntry } = useEntryActions(entry);
-  const { mutate: sendCommand, isPending } = useEntryCommand(entry.tournament.id);
+  const { mutate: sendCommand, isPending } = useEntryCommand(entry);
   const invitationButtons = entry.actions.includes('accept') && (
     <Row>
       <Button variant="tonal" title="Decline" isFlexible onPress={leaveEntry} />
@@ -61,16 +60,12 @@ function EntryOverview({
         title="Accept"
         isFlexible
         isLoading={isPending}
-        onPress={() => sendCommand({ id, command: 'accept' })}
+        onPress={() => sendCommand('accept')}
       />
     </Row>
   );
   const resubmitButton = needsSubmission(entry) && (
-    <Button
-      title="Resubmit entry"
-      isLoading={isPending}
-      onPress={() => sendCommand({ id, command: 'resubmit' })}
-    />
+    <Button title="Resubmit entry" isLoading={isPending} onPress={() => sendCommand('resubmit')} />
   );
   return (
     <Screen

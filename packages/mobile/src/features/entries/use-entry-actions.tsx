@@ -16,13 +16,13 @@ interface EntryActions {
 }
 
 export function useEntryActions(entry: Entry): EntryActions {
-  const { id, actions, tournament } = entry;
-  const { mutate: sendCommand } = useEntryCommand(tournament.id);
+  const { actions, tournament } = entry;
+  const { mutate: sendCommand } = useEntryCommand(entry);
   const [isPartnerSheetOpen, setIsPartnerSheetOpen] = useState(false);
 
   async function withdrawEntry(): Promise<void> {
     if (!(await confirmWithdrawal(entry))) return;
-    sendCommand({ id, command: 'withdraw' }, { onSuccess: () => showToast('Entry withdrawn') });
+    sendCommand('withdraw', { onSuccess: () => showToast('Entry withdrawn') });
   }
 
   async function leaveEntry(): Promise<void> {
@@ -31,7 +31,7 @@ export function useEntryActions(entry: Entry): EntryActions {
       showToast('You are off this entry');
       goBack('/me/entries');
     };
-    sendCommand({ id, command: 'decline' }, { onSuccess });
+    sendCommand('decline', { onSuccess });
   }
 
   const items: (MenuItem | false)[] = [

@@ -1,6 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { arjun, pair, renderDesk, submitted, tournament, walkIn } from '@/tests/desk-helpers';
+import {
+  arjun,
+  DESK_ROUTE,
+  pair,
+  renderDesk,
+  submitted,
+  tournament,
+  walkIn,
+} from '@/tests/desk-helpers';
 import { pressButton } from '@/tests/interactions';
+import { failWithNetworkError, mockApi } from '@/tests/mock-api';
 import { searchEntries } from './check-in-filters';
 import { DeskCheckInTab } from './desk-check-in-tab';
 
@@ -29,6 +38,21 @@ describe('DeskCheckInTab', () => {
     await screen.findByText('Payment submitted');
     expect(screen.queryByText('Check in')).toBeNull();
   });
+
+  it.each([
+    ['Paid in cash', 'Approve entry', 'cash-payment', 'Check in'],
+    ['Withdraw entry', 'Withdraw', 'withdraw', 'No entries yet'],
+  ])(
+    'shows the result of %s before the refetch',
+    async (item, confirmation, command, expectedText) => {
+      renderDesk(tab, [submitted], { [`POST /entries/entry-1/${command}`]: null });
+      await pressButton('Options for Dev Chauhan, Open Singles');
+      mockApi({ [DESK_ROUTE]: failWithNetworkError });
+      await pressButton(item);
+      await pressButton(confirmation);
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('says when the search finds nothing', async () => {
     renderDesk(tab, [arjun]);

@@ -4,6 +4,7 @@ import type { DeskEntry, Tournament } from '@/api/schema';
 import { Chip, ChipRow } from '@/components/chip';
 import { SearchField } from '@/components/form/search-field';
 import { StateMessage } from '@/components/state-message';
+import { useInviteAction } from '@/features/tournaments/use-invite-action';
 import { DeskList } from '../desk-list';
 import { useDeskEntries } from '../desk-queries';
 import {
@@ -25,6 +26,7 @@ export function DeskCheckInTab({ tournament }: { tournament: Tournament }): Reac
   const [filter, setFilter] = useState<CheckInFilter>('All');
   const [offeredEntries, setOfferedEntries] = useState<DeskEntry[] | null>(null);
   const { openMenu, sheets } = useDeskEntryMenu(tournament.id, entries);
+  const inviteAction = useInviteAction(tournament);
   const hasEntries = entries.some(CHECK_IN_FILTERS.All);
 
   function renderRow(entry: DeskEntry): ReactElement {
@@ -77,6 +79,7 @@ export function DeskCheckInTab({ tournament }: { tournament: Tournament }): Reac
       icon="accounts"
       title="No entries yet"
       message="Share the tournament, or add a player with Desk entry."
+      action={inviteAction}
     />
   );
 

@@ -6,10 +6,8 @@ import { confirmAction } from '@/components/confirm-dialog';
 import { MenuSheet, type MenuItem } from '@/components/menu-sheet';
 import { DrawEditSheet } from '@/features/draws/draw-edit-sheet';
 import { confirmWithdrawal } from '@/features/entries/entry-confirmations';
-import { useEntryCommand } from '@/features/entries/entry-queries';
 import { getPartnerActionTitle, PartnerSheet } from '@/features/entries/partner-sheet';
-import { showToast } from '@/platform/toast';
-import { useSetCheckedIn } from '../desk-queries';
+import { useDeskCommand, useSetCheckedIn } from '../desk-queries';
 import { canCheckIn } from './check-in-filters';
 import { PlaceholderSheet, type Placeholder } from './placeholder-sheet';
 
@@ -32,28 +30,20 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
   const [placeholder, setPlaceholder] = useState<Placeholder | null>(null);
   const [absenceEdit, setAbsenceEdit] = useState<AbsenceEdit | null>(null);
   const { mutate: setCheckedIn } = useSetCheckedIn(tournamentId);
-  const { mutate: sendCommand } = useEntryCommand(tournamentId);
+  const { mutate: sendCommand } = useDeskCommand(tournamentId);
 
-  async function takeCash({ id, name, feePaise }: DeskEntry): Promise<void> {
+  async function confirmCashPayment(entry: DeskEntry): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: `Received ${formatRupees(feePaise)} in cash?`,
-      message: `This approves the entry of ${name}.`,
+      title: `Received ${formatRupees(entry.feePaise)} in cash?`,
+      message: `This approves the entry of ${entry.name}.`,
       confirmTitle: 'Approve entry',
     });
-    if (isConfirmed)
-      sendCommand(
-        { id, command: 'cash-payment' },
-        { onSuccess: () => showToast(`${name} approved`) },
-      );
+    if (isConfirmed) sendCommand({ entry, command: 'cash-payment' });
   }
 
   async function withdrawEntry(entry: DeskEntry): Promise<void> {
     if (entry.isDrawn) return setAbsenceEdit({ type: 'withdraw', entry });
-    if (!(await confirmWithdrawal(entry))) return;
-    sendCommand(
-      { id: entry.id, command: 'withdraw' },
-      { onSuccess: () => showToast(`${entry.name} withdrawn`) },
-    );
+    if (await confirmWithdrawal(entry)) sendCommand({ entry, command: 'withdraw' });
   }
 
   function listItems(entry: DeskEntry): (MenuItem | false)[] {
@@ -93,7 +83,7 @@ export function useDeskEntryMenu(tournamentId: string, entries: DeskEntry[]): De
         entry.feePaise > 0 && {
           title: 'Paid in cash',
           icon: 'cash',
-          onPress: () => takeCash(entry),
+          onPress: () => confirmCashPayment(entry),
         },
       actions.includes('setPartner') && {
         title: getPartnerActionTitle(entry),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatRupees, getIndiaDate, getItemAt, isCategoryFull } from '@shuttle-adda/domain';
+import { formatRupees, getIndiaDate, isCategoryFull } from '@shuttle-adda/domain';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,7 +10,6 @@ import { FormChoiceField } from '@/components/form/choice-field';
 import { SwitchField } from '@/components/form/inline-fields';
 import { createSubmitHandler } from '@/components/form/submit-handler';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { formatSlots } from '@/features/entries/entry-labels';
 import {
@@ -23,6 +22,7 @@ import { PlayerField } from '@/features/entries/player-field';
 import { formatFee } from '@/features/tournaments/tournament-labels';
 import { showToast } from '@/platform/toast';
 import { useCreateDeskEntry, useDeskEntries } from '../desk-queries';
+import { CategoryNotice } from './category-notice';
 
 const EMPTY_PLAYER: PlayerDraft = { kind: 'typed', text: '' };
 const FORM_PATHS: Record<string, string> = { 'players.0': 'player', 'players.1': 'partner' };
@@ -34,15 +34,22 @@ const deskEntrySchema = z.object({
   checkedIn: z.boolean(),
 });
 
+interface DeskEntryFormProps {
+  tournament: Tournament;
+  initialCategoryId?: string;
+}
+
 /** Stays open after a save, with the category kept, since walk-ins come in a queue. */
-export function DeskEntryForm({ tournament }: { tournament: Tournament }): ReactElement {
+export function DeskEntryForm({ tournament, initialCategoryId }: DeskEntryFormProps): ReactElement {
   const { categories } = tournament;
   const { data: deskEntries } = useDeskEntries(tournament.id);
   const createEntry = useCreateDeskEntry(tournament.id);
+  const initialCategory =
+    categories.length === 1 ? categories[0] : categories.find(({ id }) => id === initialCategoryId);
   const form = useForm({
     resolver: zodResolver(deskEntrySchema),
     defaultValues: {
-      categoryId: categories.length === 1 ? getItemAt(categories, 0).id : '',
+      categoryId: initialCategory?.id ?? '',
       player: EMPTY_PLAYER,
       partner: EMPTY_PLAYER,
       checkedIn: tournament.startDate <= getIndiaDate(new Date()),
@@ -99,16 +106,7 @@ export function DeskEntryForm({ tournament }: { tournament: Tournament }): React
         hint={category && `${formatFee(category.feePaise)} · ${formatSlots(category)}`}
         options={categories.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      {isFull && (
-        <Notice
-          tone="warning"
-          icon="alert"
-          text={`${category.name} is full. Edit the tournament to raise its cap.`}
-        />
-      )}
-      {!isFull && category?.isDrawn === true && (
-        <Notice text="The draw is made. After adding this entry, place it in the draw editor." />
-      )}
+      {category && <CategoryNotice category={category} />}
       <Card>
         <PlayerField control={control} name="player" subject="Player" deskEntries={deskEntries} />
       </Card>

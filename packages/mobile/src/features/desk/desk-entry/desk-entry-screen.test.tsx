@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildTournament } from '@/tests/builders';
+import { buildCategory, buildTournament } from '@/tests/builders';
 import { renderDesk, walkIn } from '@/tests/desk-helpers';
 import { pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi } from '@/tests/mock-api';
@@ -18,6 +18,26 @@ describe('DeskEntryScreen', () => {
   it('refuses anyone but the organiser', async () => {
     renderDesk(deskEntryScreen, [], { 'GET /tournaments/tournament-1': buildTournament() });
     expect(await screen.findByText('You do not have access')).toBeOnTheScreen();
+  });
+
+  it('starts with the category of its link', async () => {
+    const categories = [
+      buildCategory(),
+      buildCategory({ id: 'category-2', name: 'Elite Singles' }),
+    ];
+    renderDesk(<DeskEntryScreen tournamentId="tournament-1" categoryId="category-2" />, [], {
+      'GET /tournaments/tournament-1': buildTournament({ viewerRole: 'organiser', categories }),
+    });
+    expect(await screen.findByRole('radio', { name: 'Elite Singles' })).toBeChecked();
+  });
+
+  it('leads to the draw editor for a drawn category', async () => {
+    const categories = [buildCategory({ isDrawn: true })];
+    renderDesk(deskEntryScreen, [], {
+      'GET /tournaments/tournament-1': buildTournament({ viewerRole: 'organiser', categories }),
+    });
+    await pressButton('Open the draw editor');
+    expect(screen).toHavePathname('/categories/category-1/draw-editor');
   });
 
   it('gives each walk-in its own idempotency key', async () => {

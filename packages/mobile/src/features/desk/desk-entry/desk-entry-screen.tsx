@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { DeskTaskScreen } from '../desk-task-screen';
 import { DeskEntryForm } from './desk-entry-form';
 
-export function DeskEntryScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+interface DeskEntryScreenProps {
+  tournamentId: string;
+  /** The category that starts selected. */
+  categoryId?: string;
+}
+
+export function DeskEntryScreen({ tournamentId, categoryId }: DeskEntryScreenProps): ReactElement {
   return (
     <DeskTaskScreen tournamentId={tournamentId} title="Desk entry">
-      {(tournament) => <DeskEntryForm tournament={tournament} />}
+      {(tournament) => <DeskEntryForm tournament={tournament} initialCategoryId={categoryId} />}
     </DeskTaskScreen>
   );
 }

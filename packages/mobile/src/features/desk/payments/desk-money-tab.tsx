@@ -71,7 +71,7 @@ export function DeskMoneyTab({ tournament }: { tournament: Tournament }): ReactE
         <Notice
           icon="checkCircleOutline"
           title="No refunds are due"
-          text="A paid entry that is withdrawn, over the cap or cancelled is listed here."
+          text="A paid entry is listed here if it is withdrawn or cancelled, or its category fills first."
         />
       }
     />

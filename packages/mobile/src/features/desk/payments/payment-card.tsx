@@ -1,59 +1,47 @@
-import { formatTimeAgo, isCategoryFull } from '@shuttle-adda/domain';
+import { formatTimeAgo } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
-import type { DeskEntry, Tournament } from '@/api/schema';
-import { Button } from '@/components/button';
+import type { DeskEntry } from '@/api/schema';
 import { Card } from '@/components/card';
-import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { useReviewEntry } from '../desk-queries';
+import type { Screenshot } from '@/features/entries/screenshot/screenshot-viewer';
 import { DuplicateNotices } from './duplicate-notices';
 import { PaymentSummary } from './payment-summary';
+import { ReviewButtons, type ReviewButtonsProps } from './review-buttons';
 
 interface PaymentCardProps {
-  tournament: Tournament;
   entry: DeskEntry;
   now: Date;
-  onReject: () => void;
+  review: ReviewButtonsProps;
+  onOpenScreenshot: (screenshot: Screenshot) => void;
 }
 
-export function PaymentCard({ tournament, entry, now, onReject }: PaymentCardProps): ReactElement {
-  const { id, name, categoryId, categoryName, submittedAt } = entry;
-  const review = useReviewEntry(tournament.id);
-  const isFull = tournament.categories.some(
-    (category) => category.id === categoryId && isCategoryFull(category),
-  );
+function describeFullCategory({ categoryName, feePaise }: DeskEntry): string {
+  const refundText = feePaise > 0 ? ', or refund this one on the Money tab' : '';
+  return `${categoryName} is full. Edit the tournament to allow more entries${refundText}.`;
+}
 
+export function PaymentCard({
+  entry,
+  now,
+  review,
+  onOpenScreenshot,
+}: PaymentCardProps): ReactElement {
   return (
     <Card>
-      <PaymentSummary entry={entry} detail={formatTimeAgo(new Date(submittedAt ?? now), now)} />
+      <PaymentSummary
+        entry={entry}
+        detail={formatTimeAgo(new Date(entry.submittedAt ?? now), now)}
+        onOpenScreenshot={onOpenScreenshot}
+      />
       <DuplicateNotices entry={entry} />
-      {isFull && (
-        <Notice
-          icon="block"
-          text={`${categoryName} is full. Raise its cap to approve this${entry.feePaise > 0 ? ', or refund it on the Money tab' : ''}.`}
-        />
+      {entry.status === 'approved' ? (
+        <Notice tone="success" icon="check" text="Entry approved" />
+      ) : (
+        <>
+          {review.isCategoryFull && <Notice icon="block" text={describeFullCategory(entry)} />}
+          <ReviewButtons {...review} />
+        </>
       )}
-      <Row>
-        <Button
-          variant="tonal"
-          title="Reject"
-          label={`Reject ${name}`}
-          isCompact
-          isFlexible
-          onPress={onReject}
-        />
-        <Button
-          icon="check"
-          title="Approve"
-          label={`Approve ${name}`}
-          isCompact
-          isFlexible
-          isDisabled={isFull}
-          // The list reuses this card for other entries.
-          isLoading={review.isPending && review.variables.id === id}
-          onPress={() => review.mutate({ id, review: { decision: 'approve' } })}
-        />
-      </Row>
     </Card>
   );
 }

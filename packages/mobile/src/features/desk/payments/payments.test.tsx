@@ -46,6 +46,24 @@ describe('DeskPaymentsTab', () => {
     expect(await screen.findByText('No payments to review')).toBeOnTheScreen();
   });
 
+  it('keeps an approved card in position for the length of a double tap', async () => {
+    renderDesk(tab, [submitted], { [REVIEW_ROUTE]: buildEntry({ status: 'approved' }) });
+    await screen.findByText('Dev Chauhan');
+    mockApi({ [DESK_ROUTE]: failWithNetworkError });
+    await pressButton('Approve Dev Chauhan');
+    expect(await screen.findByText('Entry approved')).toBeOnTheScreen();
+  });
+
+  it('approves from the open screenshot', async () => {
+    const { getBody } = renderDesk(tab, [submitted], {
+      [REVIEW_ROUTE]: buildEntry({ status: 'approved' }),
+    });
+    await pressButton('View the screenshot of Dev Chauhan');
+    await pressButton('Approve Dev Chauhan');
+    expect(await getBody(REVIEW_ROUTE)).toEqual({ decision: 'approve' });
+    expect(screen.queryByLabelText('Close screenshot')).toBeNull();
+  });
+
   it('keeps the card when the approval needs a connection', async () => {
     renderDesk(tab, [submitted], { [REVIEW_ROUTE]: failWithNetworkError });
     await pressButton('Approve Dev Chauhan');

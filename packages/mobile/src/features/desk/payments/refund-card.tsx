@@ -13,7 +13,7 @@ import { PaymentSummary } from './payment-summary';
 
 const REASON_LABELS: Record<RefundReason, string> = {
   withdrawn: 'Withdrawn',
-  overCap: 'Over the cap',
+  overCap: 'Category full',
   cancelled: 'Cancelled',
   notReviewed: 'Never reviewed',
 };

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { endSession } from '@/api/session';
 import { buildCategory } from '@/tests/builders';
@@ -14,7 +13,10 @@ import { usePaymentDraftStore } from './payment-draft';
 import { PaymentResume } from './payment-resume';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('@/platform/pick-image', () => ({ pickImage: async () => 'file:///payment.jpg' }));
+jest.mock('@/platform/pick-image', () => ({
+  pickImage: async () => 'file:///payment.jpg',
+  recoverPickedImage: async () => 'file:///recovered.jpg',
+}));
 jest.mock('@/platform/read-local-file', () => ({ readLocalFile: async () => new Blob(['image']) }));
 
 const fullCategory = buildCategory({ id: 'category-3', name: 'Elite Singles', approvedCount: 24 });
@@ -25,6 +27,11 @@ function renderEntry(entry, replies = {}) {
   const requests = mockApi({ 'GET /entries/entry-1': entry, ...replies });
   renderScreen(<EntryScreen entryId="entry-1" />);
   return requests;
+}
+
+async function storeDraft(state) {
+  await AsyncStorage.setItem('payment-draft', JSON.stringify({ state, version: 1 }));
+  await usePaymentDraftStore.persist.rehydrate();
 }
 
 beforeEach(() => usePaymentDraftStore.setState(usePaymentDraftStore.getInitialState()));
@@ -90,10 +97,15 @@ describe('the payment form', () => {
     expect(screen.getByRole('button', { name: 'Resubmit entry' })).toBeOnTheScreen();
   });
 
+  it('tells a rejected player not to pay twice', async () => {
+    renderEntry(buildEntry({ status: 'rejected' }));
+    expect(await screen.findByText(/do not pay again/)).toBeOnTheScreen();
+  });
+
   it('stores the open entry and the typed reference on the device', async () => {
     renderEntry(buildEntry());
     fireEvent.changeText(await screen.findByLabelText('Transaction reference (optional)'), '4015');
-    expect(JSON.parse(await AsyncStorage.getItem('payment-draft')).state).toEqual({
+    expect(JSON.parse(await AsyncStorage.getItem('payment-draft')).state).toMatchObject({
       openEntryId: 'entry-1',
       reference: { entryId: 'entry-1', text: '4015' },
     });
@@ -111,15 +123,37 @@ describe('the payment form', () => {
     expect(await screen.findByText('The draw is already made')).toBeOnTheScreen();
   });
 
-  it('asks before leaving with an unsent screenshot', async () => {
-    signIn();
-    mockApi({ 'GET /entries/entry-1': buildEntry() });
-    renderScreen(<></>, { payment: () => <EntryScreen entryId="entry-1" /> });
-    await act(async () => router.push('/payment'));
+  it('stores the picked screenshot on the device', async () => {
+    renderEntry(buildEntry());
     await pressButton('Add screenshot');
     await screen.findByText('Screenshot added');
-    await pressButton('Back');
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('payment-draft')).toContain('file:///payment.jpg');
+  });
+
+  it('restores a stored screenshot', async () => {
+    await storeDraft({ screenshot: { entryId: 'entry-1', uri: 'file:///payment.jpg' } });
+    renderEntry(buildEntry());
+    expect(await screen.findByText('Screenshot added')).toBeOnTheScreen();
+  });
+
+  it('asks for the screenshot again if its file is gone', async () => {
+    await storeDraft({ screenshot: { entryId: 'entry-1', uri: 'file:///deleted.jpg' } });
+    renderEntry(buildEntry());
+    const image = await screen.findByLabelText('Your payment screenshot');
+    fireEvent(image, 'error', { nativeEvent: { error: 'file not found' } });
+    expect(screen.getByText('Add screenshot')).toBeOnTheScreen();
+  });
+
+  it('recovers the screenshot that was being picked when the app was ended', async () => {
+    await storeDraft({ pickingEntryId: 'entry-1' });
+    renderEntry(buildEntry());
+    expect(await screen.findByText('Screenshot added')).toBeOnTheScreen();
+  });
+
+  it('opens a draft that was stored without the screenshot fields', async () => {
+    await storeDraft({ openEntryId: 'entry-1', reference: { entryId: 'entry-1', text: '4015' } });
+    renderEntry(buildEntry());
+    expect(await screen.findByDisplayValue('4015')).toBeOnTheScreen();
   });
 
   it('reopens after the app was ended during a payment', async () => {

@@ -1,21 +1,22 @@
-import { isCategoryFull, MAX_TXN_REF_LENGTH } from '@shuttle-adda/domain';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { MAX_TXN_REF_LENGTH } from '@shuttle-adda/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { getErrorMessage, NetworkError } from '@/api/errors';
 import type { Entry } from '@/api/schema';
 import { Button } from '@/components/button';
 import { IDENTIFIER_INPUT, TextField } from '@/components/form/text-field';
-import { useLeaveGuard } from '@/components/form/use-leave-guard';
 import { Notice } from '@/components/notice';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
 import { showErrorToast } from '@/platform/toast';
 import { formatSlots } from '../entry-labels';
 import { useSubmitScreenshot } from '../entry-queries';
 import { countEntrySteps } from '../entry-steps';
-import { usePaymentDraftStore } from './payment-draft';
+import { PaymentNotices } from './payment-notices';
 import { ScreenshotField } from './screenshot-field';
 import { UpiCard } from './upi-card';
+import { usePaymentDraft } from './use-payment-draft';
 
 const FEW_SLOTS_THRESHOLD = 3;
 const MISSING_SCREENSHOT_MESSAGE = 'Add the screenshot of your payment.';
@@ -34,23 +35,16 @@ export function PaymentForm({
   entry: Entry;
   actions: ReactNode;
 }): ReactElement {
-  const { id, category, payment, upiId } = entry;
-  const [screenshot, setScreenshot] = useState('');
+  const { category, upiId } = entry;
+  const draft = usePaymentDraft(entry);
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
-  const reference = usePaymentDraftStore((state) => state.reference);
-  const txnRef = reference?.entryId === id ? reference.text : (payment?.txnRef ?? '');
   const submission = useSubmitScreenshot(entry);
-  useLeaveGuard(screenshot !== '');
-
-  useEffect(() => {
-    usePaymentDraftStore.setState({ openEntryId: id });
-    return () => void usePaymentDraftStore.setState({ openEntryId: null });
-  }, [id]);
 
   function submitPayment(): void {
+    const { screenshotUri, txnRef } = draft;
     setHasTriedToSubmit(true);
-    if (screenshot === '') showErrorToast(MISSING_SCREENSHOT_MESSAGE);
-    else submission.mutate({ screenshot, txnRef });
+    if (screenshotUri) submission.mutate({ screenshot: screenshotUri, txnRef });
+    else showErrorToast(MISSING_SCREENSHOT_MESSAGE);
   }
 
   const isRejected = entry.status === 'rejected';
@@ -58,6 +52,7 @@ export function PaymentForm({
     category.cap - category.approvedCount - category.submittedCount <= FEW_SLOTS_THRESHOLD;
   const stepCount = countEntrySteps({ type: category.type, feePaise: entry.feePaise });
   const submitTitle = isRejected ? 'Resubmit entry' : 'Submit entry';
+  const upiCard = upiId !== null && <UpiCard entry={entry} upiId={upiId} />;
   return (
     <Screen
       title={isRejected ? 'Resubmit payment' : 'Pay entry fee'}
@@ -86,51 +81,35 @@ export function PaymentForm({
         </>
       }
     >
-      {isRejected && (
-        <Notice
-          tone="danger"
-          icon="error"
-          title="The organiser rejected this payment"
-          text={payment?.rejectReason ?? ''}
-        />
-      )}
-      {upiId !== null && category.isDrawn && (
-        <Notice
-          tone="warning"
-          icon="alert"
-          title="The draw is already made"
-          text="Before you pay, ask the organiser whether they can still add you."
-        />
-      )}
-      {upiId !== null && <UpiCard entry={entry} upiId={upiId} />}
-      {isCategoryFull(category) && (
-        <Notice
-          tone="warning"
-          icon="alert"
-          title={`${category.name} is full, so do not pay`}
-          text="If you have paid already, send the screenshot and the organiser will see that a refund is due."
-        />
-      )}
+      <PaymentNotices entry={entry} />
+      {!isRejected && upiCard}
       <Section
         title={
-          upiId && !isRejected ? 'Then add your payment screenshot' : 'Add your payment screenshot'
+          upiCard && !isRejected
+            ? 'Then add your payment screenshot'
+            : 'Add your payment screenshot'
         }
       >
+        {isRejected && (
+          <Text color="textSecondary">If you have paid the full fee, do not pay again.</Text>
+        )}
         <ScreenshotField
-          value={screenshot}
-          onChange={setScreenshot}
+          uri={draft.screenshotUri}
           error={hasTriedToSubmit ? MISSING_SCREENSHOT_MESSAGE : undefined}
+          onPick={draft.pickScreenshot}
+          onUnreadable={draft.discardScreenshot}
         />
       </Section>
       <TextField
         label="Transaction reference (optional)"
         placeholder="UPI transaction ID or UTR"
-        value={txnRef}
-        onChangeText={(text) => usePaymentDraftStore.setState({ reference: { entryId: id, text } })}
+        value={draft.txnRef}
+        onChangeText={draft.setTxnRef}
         maxLength={MAX_TXN_REF_LENGTH}
         returnKeyType="done"
         {...IDENTIFIER_INPUT}
       />
+      {isRejected && upiCard && <Section title="Still need to pay?">{upiCard}</Section>}
       {upiId !== null && (
         <Notice tone={isFillingUp ? 'warning' : 'neutral'} text={formatSlots(category)} />
       )}

@@ -6,34 +6,33 @@ import { DashedTile } from '@/components/form/dashed-tile';
 import { FieldMessage } from '@/components/form/field';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { pickImage } from '@/platform/pick-image';
 import { useThumbnailStyles } from '../screenshot/screenshot-thumbnail';
 
 const PRIVACY_HINT = 'Only the organiser sees it';
 
 interface ScreenshotFieldProps {
-  /** The URI of the chosen image, or empty. */
-  value: string;
-  onChange: (uri: string) => void;
+  uri: string | null;
   error?: string;
+  onPick: () => void;
+  /** The OS can delete a stored draft's file, and a browser drops it on reload. */
+  onUnreadable: () => void;
 }
 
-export function ScreenshotField({ value, onChange, error }: ScreenshotFieldProps): ReactElement {
+export function ScreenshotField({
+  uri,
+  error,
+  onPick,
+  onUnreadable,
+}: ScreenshotFieldProps): ReactElement {
   const styles = useThumbnailStyles();
-
-  async function chooseScreenshot(): Promise<void> {
-    const uri = await pickImage();
-    if (uri) onChange(uri);
-  }
-
-  if (value === '') {
+  if (uri === null) {
     return (
       <Column gap="xs">
         <DashedTile
           icon="imageAdd"
           title="Add screenshot"
           subtitle={PRIVACY_HINT}
-          onPress={chooseScreenshot}
+          onPress={onPick}
         />
         <FieldMessage error={error} />
       </Column>
@@ -43,7 +42,8 @@ export function ScreenshotField({ value, onChange, error }: ScreenshotFieldProps
     <Card>
       <Row gap="md">
         <Image
-          source={{ uri: value }}
+          source={{ uri }}
+          onError={onUnreadable}
           accessibilityLabel="Your payment screenshot"
           contentPosition="top"
           style={styles.thumbnail}
@@ -59,7 +59,7 @@ export function ScreenshotField({ value, onChange, error }: ScreenshotFieldProps
           title="Change"
           label="Change screenshot"
           isCompact
-          onPress={chooseScreenshot}
+          onPress={onPick}
         />
       </Row>
     </Card>

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, layout, spacing } from '@/theme';
 import { ZoomableImage } from './zoomable-image';
 
 export interface Screenshot {
@@ -18,11 +18,13 @@ export interface Screenshot {
 
 interface ScreenshotViewerProps {
   screenshot: Screenshot;
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 export function ScreenshotViewer({
   screenshot: { path, title, subtitle },
+  footer,
   onClose,
 }: ScreenshotViewerProps): ReactElement {
   const styles = useStyles();
@@ -47,6 +49,7 @@ export function ScreenshotViewer({
           <IconButton icon="close" label="Close screenshot" color="onCourt" onPress={onClose} />
         </Row>
         <ZoomableImage path={path} label="Payment screenshot" />
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Modal>
   );
@@ -55,4 +58,10 @@ export function ScreenshotViewer({
 const useStyles = createStyles((colors) => ({
   viewer: { flex: 1, gap: spacing.sm, backgroundColor: colors.courtBackground },
   header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  footer: {
+    width: '100%',
+    maxWidth: layout.formWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 }));
