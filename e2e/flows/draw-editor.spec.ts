@@ -65,15 +65,11 @@ test('adding a pool mid-tournament keeps the played match and reseeds the rest',
   await expect(playedMatch).toBeVisible();
 
   const page = await openApp(`/categories/${drawn.categoryId}/draw-editor`, organiser);
-  for (const name of [
-    'Add a pool',
-    'Late Lata',
-    'Late Laxman',
-    'Continue with 2 entries',
-    'Add pool',
-  ]) {
-    await pressButton(page, name);
-  }
+  await pressButton(page, 'Add a pool');
+  await page.getByRole('checkbox', { name: 'Late Lata' }).click();
+  await page.getByRole('checkbox', { name: 'Late Laxman' }).click();
+  await pressButton(page, 'Continue with 2 entries');
+  await pressButton(page, 'Add pool');
 
   for (const name of [
     'Entrant 1 versus Pool D runner-up',

@@ -2,6 +2,7 @@ import {
   applyDrawEdit,
   computePodium,
   computePoolTables,
+  deriveDraw,
   formatPoolName,
   listDrawChanges,
   type CategoryFormat,
@@ -35,6 +36,27 @@ export function buildDraw(entryCount: number, format: CategoryFormat = 'groupsKn
     { ...settings, entries, pools: [], slots: [], matches: [] },
     { type: 'generate' },
   );
+}
+
+export function buildUngeneratedDraw(entryCount: number): Draw {
+  return { ...buildDraw(entryCount), pools: [], slots: [], matches: [] };
+}
+
+/** Confirms one game for each `[winner, loser, losingScore]`, by entry number. */
+export function playMatches(initialDraw: Draw, results: number[][]): Draw {
+  return results.reduce((draw, [winnerNumber, loserNumber, losingScore = 15]) => {
+    const entryIds = [winnerNumber, loserNumber].map((number) => `entry-${number}`);
+    const match = draw.matches.find(
+      ({ entryA, entryB }) => entryIds.includes(entryA!) && entryIds.includes(entryB!),
+    )!;
+    const game =
+      match.entryA === entryIds[0] ? { a: 21, b: losingScore } : { a: losingScore, b: 21 };
+    const result = { ...match, status: 'done' as const, winner: entryIds[0]!, games: [game] };
+    return deriveDraw({
+      ...draw,
+      matches: draw.matches.map((other) => (other === match ? result : other)),
+    });
+  }, initialDraw);
 }
 
 export function buildDrawRecord({ pools, slots, isLocked }: Draw, version = 1) {

@@ -17,7 +17,9 @@ import { useMatches } from '@/features/tournaments/match-queries';
 import { CATEGORY_FORMAT_LABELS } from '@/features/tournaments/tournament-labels';
 import { formatPlayedCount } from './draw-labels';
 import { getRoster } from './draw-roster';
+import { FinishCard } from './finish-card';
 import { IncompletePairsNotice } from './incomplete-pairs-notice';
+import { openCategoryTab } from './selected-category';
 import { useDrawView, type DrawView } from './use-draw-view';
 
 interface CategoryCardProps {
@@ -41,6 +43,8 @@ function CategoryCard({
   const { matches } = view;
   const { eligibleEntries, undrawnEntries, incompletePairs } = getRoster(category, view);
   const isDrawn = matches.length > 0;
+  // A final that is only a walkover can still be undone in the editor.
+  const isFinalPlayed = matches.some(({ round, status }) => round === 'final' && status === 'done');
   const isEditable = !hasTournamentEnded(tournament.status);
   const lateCount = undrawnEntries.filter((entry) => !entry.noShow).length;
   const editTitle = isDrawn ? 'Edit draw' : 'Make the draw';
@@ -70,7 +74,7 @@ function CategoryCard({
           </Text>
         </Column>
       )}
-      {isEditable && isDrawn && lateCount > 0 && (
+      {isEditable && isDrawn && !isFinalPlayed && lateCount > 0 && (
         <Notice
           tone="warning"
           icon="accountAdd"
@@ -91,7 +95,18 @@ function CategoryCard({
               onPress={() => router.push(`/categories/${category.id}/history`)}
             />
           )}
-          {isEditable && (
+          {isFinalPlayed && (
+            <Button
+              isCompact
+              isFlexible
+              variant="outline"
+              icon="podium"
+              title="Podium"
+              label={`Podium of ${category.name}`}
+              onPress={() => openCategoryTab(view.draw, 'podium')}
+            />
+          )}
+          {isEditable && !isFinalPlayed && (
             <Button
               isCompact
               isFlexible
@@ -121,11 +136,16 @@ export function DeskDrawsTab({ tournament }: { tournament: Tournament }): ReactE
   return (
     <ScrollBody onRefresh={() => refetchFromNow(getTournamentKey(tournament.id))}>
       <QueryState query={matchesQuery}>
-        {() =>
-          tournament.categories.map((category) => (
-            <CategoryCardState key={category.id} tournament={tournament} category={category} />
-          ))
-        }
+        {(matches) => (
+          <>
+            {!hasTournamentEnded(tournament.status) &&
+              matches.length > 0 &&
+              matches.every(isMatchResolved) && <FinishCard tournament={tournament} />}
+            {tournament.categories.map((category) => (
+              <CategoryCardState key={category.id} tournament={tournament} category={category} />
+            ))}
+          </>
+        )}
       </QueryState>
     </ScrollBody>
   );

@@ -16,6 +16,8 @@ import { useDrawView } from './use-draw-view';
 interface DrawEditSheetProps extends CategoryScope {
   edit: PreviewedEdit;
   onClose: () => void;
+  /** Returns to the selection that the edit came from, instead of dropping it. */
+  onBack?: () => void;
 }
 
 function getLoadError({ isPaused, error }: QueryView<unknown>): Error | null {
@@ -23,7 +25,12 @@ function getLoadError({ isPaused, error }: QueryView<unknown>): Error | null {
 }
 
 /** Shows what `edit` would change, or why it is refused, and saves it on request. */
-export function DrawEditSheet({ edit, onClose, ...scope }: DrawEditSheetProps): ReactElement {
+export function DrawEditSheet({
+  edit,
+  onClose,
+  onBack,
+  ...scope
+}: DrawEditSheetProps): ReactElement {
   const viewQuery = useDrawView(scope);
   const editDraw = useEditDraw(scope);
   // The save's own live event can arrive before its response, and must not start another preview.
@@ -40,7 +47,7 @@ export function DrawEditSheet({ edit, onClose, ...scope }: DrawEditSheetProps): 
   const isRefused = error instanceof ApiError && error.status < 500;
   const canSave = labels && preview && !error;
 
-  function save(version: number, successMessage: string): void {
+  function saveEdit(version: number, successMessage: string): void {
     editDraw.mutate(
       { version, edit },
       {
@@ -53,9 +60,15 @@ export function DrawEditSheet({ edit, onClose, ...scope }: DrawEditSheetProps): 
     );
   }
 
+  const closeTitle = isRefused ? 'OK' : 'Cancel';
   const footer = (
     <Row>
-      <Button isFlexible variant="tonal" title={isRefused ? 'OK' : 'Cancel'} onPress={onClose} />
+      <Button
+        isFlexible
+        variant="tonal"
+        title={onBack ? 'Go back' : closeTitle}
+        onPress={onBack ?? onClose}
+      />
       {error && !isRefused && (
         <Button
           isFlexible
@@ -69,7 +82,7 @@ export function DrawEditSheet({ edit, onClose, ...scope }: DrawEditSheetProps): 
           variant={edit.type === 'withdraw' ? 'danger' : 'filled'}
           title={labels.action}
           isLoading={editDraw.isPending}
-          onPress={() => save(preview.version, labels.success)}
+          onPress={() => saveEdit(preview.version, labels.success)}
         />
       )}
     </Row>

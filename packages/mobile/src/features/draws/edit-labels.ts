@@ -1,4 +1,4 @@
-import { formatPoolName } from '@shuttle-adda/domain';
+import { findDrawnEntryIds, formatPoolName } from '@shuttle-adda/domain';
 import type { DrawEdit } from '@/api/schema';
 import type { DrawView } from './use-draw-view';
 
@@ -24,11 +24,17 @@ export function getEditLabels(edit: PreviewedEdit, { draw, entries }: DrawView):
         note: 'Players see the draw as soon as you save it.',
       };
     case 'moveEntry':
-      return {
-        title: `Move ${getName(edit.entryId)} to ${formatPoolName(edit.poolIndex)}`,
-        action: 'Save move',
-        success: 'Entry moved',
-      };
+      return findDrawnEntryIds(draw).has(edit.entryId)
+        ? {
+            title: `Move ${getName(edit.entryId)} to ${formatPoolName(edit.poolIndex)}`,
+            action: 'Save move',
+            success: 'Entry moved',
+          }
+        : {
+            title: `Add ${getName(edit.entryId)} to ${formatPoolName(edit.poolIndex)}`,
+            action: 'Add to pool',
+            success: 'Entry added',
+          };
     case 'addPool':
       return edit.entryIds.length > 0
         ? {

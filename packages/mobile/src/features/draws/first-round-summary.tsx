@@ -21,11 +21,24 @@ export function FirstRoundSummary({
   const nodes = buildBracketRounds(slots, [])[0]?.nodes ?? [];
   const formatSide = (side: BracketSide | null): string =>
     side?.label || formatEntryName(entries.get(side?.entryId ?? ''));
+  const describeSide = (side: BracketSide | null): string => side?.placeholder || formatSide(side);
   const hasNames = slots.some((slot) => slot && !slot.qualifier);
   return (
-    <Row isWrapping style={styles.pairs}>
+    <Row isWrapping gap="none" style={styles.pairs}>
       {nodes.slice(0, MAX_PAIR_COUNT).map(({ position, sideA, sideB }) => (
-        <Row key={position} gap="xs" isWrapping style={hasNames && styles.fullWidth}>
+        <Row
+          key={position}
+          gap="xs"
+          isWrapping
+          accessible
+          role="group"
+          aria-label={
+            sideA && sideB
+              ? `${describeSide(sideA)} versus ${describeSide(sideB)}`
+              : `${describeSide(sideA ?? sideB)} has a bye`
+          }
+          style={hasNames ? styles.fullWidth : styles.halfWidth}
+        >
           <Tag tone="primary" text={formatSide(sideA ?? sideB)} />
           <Text color="textSecondary">{sideA && sideB ? 'vs' : 'has a bye'}</Text>
           {sideA && sideB && <Tag text={formatSide(sideB)} />}
@@ -39,6 +52,7 @@ export function FirstRoundSummary({
 }
 
 const styles = StyleSheet.create({
-  pairs: { columnGap: spacing.xxl },
+  pairs: { rowGap: spacing.sm },
+  halfWidth: { width: '50%' },
   fullWidth: { width: '100%' },
 });

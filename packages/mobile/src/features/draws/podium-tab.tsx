@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { combineQueries } from '@/api/query-view';
 import type { CategoryPodium, NamedEntry, Tournament } from '@/api/schema';
@@ -9,32 +10,39 @@ import { ScrollBody } from '@/components/screen';
 import { CardsSkeleton } from '@/components/skeleton';
 import { StateMessage } from '@/components/state-message';
 import { Tag, type TagProps } from '@/components/tag';
-import {
-  formatEntryName,
-  useNamedEntries,
-  type EntriesById,
-} from '@/features/tournaments/named-entry-queries';
+import { useNamedEntries, type EntriesById } from '@/features/tournaments/named-entry-queries';
 import { CategoryTab, type CategoryProps } from './category-tab';
 import { usePodium } from './draw-queries';
 import { PodiumSteps } from './podium-steps';
 
+/** One row for each player, so that both partners of a pair are shown and can be opened. */
 function renderPlacings(entries: NamedEntry[], tag: TagProps): ReactElement[] {
-  return entries.map((entry) => (
-    <ListRow
-      key={entry.id}
-      title={formatEntryName(entry)}
-      subtitle={[...new Set(entry.players.flatMap((player) => player.city ?? []))].join(' · ')}
-      leading={entry.players[0] && <Avatar player={entry.players[0]} />}
-      trailing={<Tag {...tag} />}
-    />
-  ));
+  return entries.flatMap(({ id, players }) =>
+    players.map((player, index) => {
+      const partner = players[1 - index];
+      const subtitle = [partner && `With ${partner.name}`, player.city].filter(Boolean).join(' · ');
+      return (
+        <ListRow
+          key={`${id}:${index}`}
+          title={player.isViewer ? 'You' : player.name}
+          subtitle={subtitle}
+          label={[tag.text, player.name, subtitle].filter(Boolean).join(', ')}
+          leading={<Avatar player={player} />}
+          trailing={<Tag {...tag} />}
+          onPress={player.id === null ? undefined : () => router.push(`/players/${player.id}`)}
+        />
+      );
+    }),
+  );
 }
 
 function Placings({
   podium,
   entries,
+  isCancelled,
 }: {
   podium: CategoryPodium;
+  isCancelled: boolean;
   entries: EntriesById;
 }): ReactElement {
   const findEntries = (entryIds: (string | null)[]): NamedEntry[] =>
@@ -47,8 +55,12 @@ function Placings({
     return (
       <StateMessage
         icon="podium"
-        title="No places decided yet"
-        message="The podium fills in as the semifinals and the final finish."
+        title={isCancelled ? 'No places were decided' : 'No places decided yet'}
+        message={
+          isCancelled
+            ? 'The tournament was cancelled before any place was decided.'
+            : 'The podium fills in as the semifinals and the final finish.'
+        }
       />
     );
   }
@@ -67,7 +79,7 @@ function Placings({
   );
 }
 
-function CategoryPodiumView({ scope }: CategoryProps): ReactElement {
+function CategoryPodiumView({ tournament, scope }: CategoryProps): ReactElement {
   const query = combineQueries({
     podium: usePodium(scope),
     entries: useNamedEntries(scope.tournamentId),
@@ -75,7 +87,7 @@ function CategoryPodiumView({ scope }: CategoryProps): ReactElement {
   return (
     <ScrollBody onRefresh={query.refetch}>
       <QueryState query={query} skeleton={<CardsSkeleton count={1} heroHeight={230} />}>
-        {(data) => <Placings {...data} />}
+        {(data) => <Placings {...data} isCancelled={tournament.status === 'cancelled'} />}
       </QueryState>
     </ScrollBody>
   );

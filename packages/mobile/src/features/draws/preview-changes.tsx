@@ -36,7 +36,7 @@ function listGroups({ preview, view, isNewDraw }: PreviewChangesProps): ChangeGr
   const formatMatch = (match: PreviewMatch): string =>
     match.entryA || match.entryB
       ? `${getName(match.entryA)} vs ${getName(match.entryB)} · ${formatMatchName(match)}`
-      : formatMatchName(match);
+      : `Players to be decided · ${formatMatchName(match)}`;
   const formatWalkover = (match: PreviewMatch): string =>
     `${match.winner ? `${getName(match.winner)} wins` : 'Both sides lose'} · ${formatMatchName(match)}`;
   const formatMatchCount = ({ length }: PreviewMatch[]): string =>

@@ -28,7 +28,7 @@ export function selectCategory({ tournamentId, categoryId }: CategoryScope): voi
   useSelectedCategoryIds.setState({ [tournamentId]: categoryId });
 }
 
-export function openCategoryDraw(scope: CategoryScope): void {
+export function openCategoryTab(scope: CategoryScope, tab: 'draw' | 'podium'): void {
   selectCategory(scope);
-  router.push(`/tournaments/${scope.tournamentId}?tab=draw`);
+  router.push(`/tournaments/${scope.tournamentId}?tab=${tab}`);
 }

@@ -68,15 +68,20 @@ function formatFootnote({ rows, unresolvedMatchCount }: PoolTable): string {
 function TableRow({
   row,
   rank,
+  isQualifying,
   draw,
   entries,
-}: Omit<StandingsCardProps, 'table'> & { row: StandingsRow; rank: number }): ReactElement {
+}: Omit<StandingsCardProps, 'table'> & {
+  row: StandingsRow;
+  rank: number;
+  isQualifying: boolean;
+}): ReactElement {
   const styles = useStyles();
   const entry = entries.get(row.entryId);
-  const isQualifying = rank <= QUALIFIERS_PER_POOL;
   const label = [
     `${rank}. ${formatEntryName(entry)}`,
     getAbsenceTag(entry, draw)?.text,
+    isQualifying && 'in a qualifying place',
     `won ${row.wins}, lost ${row.losses}, games ${formatSigned(row.gameDifference)}, points ${formatSigned(row.pointDifference)}`,
   ];
   return (
@@ -104,7 +109,9 @@ function TableRow({
 
 export function StandingsCard({ table, ...props }: StandingsCardProps): ReactElement {
   const styles = useStyles();
-  const { unresolvedMatchCount } = table;
+  const { rows, unresolvedMatchCount } = table;
+  // Until the pool's first result, the order is only the lot's.
+  const isRanked = unresolvedMatchCount === 0 || rows.some((row) => row.wins + row.losses > 0);
   return (
     <Card isFlush>
       <Row gap="none" style={styles.heading}>
@@ -132,10 +139,15 @@ export function StandingsCard({ table, ...props }: StandingsCardProps): ReactEle
           </Text>
         ))}
       </Row>
-      {table.rows.map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={row.entryId}>
           {index > 0 && <Divider />}
-          <TableRow row={row} rank={index + 1} {...props} />
+          <TableRow
+            row={row}
+            rank={index + 1}
+            isQualifying={isRanked && index < QUALIFIERS_PER_POOL}
+            {...props}
+          />
         </Fragment>
       ))}
       <Text variant="caption" color="neutral" style={styles.footnote}>

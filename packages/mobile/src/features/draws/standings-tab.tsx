@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { combineQueries } from '@/api/query-view';
 import type { Tournament } from '@/api/schema';
@@ -27,7 +28,11 @@ function CategoryStandingsView({ scope }: CategoryProps): ReactNode {
             <StateMessage
               icon="bracket"
               title="Knockout only"
-              message="This category has no pools. Follow its results in the Draw tab."
+              message="This category has no pools. Its results are in the bracket."
+              action={{
+                title: 'See the bracket',
+                onPress: () => router.setParams({ tab: 'draw' }),
+              }}
             />
           }
         />

@@ -72,6 +72,7 @@ function EntryRow({
   const styles = useStyles();
   const { headerHeight, rowHeight } = props.layout;
   const { entry } = row;
+  const status = getRowTag(row, props.draw);
   const centreY = props.frame.top + headerHeight + (rowIndex + 0.5) * rowHeight;
   return (
     <Row
@@ -86,10 +87,18 @@ function EntryRow({
       <DragHandle row={row} centreY={centreY} controls={props.controls} />
       {entry ? (
         <>
-          <Text variant="caption" color="textSecondary" isTabular style={styles.number}>
-            #{entry.number}
-          </Text>
-          <NameAndStatus name={entry.name} status={getRowTag(row, props.draw)} />
+          <Row
+            gap="xs"
+            isFlexible
+            accessible
+            role="group"
+            aria-label={`${entry.name}, entry ${entry.number}, ${props.frame.section.title}, ${status.text}`}
+          >
+            <Text variant="caption" color="textSecondary" isTabular style={styles.number}>
+              #{entry.number}
+            </Text>
+            <NameAndStatus name={entry.name} status={status} />
+          </Row>
           <IconButton
             icon="moreVertical"
             label={`Options for ${entry.name}`}

@@ -66,7 +66,7 @@ function buildPoolSections(view: DrawView, playedEntryIds: Set<string>): BoardSe
       key: id,
       kind: 'pool',
       title: name,
-      caption: isClosed ? 'Closed' : progress,
+      caption: isClosed ? 'Closed to new entries' : progress,
       poolIndex,
       isClosed,
       rows,

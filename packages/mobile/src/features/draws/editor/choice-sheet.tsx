@@ -15,6 +15,7 @@ export interface Choice {
   title: string;
   subtitle?: string;
   label?: string;
+  isChecked?: boolean;
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -25,6 +26,7 @@ interface ChoiceSheetProps {
   choices: Choice[];
   emptyText: string;
   footer?: ReactNode;
+  hasUnsavedInput?: boolean;
   onClose: () => void;
 }
 

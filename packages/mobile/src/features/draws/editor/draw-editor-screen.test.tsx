@@ -6,7 +6,12 @@ import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildPage, buildPlayer } from '@/tests/builders';
-import { buildDraw, buildNamedEntries, mockDrawApi } from '@/tests/draw-builders';
+import {
+  buildDraw,
+  buildNamedEntries,
+  buildUngeneratedDraw,
+  mockDrawApi,
+} from '@/tests/draw-builders';
 import { failWithNetworkError, mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import { HistoryScreen } from '../history-screen';
@@ -21,8 +26,9 @@ const SAVE_ROUTE = 'PUT /categories/category-1/draw';
 async function openEditor(draw: Draw, entryCount = draw.entries.length) {
   signIn();
   mockDrawApi(draw, buildNamedEntries(entryCount), { viewerRole: 'organiser' });
-  renderScreen(<DrawEditorScreen categoryId="category-1" />);
+  const app = renderScreen(<DrawEditorScreen categoryId="category-1" />);
   await screen.findByLabelText('History');
+  return app;
 }
 
 async function pressInTurn(...labels: (string | RegExp)[]) {
@@ -57,16 +63,27 @@ describe('DrawEditorScreen', () => {
     expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
   });
 
-  it('generates the draw with the chosen seeds', async () => {
-    await openEditor({ ...buildDraw(6), pools: [], slots: [], matches: [] });
-    await pressInTurn(
-      'Set seeds',
-      'Jai, not seeded',
-      'Rohit, not seeded',
-      'Preview draw',
-      'Save draw',
-    );
-    await expectSavedEdit({ type: 'generate', seededEntryIds: ['entry-4', 'entry-2'] });
+  it('lists the entries before the draw is made', async () => {
+    await openEditor(buildUngeneratedDraw(6));
+    expect(await screen.findByText('Anil')).toBeOnTheScreen();
+  });
+
+  it('leads to a desk entry while there are too few entries', async () => {
+    const app = await openEditor(buildUngeneratedDraw(2), 1);
+    await pressInTurn('Add a desk entry');
+    expect(app.getPathname()).toBe('/tournaments/tournament-1/desk-entry');
+  });
+
+  it('keeps the chosen seeds after going back from their preview', async () => {
+    await openEditor(buildUngeneratedDraw(6));
+    await pressInTurn('Set seeds', 'Jai, not seeded', 'Preview draw', 'Go back');
+    expect(await screen.findByRole('button', { name: 'Jai, seed 1' })).toBeOnTheScreen();
+  });
+
+  it('asks before dropping the chosen seeds', async () => {
+    await openEditor(buildUngeneratedDraw(6));
+    await pressInTurn('Set seeds', 'Jai, not seeded', 'Close');
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
   it('previews a move from the menu without saving it', async () => {
@@ -96,14 +113,6 @@ describe('DrawEditorScreen', () => {
     await expectSavedEdit({ type: 'swapSlots', firstSlotIndex: 1, secondSlotIndex: 3 });
   });
 
-  it('adds a pool with a late entry', async () => {
-    const { entries } = buildDraw(7);
-    await openEditor({ ...buildDraw(6), entries });
-    await pressInTurn('Add a pool');
-    await pressInTurn(/^Omkar$/, 'Continue with 1 entry', 'Add pool');
-    await expectSavedEdit({ type: 'addPool', entryIds: ['entry-7'] });
-  });
-
   it('previews the walkovers of a no-show', async () => {
     await openEditor(buildDraw(6));
     await pressInTurn('Options for Anil', 'Mark as no-show');
@@ -126,10 +135,10 @@ describe('DrawEditorScreen', () => {
     expect(screen.getByText('Withdraw Anil')).toBeOnTheScreen();
   });
 
-  it('locks the draw', async () => {
-    await openEditor(buildDraw(6));
-    await pressInTurn('Lock draw');
-    await expectSavedEdit({ type: 'lock' });
+  it('says why a late entry cannot be added to a locked draw', async () => {
+    await openEditor({ ...buildDraw(6), isLocked: true }, 7);
+    await pressInTurn('Options for Omkar');
+    expect(screen.getByText('Entry #7 · Unlock the draw to add it')).toBeOnTheScreen();
   });
 
   it('offers a no-show but no move in a locked draw', async () => {

@@ -6,7 +6,7 @@ import { RowsSkeleton } from '@/components/skeleton';
 import { StateMessage } from '@/components/state-message';
 import type { CategoryProps } from '../category-tab';
 import { getDeskHref, OrganiserCategoryGate } from '../organiser-category-gate';
-import { openCategoryDraw } from '../selected-category';
+import { openCategoryTab } from '../selected-category';
 import { useDrawView } from '../use-draw-view';
 import { DrawEditor, EDITOR_TITLE } from './draw-editor';
 
@@ -24,7 +24,7 @@ function CategoryEditor(props: CategoryProps): ReactElement {
             tone="neutral"
             title={`This tournament is ${tournament.status}`}
             message="Its draws can no longer be changed."
-            action={{ title: 'View the draw', onPress: () => openCategoryDraw(scope) }}
+            action={{ title: 'View the draw', onPress: () => openCategoryTab(scope, 'draw') }}
           />
         )}
       </QueryState>

@@ -7,65 +7,24 @@ import {
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import type { CategoryProps } from '../category-tab';
 import { getRoster } from '../draw-roster';
 import type { PreviewedEdit } from '../edit-labels';
-import { FirstRoundSummary } from '../first-round-summary';
 import { IncompletePairsNotice } from '../incomplete-pairs-notice';
 import { getDeskHref } from '../organiser-category-gate';
-import { openCategoryDraw } from '../selected-category';
 import type { DrawView } from '../use-draw-view';
 import { Board } from './board';
 import { buildBoardSections } from './board-model';
 import { DrawSetup } from './draw-setup';
+import { EditorFooter } from './editor-footer';
+import { EditorHeader } from './editor-header';
 import { EditorSheetView, type EditorSheet } from './editor-sheets';
 import { LockButton } from './lock-button';
 
 export const EDITOR_TITLE = 'Draw editor';
-
-function KnockoutCard({ view: { draw, entries } }: { view: DrawView }): ReactElement {
-  return (
-    <Card>
-      <Text variant="overline" color="textSecondary" role="heading">
-        Knockout
-      </Text>
-      <FirstRoundSummary slots={draw.slots} entries={entries} />
-      <Button
-        isCompact
-        variant="tonal"
-        icon="bracket"
-        title="View the draw"
-        onPress={() => openCategoryDraw(draw)}
-      />
-    </Card>
-  );
-}
-
-function EditorHint({
-  isLocked,
-  hasPools,
-}: {
-  isLocked: boolean;
-  hasPools: boolean;
-}): ReactElement {
-  if (isLocked)
-    return (
-      <Notice icon="lock" text="Locked: entries cannot be moved. No-shows and scoring continue." />
-    );
-  return (
-    <Text variant="caption" color="textSecondary">
-      {hasPools
-        ? 'Drag an entry to another pool, or use its menu.'
-        : 'Drag an entry onto another to swap them, or use its menu.'}
-    </Text>
-  );
-}
 
 export function DrawEditor({
   category,
@@ -136,11 +95,11 @@ export function DrawEditor({
           draw={draw}
           header={
             <>
-              <EditorHint isLocked={draw.isLocked} hasPools={draw.pools.length > 0} />
+              <EditorHeader draw={draw} />
               <IncompletePairsNotice pairs={roster.incompletePairs} />
             </>
           }
-          footer={draw.pools.length > 0 && <KnockoutCard view={view} />}
+          footer={<EditorFooter view={view} />}
           onDrop={previewEdit}
           onOpenMenu={(row) => setSheet({ kind: 'entryMenu', row })}
           onAddPool={() => setSheet({ kind: 'newPool' })}
@@ -149,7 +108,7 @@ export function DrawEditor({
       ) : (
         <DrawSetup
           category={category}
-          entryCount={presentEntries.length}
+          entries={presentEntries}
           incompletePairs={roster.incompletePairs}
         />
       )}

@@ -8,10 +8,16 @@ import type { BoardRow, BoardSection } from './board-model';
 import { DestinationSheet, EntryMenu } from './entry-menu';
 import { NewPoolSheet, SeedsSheet } from './entry-selection-sheets';
 
+interface SelectionSheet {
+  kind: 'seeds' | 'newPool';
+  draftIds?: string[];
+}
+
 export type EditorSheet =
-  | { kind: 'preview'; edit: PreviewedEdit }
+  | { kind: 'preview'; edit: PreviewedEdit; previousSheet?: SelectionSheet }
   | { kind: 'entryMenu' | 'destination'; row: BoardRow }
-  | { kind: 'redraw' | 'seeds' | 'newPool' };
+  | { kind: 'redraw' }
+  | SelectionSheet;
 
 interface EditorSheetViewProps {
   sheet: EditorSheet;
@@ -34,8 +40,11 @@ export function EditorSheetView({
   const onClose = (): void => onChange(null);
   const onEdit = (edit: PreviewedEdit): void => onChange({ kind: 'preview', edit });
   switch (sheet.kind) {
-    case 'preview':
-      return <DrawEditSheet {...scope} edit={sheet.edit} onClose={onClose} />;
+    case 'preview': {
+      const { edit, previousSheet } = sheet;
+      const onBack = previousSheet && (() => onChange(previousSheet));
+      return <DrawEditSheet {...scope} edit={edit} onClose={onClose} onBack={onBack} />;
+    }
     case 'entryMenu':
       return (
         sheet.row.entry && (
@@ -62,9 +71,35 @@ export function EditorSheetView({
         )
       );
     case 'seeds':
-      return <SeedsSheet entries={seedableEntries} onEdit={onEdit} onClose={onClose} />;
+      return (
+        <SeedsSheet
+          entries={seedableEntries}
+          draftIds={sheet.draftIds}
+          onContinue={(seededEntryIds) =>
+            onChange({
+              kind: 'preview',
+              edit: { type: 'generate', seededEntryIds },
+              previousSheet: { kind: 'seeds', draftIds: seededEntryIds },
+            })
+          }
+          onClose={onClose}
+        />
+      );
     case 'newPool':
-      return <NewPoolSheet sections={sections} onEdit={onEdit} onClose={onClose} />;
+      return (
+        <NewPoolSheet
+          sections={sections}
+          draftIds={sheet.draftIds}
+          onContinue={(entryIds) =>
+            onChange({
+              kind: 'preview',
+              edit: { type: 'addPool', entryIds },
+              previousSheet: { kind: 'newPool', draftIds: entryIds },
+            })
+          }
+          onClose={onClose}
+        />
+      );
     case 'redraw':
       return (
         <MenuSheet

@@ -1,18 +1,29 @@
 import type { ReactElement } from 'react';
 import type { CategoryDraw, NamedEntry } from '@/api/schema';
 import { MenuSheet } from '@/components/menu-sheet';
+import type { PreviewedEdit } from '../edit-labels';
 import type { BoardRow, BoardSection } from './board-model';
 import { ChoiceSheet, type Choice } from './choice-sheet';
-import type { EditSheetProps } from './entry-selection-sheets';
 
-interface RowSheetProps extends EditSheetProps {
+interface RowSheetProps {
   row: BoardRow;
   entry: NamedEntry;
+  onEdit: (edit: PreviewedEdit) => void;
+  onClose: () => void;
 }
 
 function getMoveTitle({ slotIndex, isDrawn }: BoardRow): string {
   if (slotIndex !== null) return 'Swap places';
   return isDrawn ? 'Move to another pool' : 'Add to a pool';
+}
+
+/** The entry's number and seed, and why it cannot move if it cannot. */
+function formatMenuSubtitle(row: BoardRow, entry: NamedEntry, draw: CategoryDraw): string {
+  const details = [`Entry #${entry.number}`];
+  if (entry.seed !== null) details.push(`Seed ${entry.seed}`);
+  if (row.hasPlayed) details.push('Has played, so it cannot be moved');
+  else if (draw.isLocked) details.push(`Unlock the draw to ${row.isDrawn ? 'move' : 'add'} it`);
+  return details.join(' · ');
 }
 
 export function EntryMenu({
@@ -29,7 +40,7 @@ export function EntryMenu({
   return (
     <MenuSheet
       title={entry.name}
-      subtitle={`Entry #${entry.number}`}
+      subtitle={formatMenuSubtitle(row, entry, draw)}
       onClose={onClose}
       items={[
         row.isMovable && { title: getMoveTitle(row), icon: 'swap', onPress: onMove },

@@ -5,12 +5,13 @@ import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Tag } from '@/components/tag';
 import { showErrorToast } from '@/platform/toast';
-import type { PreviewedEdit } from '../edit-labels';
 import type { BoardSection } from './board-model';
 import { ChoiceSheet } from './choice-sheet';
 
-export interface EditSheetProps {
-  onEdit: (edit: PreviewedEdit) => void;
+interface SelectionSheetProps {
+  /** The selection to continue with, after going back from its preview. */
+  draftIds: string[] | undefined;
+  onContinue: (entryIds: string[]) => void;
   onClose: () => void;
 }
 
@@ -30,17 +31,16 @@ function useSelection(
 
 export function SeedsSheet({
   entries,
-  onEdit,
+  draftIds,
+  onContinue,
   onClose,
-}: EditSheetProps & { entries: NamedEntry[] }): ReactElement {
+}: SelectionSheetProps & { entries: NamedEntry[] }): ReactElement {
   // The saved seeds come first. The order then stays fixed, so that rows do not move under a finger.
   const sortedEntries = [...entries].sort(
     (first, second) => (first.seed ?? MAX_SEEDS + 1) - (second.seed ?? MAX_SEEDS + 1),
   );
-  const [seededEntryIds, toggleEntry] = useSelection(
-    sortedEntries.filter(({ seed }) => seed !== null).map(({ id }) => id),
-    MAX_SEEDS,
-  );
+  const savedIds = sortedEntries.filter(({ seed }) => seed !== null).map(({ id }) => id);
+  const [seededEntryIds, toggleEntry] = useSelection(draftIds ?? savedIds, MAX_SEEDS);
   return (
     <ChoiceSheet
       title="Set seeds"
@@ -62,9 +62,8 @@ export function SeedsSheet({
           onPress: () => toggleEntry(id),
         };
       })}
-      footer={
-        <Button title="Preview draw" onPress={() => onEdit({ type: 'generate', seededEntryIds })} />
-      }
+      footer={<Button title="Preview draw" onPress={() => onContinue(seededEntryIds)} />}
+      hasUnsavedInput={seededEntryIds.join() !== savedIds.join()}
       onClose={onClose}
     />
   );
@@ -72,10 +71,11 @@ export function SeedsSheet({
 
 export function NewPoolSheet({
   sections,
-  onEdit,
+  draftIds = [],
+  onContinue,
   onClose,
-}: EditSheetProps & { sections: BoardSection[] }): ReactElement {
-  const [entryIds, toggleEntry] = useSelection([], MAX_POOL_ENTRIES);
+}: SelectionSheetProps & { sections: BoardSection[] }): ReactElement {
+  const [entryIds, toggleEntry] = useSelection(draftIds, MAX_POOL_ENTRIES);
   const choices = sections.flatMap((section) =>
     section.rows.flatMap(({ entry, isMovable }) => {
       if (!entry || !isMovable) return [];
@@ -84,7 +84,7 @@ export function NewPoolSheet({
         key: entry.id,
         title: entry.name,
         subtitle: section.title,
-        label: isSelected ? `${entry.name}, selected` : entry.name,
+        isChecked: isSelected,
         trailing: (
           <Icon
             name={isSelected ? 'checkboxChecked' : 'checkbox'}
@@ -105,7 +105,8 @@ export function NewPoolSheet({
       subtitle="Choose late entries, or entries that have not played yet."
       emptyText="Every entry has played. Add a late entry at the desk first."
       choices={choices}
-      footer={<Button title={buttonTitle} onPress={() => onEdit({ type: 'addPool', entryIds })} />}
+      footer={<Button title={buttonTitle} onPress={() => onContinue(entryIds)} />}
+      hasUnsavedInput={entryIds.length > 0}
       onClose={onClose}
     />
   );

@@ -70,7 +70,7 @@ export function useBoardDrag(
     return findDropTarget(layout, row, startY + translationY + offset - boardTop);
   }
 
-  const followFinger = useEffectEvent((currentDrag: Drag): void => {
+  const updateDrag = useEffectEvent((currentDrag: Drag): void => {
     const translationY = translation.get().y;
     const { offset, viewportHeight, contentHeight } = metrics.current;
     const step = getAutoScrollStep(currentDrag.startY + translationY, viewportHeight);
@@ -86,7 +86,7 @@ export function useBoardDrag(
   useEffect(() => {
     if (!drag) return;
     let frameId = requestAnimationFrame(function runFrame() {
-      followFinger(drag);
+      updateDrag(drag);
       frameId = requestAnimationFrame(runFrame);
     });
     return () => cancelAnimationFrame(frameId);
