@@ -1,40 +1,37 @@
 import type { ReactElement } from 'react';
+import type { TournamentCourt } from '@/api/schema';
 import { MenuSheet } from '@/components/menu-sheet';
 import type { DeskMenuProps } from './desk-menus';
 import { useChangeCourt } from './schedule-queries';
 import { ScorerMenu } from './scorer-menu';
 
-export function CourtMenu({
-  day: { tournament },
-  menu,
-  onChange,
-}: DeskMenuProps): ReactElement | null {
-  const { mutate: changeCourt } = useChangeCourt(tournament.id, menu.id);
-  const court = tournament.courts.find(({ id }) => id === menu.id);
-  const close = (): void => onChange(null);
-  if (!court) return null;
+type CourtMenuProps = DeskMenuProps<TournamentCourt>;
 
-  if (menu.type === 'courtScorer') {
-    return (
-      <ScorerMenu
-        tournamentId={tournament.id}
-        subtitle={`They score every match on ${court.name}.`}
-        staffId={court.staffId}
-        noScorerTitle="No scorer"
-        onSelect={(staffId) => changeCourt({ staffId })}
-        onClose={close}
-      />
-    );
-  }
+export function CourtScorerMenu({ day, subject: court, onClose }: CourtMenuProps): ReactElement {
+  const { mutate: changeCourt } = useChangeCourt(day.tournament.id, court.id);
+  return (
+    <ScorerMenu
+      tournamentId={day.tournament.id}
+      subtitle={`They score every match on ${court.name}.`}
+      staffId={court.staffId}
+      noScorerTitle="No scorer"
+      onSelect={(staffId) => changeCourt({ staffId })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CourtMenu({ day, subject: court, onOpen, onClose }: CourtMenuProps): ReactElement {
+  const { mutate: changeCourt } = useChangeCourt(day.tournament.id, court.id);
   return (
     <MenuSheet
       title={court.name}
-      onClose={close}
+      onClose={onClose}
       items={[
         {
           title: 'Choose a scorer',
           icon: 'whistle',
-          onPress: () => onChange({ ...menu, type: 'courtScorer' }),
+          onPress: () => onOpen({ type: 'courtScorer', id: court.id }),
         },
         court.isClosed
           ? {

@@ -1,19 +1,20 @@
-import { formatTime } from '@shuttle-adda/domain';
+import { formatTime, isMatchCalled } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { QueuedMatch } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Tag, type TagProps } from '@/components/tag';
+import { Text } from '@/components/text';
 import type { CourtSlot } from '@/features/live/court-slots';
 import { CourtSummary } from '@/features/live/court-summary';
 import { spacing } from '@/theme';
+import { getBlockerTag } from './blockers';
 import type { DeskMenu } from './desk-menus';
-import { formatPairing } from './match-labels';
-import { useScoredMatch, type TournamentDay } from './tournament-day';
+import { formatPairing, formatStage } from './match-labels';
+import { useScoredMatch, type Fixture, type TournamentDay } from './tournament-day';
 import { useCallAction } from './use-call-action';
 
 interface DeskCourtCardProps {
@@ -23,12 +24,22 @@ interface DeskCourtCardProps {
   onOpenMenu: (menu: DeskMenu) => void;
 }
 
-export function getBlockerTag(queued: QueuedMatch | undefined): TagProps | null {
-  if (queued?.isHeld) return { text: 'On hold', tone: 'danger', icon: 'pause' };
-  if (queued?.restEndsAt)
-    return { text: `Resting until ${formatTime(new Date(queued.restEndsAt))}`, tone: 'blue' };
-  if (queued?.blocker === 'playing') return { text: 'A player is on court' };
-  return queued?.blocker === 'notCheckedIn' ? { text: 'Not checked in', tone: 'warning' } : null;
+/** The match for a free court, with everything that the organiser announces. */
+function ProposedMatch({ day, match }: { day: TournamentDay; match: Fixture }): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="bodyStrong">{formatPairing(match, day.entries)}</Text>
+      <Text variant="caption" color="textSecondary">
+        Up next · {formatStage(match, day.tournament.categories)}
+      </Text>
+    </Column>
+  );
+}
+
+function getCallTimeTag(match: Fixture): TagProps | null {
+  return isMatchCalled(match) && match.calledAt
+    ? { text: `Called at ${formatTime(new Date(match.calledAt))}`, icon: 'clock' }
+    : null;
 }
 
 export function DeskCourtCard({
@@ -42,14 +53,14 @@ export function DeskCourtCard({
   const match = useScoredMatch(tournament.id, slot.matchId);
   const { callMatch, isCalling } = useCallAction(tournament.id);
   const queued = schedule.queue.find(({ matchId }) => matchId === nextMatch?.id);
-  const blockerTag = match ? null : getBlockerTag(queued);
+  const statusTag = match ? getCallTimeTag(match) : getBlockerTag(queued);
 
   return (
     <Card style={styles.card}>
       <CourtSummary
         court={court}
         match={match}
-        nextMatch={nextMatch}
+        nextMatch={match && nextMatch}
         categories={tournament.categories}
         entries={entries}
         idleText={nextMatch || court?.isClosed ? undefined : 'No match is ready'}
@@ -65,9 +76,10 @@ export function DeskCourtCard({
           )
         }
       />
-      {(scorerName !== undefined || blockerTag !== null) && (
+      {!match && nextMatch && <ProposedMatch day={day} match={nextMatch} />}
+      {(scorerName !== undefined || statusTag !== null) && (
         <Row isWrapping>
-          {blockerTag && <Tag {...blockerTag} />}
+          {statusTag && <Tag {...statusTag} />}
           {scorerName !== undefined && <Tag icon="whistle" text={scorerName} />}
         </Row>
       )}

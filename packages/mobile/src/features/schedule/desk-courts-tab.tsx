@@ -1,4 +1,4 @@
-import { hasTournamentEnded } from '@shuttle-adda/domain';
+import { hasTournamentEnded, isMatchResolved } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
@@ -8,26 +8,18 @@ import { ScrollBody } from '@/components/screen';
 import { Section } from '@/components/section';
 import { StateMessage } from '@/components/state-message';
 import { formatStaffName, useStaff } from '@/features/desk/staff-queries';
+import { FinishCard } from '@/features/draws/finish-card';
 import { CardGrid } from '@/features/live/card-grid';
-import { listCourtSlots, type CourtSlot } from '@/features/live/court-slots';
-import { CourtMenu } from './court-menu';
+import { CheckInNotice } from './check-in-notice';
 import { DayState } from './day-state';
 import { DeskCourtCard } from './desk-court-card';
+import { hasIdleCourt, listDeskSlots } from './desk-courts';
+import { DeskMenuView } from './desk-menu-view';
 import type { DeskMenu } from './desk-menus';
-import { MatchMenu } from './match-menu';
 import { QueueRow } from './queue-row';
 import { QueueSettings } from './queue-settings';
 import { useResetQueueOrder } from './schedule-queries';
 import { listWaitingMatches, type TournamentDay } from './tournament-day';
-
-/** A court that awaits a call goes on top, where the organiser needs no scrolling. */
-function listSlotsToCallFirst(day: TournamentDay): CourtSlot[] {
-  const awaitsCall = ({ matchId, nextMatch }: CourtSlot): boolean =>
-    !matchId && nextMatch !== undefined;
-  return listCourtSlots(day).sort(
-    (first, second) => Number(awaitsCall(second)) - Number(awaitsCall(first)),
-  );
-}
 
 function CourtsAndQueue({
   day,
@@ -45,7 +37,6 @@ function CourtsAndQueue({
     return member && formatStaffName(member);
   };
   const hasOwnOrder = schedule.queue.some((item) => item.isPinned);
-  const Menu = menu?.type.startsWith('court') ? CourtMenu : MatchMenu;
 
   return (
     <>
@@ -65,8 +56,9 @@ function CourtsAndQueue({
         header={
           <>
             <QueueSettings schedule={schedule} />
+            {hasIdleCourt(day) && <CheckInNotice day={day} />}
             <CardGrid>
-              {listSlotsToCallFirst(day).map((slot) => (
+              {listDeskSlots(day).map((slot) => (
                 <DeskCourtCard
                   key={slot.id}
                   day={day}
@@ -96,7 +88,7 @@ function CourtsAndQueue({
           <StateMessage
             icon="checkCircleOutline"
             title="No match is waiting"
-            message="Once the last result is in, finish the tournament from the desk’s menu."
+            message="You can finish the tournament here once the last result is in."
           />
         }
         footer={
@@ -108,7 +100,7 @@ function CourtsAndQueue({
           />
         }
       />
-      {menu && <Menu day={day} menu={menu} onChange={setMenu} />}
+      {menu && <DeskMenuView day={day} menu={menu} onChange={setMenu} />}
     </>
   );
 }
@@ -141,7 +133,15 @@ export function DeskCourtsTab({ tournament }: { tournament: Tournament }): React
         />
       }
     >
-      {(day, refetch) => <CourtsAndQueue day={day} onRefresh={refetch} />}
+      {(day, refetch) =>
+        day.fixtures.length > 0 && day.fixtures.every(isMatchResolved) ? (
+          <ScrollBody onRefresh={refetch}>
+            <FinishCard tournament={tournament} />
+          </ScrollBody>
+        ) : (
+          <CourtsAndQueue day={day} onRefresh={refetch} />
+        )
+      }
     </DayState>
   );
 }

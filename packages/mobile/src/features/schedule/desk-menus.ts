@@ -1,13 +1,14 @@
 import type { TournamentDay } from './tournament-day';
 
-/** The open sheet of the Courts tab, with the id of its court or match. */
+/** The open sheet of the Courts tab, with the id of its court, match or entry. */
 export interface DeskMenu {
-  type: 'court' | 'courtScorer' | 'match' | 'matchCourt' | 'matchScorer';
+  type: 'court' | 'courtScorer' | 'match' | 'matchCourt' | 'matchScorer' | 'noShow';
   id: string;
 }
 
-export interface DeskMenuProps {
+export interface DeskMenuProps<Subject> {
   day: TournamentDay;
-  menu: DeskMenu;
-  onChange: (menu: DeskMenu | null) => void;
+  subject: Subject;
+  onOpen: (menu: DeskMenu) => void;
+  onClose: () => void;
 }

@@ -20,6 +20,7 @@ export function formatSideName(entryId: string | null, entries: EntriesById): st
 
 /** `Priya M vs Sneha I` */
 export function formatPairing({ entryA, entryB }: Fixture, entries: EntriesById): string {
+  if (entryA === null && entryB === null) return 'Players to be decided';
   return `${formatSideName(entryA, entries)} vs ${formatSideName(entryB, entries)}`;
 }
 

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { createStyles, spacing } from '@/theme';
-import { getBlockerTag } from './desk-court-card';
+import { getBlockerTag } from './blockers';
 import { findCourtName, formatCourtAndTime, formatPairing, formatStage } from './match-labels';
 import type { TournamentDay, WaitingMatch } from './tournament-day';
 

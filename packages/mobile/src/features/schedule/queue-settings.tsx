@@ -29,13 +29,17 @@ function TimingsSheet({
   schedule: Schedule;
   onClose: () => void;
 }): ReactElement {
-  const [minRestMinutes, setMinRestMinutes] = useState(schedule.settings.minRestMinutes);
-  const [dailyStartTime, setDailyStartTime] = useState(schedule.settings.dailyStartTime);
+  const { settings } = schedule;
+  const [minRestMinutes, setMinRestMinutes] = useState(settings.minRestMinutes);
+  const [dailyStartTime, setDailyStartTime] = useState(settings.dailyStartTime);
   const { mutate, isPending } = useChangeScheduleSettings(schedule.tournamentId);
   return (
     <Sheet
       title="Start time and rest"
       onClose={onClose}
+      hasUnsavedInput={
+        minRestMinutes !== settings.minRestMinutes || dailyStartTime !== settings.dailyStartTime
+      }
       footer={
         <Button
           title="Save"

@@ -14,6 +14,7 @@ import type {
   ScheduleSettingsChange,
 } from '@/api/schema';
 import { getTournamentKey, useLiveEvents } from '@/features/live-updates/live-subscriptions';
+import { showToast } from '@/platform/toast';
 
 type Mutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 
@@ -52,14 +53,21 @@ export function useSchedule(id: string): UseQueryResult<Schedule> {
   });
 }
 
+interface DeskMutationOptions<Variables> {
+  showsOwnError?: boolean;
+  /** Runs even if the menu that started the mutation has closed. */
+  onSuccess?: (variables: Variables) => void;
+}
+
 /** Refetches afterwards, so that the desk is current even while its socket is down. */
 function useDeskMutation<Variables>(
   tournamentId: string,
   mutationFn: (variables: Variables) => Promise<unknown>,
-  showsOwnError = false,
+  { showsOwnError, onSuccess }: DeskMutationOptions<Variables> = {},
 ): Mutation<Variables> {
   return useMutation({
     mutationFn,
+    onSuccess: (_result, variables) => onSuccess?.(variables),
     meta: { invalidates: [getTournamentKey(tournamentId)], showsOwnError },
   });
 }
@@ -72,20 +80,28 @@ export function useCallMatch(tournamentId: string): Mutation<MatchCall> {
         body: { courtId, overridesRest },
       }),
     );
-  return useDeskMutation(tournamentId, sendCall, true);
+  return useDeskMutation(tournamentId, sendCall, { showsOwnError: true });
 }
 
 export function useHoldMatch(tournamentId: string, id: string): Mutation<boolean> {
-  return useDeskMutation(tournamentId, (isHeld) =>
-    getResponseBody(api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } })),
+  return useDeskMutation(
+    tournamentId,
+    (isHeld) =>
+      getResponseBody(
+        api.PUT('/matches/{id}/hold', { params: { path: { id } }, body: { isHeld } }),
+      ),
+    { onSuccess: (isHeld) => showToast(isHeld ? 'Match on hold' : 'Match released') },
   );
 }
 
 export function useMoveMatch(tournamentId: string, id: string): Mutation<number> {
-  return useDeskMutation(tournamentId, (index) =>
-    getResponseBody(
-      api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } }),
-    ),
+  return useDeskMutation(
+    tournamentId,
+    (index) =>
+      getResponseBody(
+        api.PUT('/matches/{id}/queue-index', { params: { path: { id } }, body: { index } }),
+      ),
+    { onSuccess: () => showToast('Queue updated') },
   );
 }
 

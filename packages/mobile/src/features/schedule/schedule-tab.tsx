@@ -1,15 +1,17 @@
-import { getMatchEntryIds, hasTournamentEnded, isMatchOnCourt } from '@shuttle-adda/domain';
+import { hasTournamentEnded, isMatchOnCourt } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
 import { Chip, ChipRow } from '@/components/chip';
+import { SearchField } from '@/components/form/search-field';
 import { List } from '@/components/list';
-import { Notice } from '@/components/notice';
 import { SegmentedControl } from '@/components/segmented-control';
 import { StateMessage } from '@/components/state-message';
+import { Text } from '@/components/text';
 import { DayState } from './day-state';
 import { MatchCard } from './match-card';
 import { formatEstimate } from './match-labels';
 import { NextMatchCard } from './next-match-card';
+import { createMatchPredicate, listScopes, type ScheduleFilter } from './schedule-filters';
 import {
   listResults,
   listWaitingMatches,
@@ -27,7 +29,14 @@ type Period = (typeof PERIODS)[number]['value'];
 const EMPTY_MESSAGES = {
   upcoming: { title: 'No matches left to play', message: 'The scores are under Results.' },
   results: { title: 'No results yet', message: 'Each result appears here once it is confirmed.' },
+  undrawn: {
+    title: 'No schedule yet',
+    message: 'The order of play appears once the organiser makes the draw.',
+  },
+  ended: { title: 'No results', message: 'The tournament ended before any match was played.' },
 };
+
+const NO_FILTER: ScheduleFilter = { scopeId: 'all', searchText: '' };
 
 function listMatches(day: TournamentDay, period: Period): WaitingMatch[] {
   const toItem = (fixture: Fixture): WaitingMatch => ({ fixture, queued: undefined });
@@ -44,23 +53,16 @@ function MatchList({
 }): ReactElement {
   const { tournament, entries, schedule } = day;
   const hasEnded = hasTournamentEnded(tournament.status);
-  const [period, setPeriod] = useState<Period>(hasEnded ? 'results' : 'upcoming');
-  const [filterId, setFilterId] = useState('all');
-
-  const isMine = (fixture: Fixture): boolean =>
-    getMatchEntryIds(fixture).some((entryId) => entries.get(entryId)?.isMine);
-  const isIncluded = ({ fixture }: WaitingMatch): boolean =>
-    filterId === 'mine' ? isMine(fixture) : ['all', fixture.categoryId].includes(filterId);
-  const drawnCategories = tournament.categories.filter((category) => category.isDrawn);
-  const filters = [
-    { id: 'all', name: 'All' },
-    ...(day.fixtures.some(isMine) ? [{ id: 'mine', name: 'My matches' }] : []),
-    ...(drawnCategories.length > 1 ? drawnCategories : []),
-  ];
+  const [chosenPeriod, setChosenPeriod] = useState<Period>('upcoming');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const period = hasEnded ? 'results' : chosenPeriod;
+  const scopes = listScopes(day);
+  const matches = listMatches(day, period);
+  const isIncluded = createMatchPredicate(filter, entries);
 
   return (
     <List
-      items={listMatches(day, period).filter(isIncluded)}
+      items={matches.filter(({ fixture }) => isIncluded(fixture))}
       getKey={({ fixture }) => fixture.id}
       renderItem={({ fixture, queued }) => (
         <MatchCard tournament={tournament} matchId={fixture.id} entries={entries} queued={queued} />
@@ -69,28 +71,46 @@ function MatchList({
       header={
         <>
           <NextMatchCard tournamentId={tournament.id} />
-          {filters.length > 1 && (
+          {!hasEnded && (
+            <SegmentedControl options={PERIODS} value={period} onChange={setChosenPeriod} />
+          )}
+          <SearchField
+            label="Find a player’s matches"
+            value={filter.searchText}
+            onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+          />
+          {scopes.length > 1 && (
             <ChipRow>
-              {filters.map(({ id, name }) => (
+              {scopes.map(({ id, name }) => (
                 <Chip
                   key={id}
                   title={name}
-                  isSelected={id === filterId}
-                  onPress={() => setFilterId(id)}
+                  isSelected={id === filter.scopeId}
+                  onPress={() => setFilter({ ...filter, scopeId: id })}
                 />
               ))}
             </ChipRow>
           )}
-          <SegmentedControl options={PERIODS} value={period} onChange={setPeriod} />
-          {period === 'upcoming' && !hasEnded && schedule.estimatedEndAt !== null && (
-            <Notice
-              icon="clock"
-              text={`Expected finish: ${formatEstimate(schedule.estimatedEndAt)}. Times move with the pace of play, so stay close.`}
-            />
+          {period === 'upcoming' && schedule.estimatedEndAt !== null && (
+            <Text variant="caption" color="textSecondary">
+              Expected finish: {formatEstimate(schedule.estimatedEndAt)}. Times move with the pace
+              of play, so stay close.
+            </Text>
           )}
         </>
       }
-      empty={<StateMessage icon="calendar" {...EMPTY_MESSAGES[period]} />}
+      empty={
+        matches.length > 0 ? (
+          <StateMessage
+            icon="search"
+            title="No matches for these filters"
+            message="Check the spelling of the name, or show every match."
+            action={{ title: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
+          />
+        ) : (
+          <StateMessage icon="calendar" {...EMPTY_MESSAGES[hasEnded ? 'ended' : period]} />
+        )
+      }
     />
   );
 }
@@ -102,8 +122,7 @@ export function ScheduleTab({ tournament }: { tournament: Tournament }): ReactEl
       empty={
         <StateMessage
           icon="calendar"
-          title="No schedule yet"
-          message="The order of play appears once the organiser makes the draw."
+          {...EMPTY_MESSAGES[hasTournamentEnded(tournament.status) ? 'ended' : 'undrawn']}
         />
       }
     >

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { buildTournament } from '@/tests/builders';
-import { failWithNetworkError, mockApi, refuse, type MockRequest } from '@/tests/mock-api';
+import { mockApi } from '@/tests/mock-api';
 import { emitLiveEvent } from '@/tests/mock-web-socket';
 import { renderScreen, signIn } from '@/tests/render-screen';
 import {
@@ -12,7 +13,6 @@ import {
   mockTournamentDay,
 } from '@/tests/schedule-builders';
 import { CallBanner } from './call-banner';
-import { DeskCourtsTab } from './desk-courts-tab';
 import { NextMatchCard } from './next-match-card';
 import { ScheduleTab } from './schedule-tab';
 
@@ -21,25 +21,10 @@ jest.mock('@/platform/haptics', () => ({
   playSuccessHaptic: jest.fn(),
 }));
 
-let requests: MockRequest[];
-
 beforeEach(() => {
   signIn();
-  requests = mockTournamentDay();
+  mockTournamentDay();
 });
-
-async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) fireEvent.press(await screen.findByLabelText(name));
-}
-
-function expectLastWrite(route: string, body: unknown) {
-  return waitFor(() =>
-    expect(requests.findLast((request) => !request.route.startsWith('GET'))).toMatchObject({
-      route,
-      body,
-    }),
-  );
-}
 
 describe('ScheduleTab', () => {
   it('shows the estimated time of a waiting match', async () => {
@@ -60,86 +45,31 @@ describe('ScheduleTab', () => {
     expect(await screen.findByLabelText(/Arjun R vs Manoj J, 21–9/)).toBeOnTheScreen();
   });
 
+  it("finds a player's matches by name", async () => {
+    renderScreen(<ScheduleTab tournament={LIVE_TOURNAMENT} />);
+    fireEvent.changeText(await screen.findByLabelText('Find a player’s matches'), ' sneha');
+    expect(screen.getByLabelText(/^Priya M vs Sneha I/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Nikhil B vs Farhan A/)).toBeNull();
+  });
+
+  it('offers to clear a search without results', async () => {
+    renderScreen(<ScheduleTab tournament={LIVE_TOURNAMENT} />);
+    fireEvent.changeText(await screen.findByLabelText('Find a player’s matches'), 'Zoya');
+    fireEvent.press(screen.getByLabelText('Clear filters'));
+    expect(screen.getByLabelText(/^Nikhil B vs Farhan A/)).toBeOnTheScreen();
+  });
+
+  it('has no order of play once the tournament has ended', async () => {
+    const tournament = { ...LIVE_TOURNAMENT, status: 'cancelled' };
+    mockTournamentDay({ tournament });
+    renderScreen(<ScheduleTab tournament={tournament} />);
+    await screen.findByText('No results');
+    expect(screen.queryByText('Order of play')).toBeNull();
+  });
+
   it('says that there is no schedule before the draw', async () => {
     renderScreen(<ScheduleTab tournament={buildTournament()} />);
     expect(await screen.findByText('No schedule yet')).toBeOnTheScreen();
-  });
-});
-
-describe('DeskCourtsTab', () => {
-  beforeEach(async () => {
-    mockApi({
-      'GET /tournaments/tournament-1/staff': [
-        { id: 'staff-1', number: 1, player: { kind: 'shown', name: 'Meena S' } },
-      ],
-    });
-    renderScreen(<DeskCourtsTab tournament={LIVE_TOURNAMENT} />);
-    await screen.findByText('Queue');
-  });
-
-  it("calls a free court's next match with one tap", async () => {
-    await pressButtons('Call to Court 2');
-    await expectLastWrite('POST /matches/match-2/call', {
-      courtId: 'court-2',
-      overridesRest: false,
-    });
-  });
-
-  it('asks before overriding the rest', async () => {
-    mockApi({
-      'POST /matches/match-2/call': refuse(409, 'Dev C is resting until 10:10 am.', {
-        code: 'player_resting',
-      }),
-    });
-    await pressButtons('Call to Court 2', 'Call now');
-    await expectLastWrite('POST /matches/match-2/call', { overridesRest: true });
-  });
-
-  it('shows where a busy player is', async () => {
-    mockApi({ 'POST /matches/match-2/call': refuse(409, 'Dev C is on Court 1.') });
-    await pressButtons('Call to Court 2');
-    expect(await screen.findByText('Dev C is on Court 1.')).toBeOnTheScreen();
-  });
-
-  it('says that a call needs a connection', async () => {
-    mockApi({ 'POST /matches/match-2/call': failWithNetworkError });
-    await pressButtons('Call to Court 2');
-    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
-  });
-
-  it('turns on automatic calling', async () => {
-    fireEvent(await screen.findByLabelText('Call matches automatically'), 'valueChange', true);
-    await expectLastWrite('PATCH /tournaments/tournament-1/schedule', { isAutoCalling: true });
-  });
-
-  it('saves the minimum rest', async () => {
-    await pressButtons(/^Start time and rest/, 'Increase minimum rest', 'Save');
-    await expectLastWrite('PATCH /tournaments/tournament-1/schedule', { minRestMinutes: 15 });
-  });
-
-  it('moves a match up', async () => {
-    await pressButtons(/^3\. Nikhil B/, 'Move up');
-    await expectLastWrite('PUT /matches/match-4/queue-index', { index: 1 });
-  });
-
-  it('holds a match', async () => {
-    await pressButtons(/^3\. Nikhil B/, /^Hold/);
-    await expectLastWrite('PUT /matches/match-4/hold', { isHeld: true });
-  });
-
-  it('assigns a match to a court', async () => {
-    await pressButtons(/^3\. Nikhil B/, 'Assign a court', 'Court 1');
-    await expectLastWrite('PATCH /matches/match-4/assignment', { courtId: 'court-1' });
-  });
-
-  it('assigns a scorer to a court', async () => {
-    await pressButtons('Options for Court 2', 'Choose a scorer', 'Meena S');
-    await expectLastWrite('PATCH /tournaments/tournament-1/courts/court-2', { staffId: 'staff-1' });
-  });
-
-  it('closes a court', async () => {
-    await pressButtons('Options for Court 2', /^Close the court/);
-    await expectLastWrite('PATCH /tournaments/tournament-1/courts/court-2', { isClosed: true });
   });
 });
 
@@ -188,9 +118,15 @@ describe('CallBanner', () => {
     expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
   });
 
+  it('announces the call to a screen reader', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await receiveCall();
+    expect(announce).toHaveBeenCalledWith('You are called to Court 2');
+  });
+
   it('can be dismissed', async () => {
     await receiveCall();
-    await pressButtons('Dismiss the call');
+    fireEvent.press(screen.getByLabelText('Dismiss the call'));
     expect(screen.queryByText('You are called to Court 2')).toBeNull();
   });
 

@@ -83,7 +83,7 @@ export function listAnnouncedMatches(day: TournamentDay): WaitingMatch[] {
   );
 }
 
-/** Latest first, with walkovers last. */
+/** Latest first. */
 export function listResults({ fixtures }: TournamentDay): Fixture[] {
   const getFinishTime = ({ finishedAt }: Fixture): number =>
     finishedAt ? Date.parse(finishedAt) : 0;
