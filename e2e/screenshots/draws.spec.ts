@@ -1,18 +1,10 @@
-import type { Page } from '@playwright/test';
 import type { Page as ResultPage } from '../../packages/server/src/http/pagination';
 import type { TournamentSummary } from '../../packages/server/src/modules/tournaments/tournaments.schemas';
-import type { ApiClient } from '../../packages/server/tests/support/api-client';
-import {
-  createDrawnTournament,
-  createUncheckedEntries,
-} from '../../packages/server/tests/support/draws';
-import { playMatch } from '../../packages/server/tests/support/scoring';
-import {
-  buildCategoryInput,
-  createTournament,
-} from '../../packages/server/tests/support/tournaments';
+import { requireSuccess, type ApiClient } from '../../packages/server/tests/support/api-client';
+import { createDrawnTournament } from '../../packages/server/tests/support/draws';
+import { playBySeed } from '../../packages/server/tests/support/seeded-play';
+import { createTournament } from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
-import { moveMouseTo, pickUpEntry } from '../support/drag';
 import { getText, pressButton, selectOption, selectTab } from '../support/locators';
 import {
   captureFetchStates,
@@ -23,14 +15,13 @@ import {
   test,
 } from '../support/screenshots';
 
-const NAMES = [
-  'Sameer Patil',
-  'Rohit Kulkarni',
-  'Imran Hussain',
-  'Jai Varma',
-  'Venkata Subrahmanya Sai Anil Gollapudi',
-  'முருகன்',
-  'Omkar Lele',
+const PAIRS = [
+  'Venkata Subrahmanya Sai Anil Gollapudi / முருகன் சுப்பிரமணியன்',
+  "प्रिया शर्मा / Maria D'Souza",
+  'Sameer Patil / Rohit Kulkarni',
+  'Lata Krishnan / Venkatalakshmi Subramaniam',
+  'Imran Hussain / Jai Varma',
+  'Omkar Lele / Dev Chauhan',
 ];
 
 async function findTournament(
@@ -88,73 +79,41 @@ test('desk draws and history', async ({ server, openApp }) => {
   await captureFetchStates(page, 'draw-history');
 });
 
-test('draw editor', async ({ server, openApp }) => {
+test('results of a doubles category', async ({ server, openApp }) => {
   const organiser = await createUser(server);
-  const { categoryId, matches } = await createDrawnTournament(organiser, NAMES);
-  await playMatch(
-    organiser,
-    matches.find(({ round }) => round === 'groups')!,
-  );
-  await createUncheckedEntries(organiser, categoryId, ['Dev Chauhan']);
-  const page = await openApp(`/categories/${categoryId}/draw-editor`, organiser);
-  await getText(page, 'Not in the draw').waitFor();
-  await captureScreen(page, 'draw-editor');
+  const drawn = await createDrawnTournament(organiser, PAIRS, {
+    type: 'doubles',
+    name: 'Open Doubles',
+    poolSize: 3,
+  });
+  const { id } = drawn.tournament;
+  const page = await openApp(`/tournaments/${id}?tab=standings`);
+  await captureWhenShown(page, '3 to play', 'standings-unplayed');
+  await playBySeed(organiser, drawn, ['groups', 'semifinal']);
+  await selectTab(page, 'Podium');
+  await captureWhenShown(page, 'Joint third', 'podium-partial');
+  await playBySeed(organiser, drawn);
+  await getText(page, 'Champion').waitFor();
+  await captureScreen(page, 'podium-doubles');
 
-  await pickUpEntry(page, 8);
-  await moveMouseTo(page, page.getByTestId('Pool B'));
-  await captureState(page, 'draw-editor-dragging');
-  await page.mouse.up();
-  await captureWhenShown(page, '4 matches added', 'draw-editor-preview');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Options for Imran Hussain');
-  await captureWhenShown(page, 'Withdraw', 'draw-editor-menu');
-  await pressButton(page, 'Mark as no-show');
-  await captureWhenShown(page, 'walkovers', 'draw-editor-no-show');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Options for Imran Hussain');
-  await pressButton(page, 'Move to another pool');
-  await captureWhenShown(page, 'A new pool', 'draw-editor-destination');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Add a pool');
-  await captureWhenShown(page, 'Continue with', 'draw-editor-new-pool');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Lock draw');
-  await captureWhenShown(page, 'Unlock draw', 'draw-editor-locked');
-  await captureFetchStates(page, 'draw-editor');
-
-  const editorPath = `/categories/${categoryId}/draw-editor`;
+  const desk = await openApp(`/tournaments/${id}/desk?tab=draws`, organiser);
+  await captureWhenShown(desk, 'Complete', 'desk-draws-complete');
+  await requireSuccess(organiser.post(`/tournaments/${id}/finish`));
   await captureWhenShown(
-    await openApp(editorPath),
-    'Sign in to continue',
-    'draw-editor-signed-out',
+    await openApp(`/categories/${drawn.categoryId}/draw-editor`, organiser),
+    'can no longer be changed',
+    'draw-editor-ended',
   );
-  const strangerPage = await openApp(editorPath, await createUser(server));
-  await captureWhenShown(strangerPage, 'You do not have access', 'draw-editor-not-allowed');
 });
 
-test('making a knockout draw', async ({ server, openApp }) => {
+test('before the draw', async ({ server, openApp }) => {
   const organiser = await createUser(server);
-  const { id, categories } = await createTournament(organiser, {
-    categories: [buildCategoryInput({ format: 'knockout' })],
-  });
-  await createUncheckedEntries(organiser, categories[0]!.id, NAMES);
+  const { id, categories } = await createTournament(organiser);
   await captureWhenShown(await openApp(`/tournaments/${id}?tab=draw`), 'not out yet', 'draw-empty');
-  const schedulePage = await openApp(`/tournaments/${id}?tab=schedule`);
-  await captureWhenShown(schedulePage, 'No schedule yet', 'schedule-empty');
-  const deskPage = await openApp(`/tournaments/${id}/desk?tab=courts`, organiser);
-  await captureWhenShown(deskPage, 'No matches to call yet', 'desk-courts-empty');
-
-  const page = await openApp(`/categories/${categories[0]!.id}/draw-editor`, organiser);
-  await captureWhenShown(page, '7 entries are ready', 'draw-editor-setup');
-  await pressButton(page, 'Set seeds');
-  await pressButton(page, 'Jai Varma, not seeded');
-  await captureState(page, 'draw-editor-seeds');
-  await pressButton(page, 'Preview draw');
-  await captureWhenShown(page, 'Knockout after this change', 'draw-editor-generate');
-  await pressButton(page, 'Save draw');
-  await captureWhenShown(page, 'Quarterfinal 1', 'draw-editor-knockout');
-  await pressButton(page, 'Redraw');
-  await captureWhenShown(page, 'Draw new lots', 'draw-editor-redraw');
-  const standingsPage = await openApp(`/tournaments/${id}?tab=standings`);
-  await captureWhenShown(standingsPage, 'Knockout only', 'standings-empty');
+  const page = await openApp(`/tournaments/${id}/desk?tab=draws`, organiser);
+  await captureWhenShown(page, 'Not drawn', 'desk-draws-empty');
+  await pressButton(page, `Make the draw: ${categories[0]!.name}`);
+  await captureWhenShown(page, 'Not enough entries yet', 'draw-editor-empty');
+  await pressButton(page, 'History');
+  await captureWhenShown(page, 'No changes yet', 'draw-history-empty');
 });
