@@ -1,10 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY_MS } from '@shuttle-adda/domain';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { showErrorToast } from '@/platform/toast';
-import { serializeCache } from './cache-serializer';
 import { ApiError, getErrorMessage, isSignInRequired } from './errors';
 import { openSignIn } from './sign-in-guard';
 
@@ -46,12 +42,4 @@ export const queryClient: QueryClient = new QueryClient({
         void queryClient.invalidateQueries({ queryKey });
     },
   }),
-});
-
-export const queryPersister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'query-cache',
-  throttleTime: 2000,
-  serialize: serializeCache,
-  retry: removeOldestQuery,
 });

@@ -1,10 +1,11 @@
-import type { Query } from '@tanstack/react-query';
+import { focusManager, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import './connectivity';
 import { isAccessRefusal } from './errors';
-import { CACHE_LIFETIME_MS, queryClient, queryPersister } from './query-client';
+import { CACHE_LIFETIME_MS, queryClient } from './query-client';
+import { flushPendingWrite, queryPersister } from './query-persister';
 
 /** A query whose refetch failed still has data, which is what an offline start needs. */
 function shouldPersistQuery({ state, meta }: Query): boolean {
@@ -26,7 +27,13 @@ const persistOptions = {
   },
 };
 
+/** The system can end an app in the background without notice. */
+function flushInBackground(isFocused: boolean): void {
+  if (!isFocused) flushPendingWrite();
+}
+
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
+  useEffect(() => focusManager.subscribe(flushInBackground), []);
   return (
     <PersistQueryClientProvider
       client={queryClient}

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
+import { queryPersister } from '@/api/query-persister';
 import { useSessionStore } from '@/api/session-store';
 import { fetchFromMockApi, resetMockApi } from './mock-api';
 import { MockWebSocket } from './mock-web-socket';
@@ -25,7 +26,8 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   queryClient.clear();
-  // Lets the throttled cache write finish, so that it cannot reach the next test.
+  await queryPersister.removeClient();
+  // Lets pending timers finish, so that they cannot reach the next test.
   await jest.advanceTimersByTimeAsync(5000);
   resetMockApi();
   MockWebSocket.instances = [];
