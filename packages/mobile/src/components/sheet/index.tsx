@@ -1,14 +1,14 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetLayer } from '@/platform/sheet-layers';
 import { useHardwareBack } from '@/platform/use-hardware-back';
-import { createStyles, radius, spacing } from '@/theme';
+import { SheetBody } from './sheet-body';
 import {
   SheetHeader,
   TextInputContext,
@@ -16,6 +16,7 @@ import {
   useCloseRequest,
   type SheetProps,
 } from './sheet-parts';
+import { SheetBackground, SheetHandle } from './sheet-surface';
 import { SheetTextInput } from './sheet-text-input';
 
 const TALL_SNAP_POINTS = ['90%'];
@@ -30,7 +31,6 @@ export function Sheet({
   hasUnsavedInput,
   children,
 }: SheetProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
@@ -59,6 +59,9 @@ export function Sheet({
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...props}
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         // Snapping to index 0 keeps the sheet open while the user answers.
@@ -73,7 +76,11 @@ export function Sheet({
     <BottomSheetModal
       ref={modal}
       onDismiss={handleDismiss}
+      onChange={(index) => index === 0 && AccessibilityInfo.announceForAccessibility(title)}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      containerComponent={SheetLayer}
       stackBehavior="push"
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
@@ -81,25 +88,19 @@ export function Sheet({
       topInset={insets.top}
       enablePanDownToClose={!hasUnsavedInput}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        <TextInputContext value={SheetTextInput}>
-          <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
+      <TextInputContext value={SheetTextInput}>
+        <SheetBody
+          header={<SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />}
+          footer={footer}
+          isTall={isTall}
+          onEscape={requestClose}
+        >
           {children}
-          {footer}
-        </TextInputContext>
-      </BottomSheetScrollView>
+        </SheetBody>
+      </TextInputContext>
     </BottomSheetModal>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
-  handle: { backgroundColor: colors.borderStrong },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-}));

@@ -21,7 +21,7 @@ export interface SheetProps {
   subtitle?: string;
   onClose: () => void;
   footer?: ReactNode;
-  /** Takes most of the screen whatever its content, for search results that change in length. */
+  /** Takes most of the screen whatever its content, for a long list or search results. */
   isTall?: boolean;
   /** Asks before the user closes the sheet, and turns off swiping it down. */
   hasUnsavedInput?: boolean;
