@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScoringSync } from '@/features/court-mode/scoring-sync';
@@ -6,8 +5,9 @@ import { PaymentResume } from '@/features/entries/payment/payment-resume';
 import { GameReminders } from '@/features/games/game-reminders';
 import { CallBanner } from '@/features/schedule/call-banner';
 import { AppProviders } from '@/features/shell/app-providers';
+import { RootStack } from '@/features/shell/root-stack';
 
-export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+export { AppCrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
 function preloadScoringRoutes(): Promise<unknown> {
   return Promise.all([import('./me/scoring'), import('./matches/[id]/court')]);
@@ -17,7 +17,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <RootStack />
       <CallBanner />
       <ScoringSync preloadRoutes={preloadScoringRoutes} />
       <GameReminders />
