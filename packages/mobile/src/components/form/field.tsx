@@ -41,18 +41,39 @@ export function Field({
   );
 }
 
-interface PickerFieldProps extends FieldProps {
+interface PickerValueProps {
   valueText: string | null;
   placeholder: string;
   icon?: IconName;
-  onPress: () => void;
 }
+
+/** The content of a picker's box. The control around it carries the label. */
+export function PickerValue({
+  valueText,
+  placeholder,
+  icon = 'chevronDown',
+}: PickerValueProps): ReactElement {
+  return (
+    <>
+      <Text
+        variant="bodyLarge"
+        color={valueText ? 'text' : 'textSecondary'}
+        style={useFieldStyles().value}
+      >
+        {valueText ?? placeholder}
+      </Text>
+      <Icon name={icon} size={20} color="textSecondary" />
+    </>
+  );
+}
+
+type PickerFieldProps = FieldProps & PickerValueProps & { onPress: () => void };
 
 /** A field that opens a sheet or a system picker. */
 export function PickerField({
   valueText,
   placeholder,
-  icon = 'chevronDown',
+  icon,
   onPress,
   ...field
 }: PickerFieldProps): ReactElement {
@@ -64,10 +85,7 @@ export function PickerField({
         onPress={() => onPress()}
         style={[styles.box, Boolean(field.error) && styles.invalidBox]}
       >
-        <Text variant="bodyLarge" color={valueText ? 'text' : 'textSecondary'} style={styles.value}>
-          {valueText ?? placeholder}
-        </Text>
-        <Icon name={icon} size={20} color="textSecondary" />
+        <PickerValue valueText={valueText} placeholder={placeholder} icon={icon} />
       </Touchable>
     </Field>
   );
