@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { createStyles, radius, spacing } from '@/theme';
+import { HorizontalScroller, useCenterWhenSelected } from './horizontal-scroller';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -28,6 +28,7 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   const isCheckable = kind === 'radio' || kind === 'checkbox';
+  const onLayout = useCenterWhenSelected(kind === 'radio' && isSelected);
   return (
     <Touchable
       label={label}
@@ -35,6 +36,7 @@ export function Chip({
       aria-checked={isCheckable ? isSelected : undefined}
       onPress={() => onPress()}
       disabled={isDisabled}
+      onLayout={onLayout}
       hitSlop={spacing.xs}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
@@ -51,15 +53,9 @@ export function Chip({
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
+    <HorizontalScroller style={styles.row} contentContainerStyle={styles.rowContent}>
       {children}
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
@@ -74,7 +70,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderControl,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -53,7 +53,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     borderRadius: radius.full,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderControl,
     backgroundColor: colors.surface,
   },
   value: { minWidth: 28 },

@@ -1,18 +1,44 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { createStyles, spacing } from '@/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, layout, spacing } from '@/theme';
+import { HorizontalScroller, useCenterWhenSelected } from './horizontal-scroller';
 import type { Option } from './option';
 import { Tag } from './tag';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+interface UnderlineTabProps {
+  label: string;
+  badgeCount?: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function UnderlineTab({ label, badgeCount, isSelected, onPress }: UnderlineTabProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      label={badgeCount ? `${label}, ${badgeCount} waiting` : label}
+      aria-selected={isSelected}
+      onLayout={useCenterWhenSelected(isSelected)}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'}>
+        {label}
+      </Text>
+      {Boolean(badgeCount) && <Tag text={String(badgeCount)} tone="warning" />}
+      {isSelected && <View style={styles.underline} />}
+    </Touchable>
+  );
+}
 
 interface UnderlineTabsProps<Value> {
   tabs: readonly (Option<Value> & { badgeCount?: number })[];
   value: Value;
   onChange: (value: Value) => void;
 }
-
-const SCROLL_MARGIN = 120;
 
 /** Reaches the edges of the screen, and scrolls if the tabs do not fit. */
 export function UnderlineTabs<Value>({
@@ -21,50 +47,20 @@ export function UnderlineTabs<Value>({
   onChange,
 }: UnderlineTabsProps<Value>): ReactElement {
   const styles = useStyles();
-  const scrollView = useRef<ScrollView>(null);
-  const offsets = useRef(new Map<Value, number>());
-
-  function scrollToTab(tabValue: Value, animated: boolean): void {
-    scrollView.current?.scrollTo({
-      x: (offsets.current.get(tabValue) ?? 0) - SCROLL_MARGIN,
-      animated,
-    });
-  }
-
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
+    <HorizontalScroller style={styles.bar} contentContainerStyle={styles.content}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ value: tabValue, label, badgeCount }) => (
-          <Touchable
-            key={label}
-            role="tab"
-            label={badgeCount ? `${label}, ${badgeCount} waiting` : label}
-            aria-selected={tabValue === value}
-            onLayout={({ nativeEvent }) => {
-              offsets.current.set(tabValue, nativeEvent.layout.x);
-              if (tabValue === value) scrollToTab(tabValue, false);
-            }}
-            onPress={() => {
-              scrollToTab(tabValue, true);
-              onChange(tabValue);
-            }}
-            style={styles.tab}
-          >
-            <Text variant="bodyStrong" color={tabValue === value ? 'primary' : 'textSecondary'}>
-              {label}
-            </Text>
-            {Boolean(badgeCount) && <Tag text={String(badgeCount)} tone="warning" />}
-            {tabValue === value && <View style={styles.underline} />}
-          </Touchable>
+        {tabs.map((tab) => (
+          <UnderlineTab
+            key={tab.label}
+            label={tab.label}
+            badgeCount={tab.badgeCount}
+            isSelected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+          />
         ))}
       </View>
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
@@ -83,12 +79,13 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    minWidth: layout.touchTarget,
+    paddingHorizontal: spacing.sm,
   },
   underline: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: 6,
+    right: 6,
     bottom: 0,
     height: 3,
     borderRadius: 2,

@@ -103,7 +103,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.md,
     borderRadius: radius.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderControl,
     backgroundColor: colors.surface,
   },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.highlight },
