@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { TopLayer } from '@/platform/top-layer';
@@ -7,13 +7,20 @@ import { createStyles, layout, radius, shadows, spacing } from '@/theme';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
 
+const HEADER_BUTTON_WIDTH = layout.touchTarget + spacing.sm;
+
 function ToastCard({ message, isError }: { message?: string; isError: boolean }): ReactElement {
+  // The buttons at both ends of the header stay uncovered.
+  const maxWidth = Math.min(
+    layout.formWidth,
+    useWindowDimensions().width - 2 * HEADER_BUTTON_WIDTH,
+  );
   return (
-    <View role="alert" style={useStyles().card}>
+    <View role="alert" style={[useStyles().card, { maxWidth }]}>
       <IconCircle
         icon={isError ? 'error' : 'check'}
         tone={isError ? 'danger' : 'success'}
-        size={32}
+        size={28}
       />
       <Text variant="bodyStrong">{message}</Text>
     </View>
@@ -35,13 +42,12 @@ export function ToastHost(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   card: {
-    width: '92%',
-    maxWidth: layout.formWidth,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radius.card,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -10,3 +10,7 @@ export function showErrorToast(message: string): void {
   Toast.show({ type: 'error', text1: message, visibilityTime: 5000, onPress: Toast.hide });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,6 +1,20 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError, NetworkError } from '@/api/errors';
-import { showErrorToast } from '@/platform/toast';
+import { hideToast, showErrorToast } from '@/platform/toast';
+
+/** `errors` is nested like the form's values. */
+function listMessages(errors: unknown): string[] {
+  if (typeof errors !== 'object' || errors === null) return [];
+  if ('message' in errors && typeof errors.message === 'string') return [errors.message];
+  return Object.values(errors).flatMap(listMessages);
+}
+
+/** The invalid field can be off screen, so the toast repeats its message. */
+function showValidationToast(errors: unknown): void {
+  showErrorToast(
+    ['Some details need another look.', ...listMessages(errors).slice(0, 1)].join(' '),
+  );
+}
 
 /**
  * Returns the form's submit handler. `save` awaits a mutation, which reports its own failure in a
@@ -12,19 +26,18 @@ export function createSubmitHandler<Values extends FieldValues, Output>(
   save: (values: Output) => Promise<unknown>,
   getFormPath: (apiPath: string) => string = (apiPath) => apiPath,
 ): () => void {
-  const submit = form.handleSubmit(
-    async (values) => {
-      try {
-        await save(values);
-      } catch (error) {
-        if (error instanceof NetworkError) return;
-        if (!(error instanceof ApiError)) throw error;
-        for (const [apiPath, message] of Object.entries(error.fields)) {
-          form.setError(getFormPath(apiPath) as FieldPath<Values>, { message });
-        }
+  const submit = form.handleSubmit(async (values) => {
+    // The toast of an earlier attempt would stay over the next screen.
+    hideToast();
+    try {
+      await save(values);
+    } catch (error) {
+      if (error instanceof NetworkError) return;
+      if (!(error instanceof ApiError)) throw error;
+      for (const [apiPath, message] of Object.entries(error.fields)) {
+        form.setError(getFormPath(apiPath) as FieldPath<Values>, { message });
       }
-    },
-    () => showErrorToast('Some details need another look.'),
-  );
+    }
+  }, showValidationToast);
   return () => void submit();
 }

@@ -85,7 +85,13 @@ export function ProfileForm({ header, account, onSaved }: ProfileFormProps): Rea
           />
         )}
       />
-      <FormChoiceField control={control} name="level" label="Level" options={LEVEL_OPTIONS} />
+      <FormChoiceField
+        control={control}
+        name="level"
+        label="Level"
+        hint="Lowest first. Open and Elite are for regular tournament players."
+        options={LEVEL_OPTIONS}
+      />
       <FormChoiceField
         control={control}
         name="visibility"

@@ -67,6 +67,21 @@ describe('ProfileSetupScreen', () => {
     expect(await screen.findByText('Choose who can see your profile.')).toBeOnTheScreen();
   });
 
+  it('repeats the first missing field in a toast, since it can be off screen', async () => {
+    renderScreen(<ProfileSetupScreen />);
+    await fillField('Name', 'Ananya');
+    await pressButton('Save profile');
+    expect(await screen.findByText(/another look. Choose your city.$/)).toBeOnTheScreen();
+  });
+
+  it('removes that toast on the next valid submit', async () => {
+    mockApi({ 'PUT /me': () => new Promise(() => undefined) });
+    renderScreen(<ProfileSetupScreen />);
+    await pressButton('Save profile');
+    await completeSetup();
+    expect(screen.queryByText(/another look/)).toBeNull();
+  });
+
   it('saves every field', async () => {
     renderScreen(<ProfileSetupScreen />);
     await completeSetup();
