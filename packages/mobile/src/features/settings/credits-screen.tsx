@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Icon } from '@/components/icon';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { showErrorToast } from '@/platform/toast';
+import { openUrl } from '@/platform/open-url';
 
 const CREDITS_BY_SECTION = {
   Places: [
@@ -47,10 +46,6 @@ const CREDITS_BY_SECTION = {
   ],
 };
 
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showErrorToast('No browser could open this link.'));
-}
-
 export function CreditsScreen(): ReactElement {
   return (
     <Screen title="Credits" parentHref="/settings">
@@ -62,7 +57,7 @@ export function CreditsScreen(): ReactElement {
                 key={url}
                 {...row}
                 trailing={<Icon name="openExternal" size={20} color="textSecondary" />}
-                onPress={() => openLink(url)}
+                onPress={() => openUrl(url)}
               />
             ))}
           </ListGroup>

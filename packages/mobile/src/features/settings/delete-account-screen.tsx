@@ -9,6 +9,7 @@ import { IDENTIFIER_INPUT, TextField } from '@/components/form/text-field';
 import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
 import { SignInGate } from '@/components/sign-in-gate';
 import { RowsSkeleton } from '@/components/skeleton';
 import { StateMessage } from '@/components/state-message';
@@ -74,7 +75,11 @@ export function DeleteAccountScreen(): ReactElement {
           )}
         </QueryState>
       </SignInGate>
-      {!isSignedIn && <DeletionConsequences />}
+      {!isSignedIn && (
+        <Section title="What deleting does">
+          <DeletionConsequences />
+        </Section>
+      )}
     </Screen>
   );
 }

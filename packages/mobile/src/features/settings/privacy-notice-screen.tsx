@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
+import { useClientConfig } from '@/api/client-config';
 import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { PRIVACY_NOTICE } from './privacy-notice';
+import { buildPrivacyNotice } from './privacy-notice';
 
 export function PrivacyNoticeScreen(): ReactElement {
+  const sections = buildPrivacyNotice(useClientConfig().data);
   return (
     <Screen title="Privacy notice" parentHref="/settings">
-      {PRIVACY_NOTICE.map(({ icon, title, paragraphs }) => (
+      {sections.map(({ icon, title, paragraphs }) => (
         <Card key={title}>
           <Row gap="md">
             <IconCircle icon={icon} />
@@ -18,7 +20,7 @@ export function PrivacyNoticeScreen(): ReactElement {
             </Text>
           </Row>
           {paragraphs.map((paragraph) => (
-            <Text key={paragraph} color="neutral">
+            <Text key={paragraph} color="neutral" selectable>
               {paragraph}
             </Text>
           ))}

@@ -1,3 +1,4 @@
+import type { ClientConfig } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 
 interface NoticeSection {
@@ -7,14 +8,14 @@ interface NoticeSection {
 }
 
 /** Each sentence describes the code. Change it together with what the app stores or shares. */
-export const PRIVACY_NOTICE: NoticeSection[] = [
+const FIXED_SECTIONS: NoticeSection[] = [
   {
     icon: 'account',
     title: 'What we store',
     paragraphs: [
       'Your name, username, city, level and privacy choice, and your photo if you add one. We remove the location and camera details from every uploaded image.',
-      'How you sign in: your email, your Google account’s id, or a scrambled form of your passcode. To slow down guessing, we count sign-in attempts for a few hours against a scrambled form of your username, email and network address.',
-      'What you do here: games, bookings, venues, tournaments, entries, payment screenshots and references, results and your inbox. Payments happen in your UPI app; we never see your UPI PIN.',
+      'How you sign in: your email, your Google account’s id, or a scrambled form of your passcode. To limit misuse, we count sign-in attempts and uploads for up to two hours against a scrambled form of your username, email, account id or network address.',
+      'What you do here: games, bookings, venues, tournaments, entries, payment screenshots and references, results and your inbox. That includes a UPI ID, name or phone number that you type, also for a partner or a walk-in. Payments happen in your UPI app; we never see your UPI PIN.',
     ],
   },
   {
@@ -46,7 +47,7 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     icon: 'phoneDevice',
     title: 'On your device',
     paragraphs: [
-      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both. Scores that you record, and a payment reference that you type, stay on the device until they are sent.',
+      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both, but venue photos and copies of images that you chose can stay until you clear the app’s cache. Scores that you record, and a payment reference that you type, stay on the device until they are sent.',
       'The city that you chose, your settings for location and reminders, and a random id stay after you sign out. That id is sent with your scores, so that one device scores a match at a time.',
     ],
   },
@@ -54,8 +55,21 @@ export const PRIVACY_NOTICE: NoticeSection[] = [
     icon: 'delete',
     title: 'Deleting your account',
     paragraphs: [
-      'Delete it in Settings at any time. That erases your profile, photo, email, sign-in details, payment screenshots and references, UPI ID and booking contact details at once.',
+      'Delete it in Settings at any time. That erases your profile, photo, email, sign-in details, payment screenshots and references, UPI ID and booking contact details at once. A backup of our server keeps a copy until that backup is deleted.',
       'Past matches, and ranking points with the city where they counted, stay under “Deleted player”. The names and addresses of your venues, games and published tournaments are kept, without your own name.',
     ],
   },
 ];
+
+/** A deployment that names no operator and no contact address has no section about them. */
+export function buildPrivacyNotice({
+  operatorName,
+  contactEmail,
+}: Partial<ClientConfig> = {}): NoticeSection[] {
+  const paragraphs = [
+    operatorName && `Shuttle Adda is run by ${operatorName}.`,
+    contactEmail && `For a question or complaint about your data, write to ${contactEmail}.`,
+  ].filter((paragraph): paragraph is string => Boolean(paragraph));
+  if (paragraphs.length === 0) return FIXED_SECTIONS;
+  return [{ icon: 'shield', title: 'Who we are', paragraphs }, ...FIXED_SECTIONS];
+}

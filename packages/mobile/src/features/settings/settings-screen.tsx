@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccountQuery } from '@/api/account';
+import { useClientConfig } from '@/api/client-config';
 import { useIsSignedIn } from '@/api/session-store';
 import { openSignIn } from '@/api/sign-in-guard';
 import { confirmAction } from '@/components/confirm-dialog';
@@ -17,6 +18,7 @@ import { LocationSwitch } from '@/features/play/location-switch';
 import { goBack } from '@/platform/navigation';
 import { showToast } from '@/platform/toast';
 import { AccountSettings } from './account-settings';
+import { ContactRow } from './contact-row';
 
 async function confirmSignOut(): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -36,6 +38,7 @@ async function confirmSignOut(): Promise<void> {
 export function SettingsScreen(): ReactElement {
   const isSignedIn = useIsSignedIn();
   const accountQuery = useAccountQuery();
+  const contactEmail = useClientConfig().data?.contactEmail;
   return (
     <Screen title="Settings" parentHref="/me">
       {isSignedIn ? (
@@ -58,6 +61,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title="About">
         <ListGroup>
+          {contactEmail && <ContactRow email={contactEmail} />}
           <ListRow
             icon="shield"
             title="Privacy notice"

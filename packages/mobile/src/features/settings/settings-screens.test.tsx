@@ -32,6 +32,14 @@ describe('SettingsScreen', () => {
     expect(app.getPathname()).toBe('/settings/privacy-notice');
   });
 
+  it("opens a mail to the deployment's contact address", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    mockApi({ 'GET /client-config': { contactEmail: 'help@smash.example' } });
+    renderScreen(<SettingsScreen />);
+    await pressButton(/^Contact us/);
+    expect(openUrl).toHaveBeenCalledWith('mailto:help@smash.example');
+  });
+
   it('saves a new visibility', async () => {
     signIn();
     mockApi({ 'PUT /me': ({ body }) => buildAccount(body) });
@@ -169,6 +177,18 @@ describe('the About screens', () => {
   it('says what happens to a shared location', async () => {
     renderScreen(<PrivacyNoticeScreen />);
     expect(await screen.findByText(/never stored or logged/)).toBeOnTheScreen();
+  });
+
+  it("names the deployment's operator", async () => {
+    mockApi({ 'GET /client-config': { operatorName: 'Smash Sports LLP' } });
+    renderScreen(<PrivacyNoticeScreen />);
+    expect(await screen.findByText('Shuttle Adda is run by Smash Sports LLP.')).toBeOnTheScreen();
+  });
+
+  it('has no section for an operator that is not set', async () => {
+    renderScreen(<PrivacyNoticeScreen />);
+    await screen.findByText('What we store');
+    expect(screen.queryByText('Who we are')).toBeNull();
   });
 
   it('links to the licence of the city data', async () => {
