@@ -13,7 +13,7 @@ const linkHost = apiUrl?.startsWith('https:') ? new URL(apiUrl).host : null;
 const config: ExpoConfig = {
   name: 'Shuttle Adda',
   slug: 'shuttle-adda',
-  version: '1.0.0',
+  version: '1.1.0',
   // Google redirects to the application id after sign-in.
   scheme: ['shuttleadda', APP_ID],
   icon: './assets/icon.png',
@@ -24,6 +24,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed only for a development server on the local network.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
