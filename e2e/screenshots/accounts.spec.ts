@@ -29,6 +29,8 @@ test('sign-in and Profile setup', async ({ server, openApp }) => {
   await getField(page, 'New passcode').waitFor();
   await captureState(page, 'sign-in-reset');
   await pressButton(page, 'Back');
+  await captureState(page, 'sign-in-reset-address');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   const email = createEmail();

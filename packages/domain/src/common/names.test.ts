@@ -7,6 +7,7 @@ describe('getInitials', () => {
     ["maria D'Souza", 'MD'],
     ['प्रिया', 'प्रि'],
     ['முருகன்', 'மு'],
+    ['కావ్య రెడ్డి', 'కా'],
     ['  Dev (junior) ', 'DJ'],
   ])('abbreviates %s as %s', (name, expected) => {
     expect(getInitials(name)).toBe(expected);

@@ -5,11 +5,15 @@ export const MAX_NAME_LENGTH = 60;
 const FIRST_CLUSTER_PATTERN =
   /[\p{L}\p{N}](?:[\u094D\u09CD\u0ACD\u0B4D\u0C4D\u0CCD\u0D4D]\u200D?\p{L}|\p{M})*/u;
 
-/** The first character cluster of the first and last word of `name`. */
+/**
+ * The first character cluster of the first and last word of `name`. A cluster with vowel signs is
+ * as wide as two letters, so such a name has only the first.
+ */
 export function getInitials(name: string): string {
   const clusters = name.split(/\s+/).flatMap((word) => FIRST_CLUSTER_PATTERN.exec(word) ?? []);
-  const initials = clusters.length > 1 ? [clusters[0], clusters.at(-1)] : clusters;
-  return initials.join('').toUpperCase();
+  const [first = '', ...others] = clusters;
+  const initials = first + (others.at(-1) ?? '');
+  return ([...initials].length > 2 ? first : initials).toUpperCase();
 }
 
 /** Lowercases `text` and removes Latin accents and repeated spaces, for matching typed input. */

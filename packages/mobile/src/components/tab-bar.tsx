@@ -40,6 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
+          style={!isWide && styles.barLabel}
         >
           {title}
         </Text>
@@ -76,7 +77,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  barTab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
+  barTab: { flexGrow: 1, alignItems: 'center', gap: 1, paddingTop: spacing.sm },
+  barLabel: { minWidth: 52, textAlign: 'center' },
   dot: { width: 4, height: 4, borderRadius: radius.full },
   activeDot: { backgroundColor: colors.primary },
   rail: {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Switch } from 'react-native';
-import { layout, useColors } from '@/theme';
+import { layout } from '@/theme';
 import { Column, Row } from '../layout';
 import { Stepper, type StepperProps } from '../stepper';
 import { Text } from '../text';
 import { FieldMessage, type FieldProps } from './field';
+import { Switch, type SwitchProps } from './switch';
 
 function InlineField({
   label,
@@ -31,22 +31,10 @@ export function StepperField({ hint, error, ...stepper }: FieldProps & StepperPr
   );
 }
 
-export function SwitchField({
-  value,
-  onChange,
-  ...field
-}: FieldProps & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
-  const { borderStrong, primary, paper } = useColors();
+export function SwitchField({ hint, error, ...props }: FieldProps & SwitchProps): ReactElement {
   return (
-    <InlineField {...field}>
-      <Switch
-        aria-label={field.label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ false: borderStrong, true: primary }}
-        thumbColor={paper}
-        {...Platform.select({ web: { activeThumbColor: paper } })}
-      />
+    <InlineField label={props.label} hint={hint} error={error}>
+      <Switch {...props} />
     </InlineField>
   );
 }

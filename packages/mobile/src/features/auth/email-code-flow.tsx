@@ -40,7 +40,7 @@ export function EmailCodeFlow({
   };
   return (
     <EmailCodeStep
-      header={header}
+      header={fixedEmail ? header : { ...header, onBack: changeEmail }}
       firstCode={sentCode}
       action={action}
       onChangeEmail={fixedEmail ? undefined : changeEmail}

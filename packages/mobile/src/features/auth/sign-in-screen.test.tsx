@@ -100,6 +100,17 @@ describe('leaving sign-in', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('goes back from the code to the address that was typed', async () => {
+    mockApi({ 'POST /auth/email/start': null });
+    await openSignIn();
+    await pressButton('Continue with email');
+    await fillField('Email', 'ananya@mail.example');
+    await pressButton('Send code');
+    await screen.findByLabelText('6-digit code');
+    await pressButton('Back');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('ananya@mail.example');
+  });
+
   it('goes from a form to the list of methods on the system Back', async () => {
     await openSignIn();
     await pressButton('Continue with email');

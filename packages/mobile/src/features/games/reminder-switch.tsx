@@ -1,7 +1,6 @@
 import { formatDuration, GAME_REMINDER_LEAD_MINUTES } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/card';
-import { SwitchField } from '@/components/form/inline-fields';
+import { SwitchRow } from '@/components/switch-row';
 import { requestReminderPermission } from './reminder-notifications';
 import { useReminderStore } from './reminder-store';
 
@@ -11,13 +10,12 @@ async function setRemindersEnabled(shouldEnable: boolean): Promise<void> {
 
 export function ReminderSwitch(): ReactElement {
   return (
-    <Card>
-      <SwitchField
-        label="Game reminders"
-        hint={`On this phone, ${formatDuration(GAME_REMINDER_LEAD_MINUTES)} before each of your games`}
-        value={useReminderStore((state) => state.isEnabled)}
-        onChange={setRemindersEnabled}
-      />
-    </Card>
+    <SwitchRow
+      icon="bell"
+      label="Game reminders"
+      hint={`On this phone, ${formatDuration(GAME_REMINDER_LEAD_MINUTES)} before each of your games`}
+      value={useReminderStore((state) => state.isEnabled)}
+      onChange={setRemindersEnabled}
+    />
   );
 }

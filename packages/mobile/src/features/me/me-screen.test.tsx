@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { queryClient } from '@/api/query-client';
 import { buildPage } from '@/tests/builders';
 import { buildEntry } from '@/tests/entry-builders';
 import { pressButton } from '@/tests/interactions';
@@ -59,6 +60,15 @@ describe('MeScreen', () => {
     signIn();
     renderScreen(<MeScreen />);
     expect(await screen.findByText('Nothing planned yet')).toBeOnTheScreen();
+  });
+
+  it('keeps its links when the account fails to load', async () => {
+    signIn();
+    queryClient.clear();
+    mockApi({ 'GET /me': refuse(500, 'Something went wrong on our side.') });
+    renderScreen(<MeScreen />);
+    await screen.findByText('This did not load');
+    expect(screen.getByText('Matches to score')).toBeOnTheScreen();
   });
 
   it('keeps its links when the upcoming items fail to load', async () => {

@@ -16,16 +16,18 @@ import { UpcomingSection } from './upcoming-section';
 
 function MemberContent(): ReactElement {
   return (
-    <QueryState query={useAccountQuery()} skeleton={<CardsSkeleton heroHeight={160} />}>
-      {(account) => (
-        <>
-          <ProfileCard account={account} />
-          <NextMatchCard />
-          <UpcomingSection />
-          <ActivityLinks />
-        </>
-      )}
-    </QueryState>
+    <>
+      <QueryState query={useAccountQuery()} skeleton={<CardsSkeleton count={1} heroHeight={160} />}>
+        {(account) => (
+          <>
+            <ProfileCard account={account} />
+            <NextMatchCard />
+            <UpcomingSection />
+          </>
+        )}
+      </QueryState>
+      <ActivityLinks />
+    </>
   );
 }
 
