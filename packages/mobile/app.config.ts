@@ -93,7 +93,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Shuttle Adda uses your location to show the nearest games and courts. It is never stored.',
+          'Shuttle Adda uses your location to show the nearest games and courts, or to place the pin of a venue that you list.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

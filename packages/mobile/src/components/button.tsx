@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: layout.touchTarget, paddingHorizontal: spacing.lg, gap: 6 },
   textOnly: { minWidth: layout.touchTarget, paddingHorizontal: spacing.xs },
-  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  flexible: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
 });

@@ -8,6 +8,9 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
+// The header never scrolls away, so larger text would leave little room for the content.
+const MAX_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -38,12 +41,18 @@ export function ScreenHeader({
           variant={parentHref ? 'screenTitle' : 'title'}
           role="heading"
           numberOfLines={parentHref ? 2 : 1}
-          maxFontSizeMultiplier={1.3}
+          adjustsFontSizeToFit={!parentHref}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -31,7 +31,12 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'primary' : 'neutral'} align="center">
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'primary' : 'neutral'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -24,6 +24,12 @@ export function StatRow({ stats }: { stats: { label: string; value: string }[] }
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    columnGap: spacing.lg,
+    padding: spacing.md,
+  },
   stat: { flexGrow: 1 },
 });

@@ -22,7 +22,9 @@ function ToastCard({ message, isError }: { message?: string; isError: boolean })
         tone={isError ? 'danger' : 'success'}
         size={28}
       />
-      <Text variant="bodyStrong">{message}</Text>
+      <Text variant="bodyStrong" color="background">
+        {message}
+      </Text>
     </View>
   );
 }
@@ -48,9 +50,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radius.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
 }));

@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -17,6 +18,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   label: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+}
+
+/** react-native-web accepts Space for a button, but not for a checkbox, radio or tab. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
 }
 
 /** The base of everything that can be tapped. */
@@ -41,6 +49,7 @@ export function Touchable({
       onPressIn={() => animateTo(PRESSED_SCALE)}
       onPressOut={() => animateTo(1)}
       style={[style, !props.disabled && pressedStyle]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: clickOnSpace })}
       {...props}
     />
   );

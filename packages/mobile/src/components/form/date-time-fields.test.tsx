@@ -10,6 +10,16 @@ function RerenderingField({ onChange }: { onChange: (date: string) => void }) {
   return <DateField label="Date" value="" onChange={(date) => onChange(date)} />;
 }
 
+describe('DateField', () => {
+  it.each([
+    ['2027-01-16', 'Sat 16 Jan'],
+    ['2028-01-16', '16 Jan 2028'],
+  ])('shows %s as %s in 2027', (date, expected) => {
+    renderScreen(<DateField label="Date" value={date} onChange={jest.fn()} />);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
 describe('the system pickers', () => {
   it('give the time in India, whatever the zone of the phone', async () => {
     const onChange = jest.fn();

@@ -1,7 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {
   createIndiaInstant,
-  formatDate,
   formatTime,
   getIndiaDate,
   getIndiaMinuteOfDay,
@@ -16,6 +15,7 @@ import { Button } from '../button';
 import { Sheet } from '../sheet';
 import type { DateFieldProps, TimeFieldProps } from './date-time-props';
 import { PickerField, type FieldProps } from './field';
+import { formatDateValue } from './format-date-value';
 
 const NOON_MINUTE = 12 * 60;
 const DEFAULT_TIME = '18:00';
@@ -119,7 +119,7 @@ export function DateField({
   return (
     <SystemPickerField
       {...field}
-      valueText={value ? formatDate(value) : null}
+      valueText={value ? formatDateValue(value) : null}
       options={{
         mode: 'date',
         value: toInstant(value || minDate) ?? new Date(),

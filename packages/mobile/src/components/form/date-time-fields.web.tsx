@@ -1,10 +1,11 @@
-import { formatDateWithYear, formatMinuteOfDay, parseClockTime } from '@shuttle-adda/domain';
+import { formatMinuteOfDay, parseClockTime } from '@shuttle-adda/domain';
 import { useState, type InputHTMLAttributes, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { typography, useColors, useIsDark } from '@/theme';
 import type { IconName } from '../icon';
 import type { DateFieldProps, TimeFieldProps } from './date-time-props';
 import { Field, PickerValue, useFieldStyles, type FieldProps } from './field';
+import { formatDateValue } from './format-date-value';
 
 // Without a maximum, a browser accepts a year of six digits.
 const LAST_DATE = '9999-12-31';
@@ -92,7 +93,7 @@ export function DateField({
     <BrowserPickerField
       input={{ type: 'date', min: minDate, max: maxDate }}
       icon="calendar"
-      formatValue={formatDateWithYear}
+      formatValue={formatDateValue}
       {...props}
     />
   );

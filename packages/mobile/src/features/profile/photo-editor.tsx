@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '@/api/errors';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { IconCircle } from '@/components/icon-circle';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
@@ -33,7 +32,7 @@ export function PhotoEditor({
   }
 
   return (
-    <Card>
+    <Column>
       <Row gap="lg">
         {photoUrl || name.trim() ? (
           <Avatar player={{ name, photoUrl }} size={AVATAR_SIZE} />
@@ -80,6 +79,6 @@ export function PhotoEditor({
           }
         />
       )}
-    </Card>
+    </Column>
   );
 }

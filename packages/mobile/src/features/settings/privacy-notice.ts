@@ -23,7 +23,7 @@ const FIXED_SECTIONS: NoticeSection[] = [
     title: 'Who sees it',
     paragraphs: [
       'You choose who sees your profile: anyone, players in your events, or only you. The organiser of a tournament that you enter always sees it. To everyone else you are “Hidden player”, and your scores stay visible without your name.',
-      'Your email is for you alone. A payment screenshot and reference are for you and the organiser. A booking’s name and phone number are for you and the venue’s owner.',
+      'Your email is for you alone. A payment screenshot and reference are for you and the organiser. A booking’s name and phone number are for you and the venue’s owner; we fill them in for your next booking.',
       'The games, venues and tournaments that you publish are public. An organiser’s UPI ID is shown to those who enter.',
     ],
   },
@@ -31,7 +31,7 @@ const FIXED_SECTIONS: NoticeSection[] = [
     icon: 'location',
     title: 'Location and camera',
     paragraphs: [
-      'If you share your location, it is sent to our server to sort games and courts by distance. It is never stored or logged. The pin of a venue that you list is stored and public.',
+      'If you share your location, it is sent to our server to sort games and courts by distance. It is never stored or logged. The pin of a venue that you list is stored and public, also when you set it from your location.',
       'The camera only reads players’ passes at check-in, and no picture is kept. On Android, Google’s barcode software reads them on the phone and may send Google figures about how well it runs.',
     ],
   },
