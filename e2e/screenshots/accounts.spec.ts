@@ -1,10 +1,12 @@
-import { createEmail } from '../../packages/server/tests/support/accounts';
+import type { Account } from '../../packages/server/src/modules/profile/profile.schemas';
+import { addPhoto, createEmail } from '../../packages/server/tests/support/accounts';
 import { createUser } from '../../packages/server/tests/support/users';
 import { getField, getText, pressButton, selectTab } from '../support/locators';
 import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -109,4 +111,50 @@ test('account deletion', async ({ server, openApp }) => {
   await deletionPage.reload();
   await getText(deletionPage, 'Past matches and rankings').waitFor();
   await captureState(deletionPage, 'delete-account-signed-out');
+});
+
+test('the profile photo', async ({ server, openApp }) => {
+  const user = await createUser(server, { name: 'కావ్య రెడ్డి' });
+  await addPhoto(user);
+  const page = await openApp('/settings/profile', user);
+  await pressButton(page, 'Remove photo');
+  await captureState(page, 'profile-remove-photo');
+  await pressButton(page, 'Keep photo');
+  await captureFetchStates(page, 'profile-edit');
+
+  const formPage = await openApp('/settings/profile', user);
+  await formPage.route('**/me/photo', (route) => route.abort());
+  const [fileChooser] = await Promise.all([
+    formPage.waitForEvent('filechooser'),
+    pressButton(formPage, 'Change photo'),
+  ]);
+  await fileChooser.setFiles('packages/mobile/assets/icon.png');
+  await captureWhenShown(formPage, 'Photo not saved', 'profile-photo-failed');
+  await getField(formPage, 'Name').fill('Kavya');
+  await pressButton(formPage, 'Back');
+  await captureWhenShown(formPage, 'Discard your changes?', 'profile-discard');
+
+  const guestPage = await openApp('/settings/profile');
+  await captureWhenShown(guestPage, 'Sign in to continue', 'profile-edit-signed-out');
+});
+
+test('pages that cannot be shown', async ({ server, openApp }) => {
+  const page = await openApp('/no-such-page');
+  await getText(page, 'Not found').waitFor();
+  await captureScreen(page, 'not-found');
+
+  const offlinePage = await openApp('/settings');
+  await getText(offlinePage, 'Credits').waitFor();
+  await offlinePage.context().setOffline(true);
+  await pressButton(offlinePage, 'Credits');
+  await captureWhenShown(offlinePage, 'could not be downloaded', 'page-not-downloaded');
+
+  const user = await createUser(server);
+  const { body: account } = await user.get<Account>('/me');
+  const crashPage = await openApp('/settings/credits', user);
+  await crashPage.route(`${server.url}/me`, (route) =>
+    route.fulfill({ json: { ...account, visibility: 'unknown' } }),
+  );
+  await crashPage.goto('/app/me');
+  await captureWhenShown(crashPage, 'This screen could not be shown', 'crash');
 });
