@@ -137,6 +137,27 @@ describe('POST /matches/:id/rallies', () => {
   });
 });
 
+describe('a stray tap that is undone', () => {
+  const UNDO: PlayEvent = { type: 'undo' };
+
+  it('lets another device score without a takeover', async () => {
+    await postBatch(1, 'A');
+    await sendEvents(organiser, match, [UNDO]);
+    await postBatch(3, 'B', { deviceId: OTHER_DEVICE_ID });
+    expect(await getGames()).toEqual([{ a: 0, b: 1 }]);
+  });
+
+  it('leaves no writer if it arrives in one batch with its undo', async () => {
+    await sendEvents(organiser, match, [...toRallyEvents('A'), UNDO]);
+    expect((await getScoresheet(organiser, match, OTHER_DEVICE_ID)).isScoredElsewhere).toBe(false);
+  });
+
+  it('keeps the writer of a match that still has a score', async () => {
+    await sendEvents(organiser, match, [...toRallyEvents('AA'), UNDO]);
+    expect((await getScoresheet(organiser, match, OTHER_DEVICE_ID)).isScoredElsewhere).toBe(true);
+  });
+});
+
 describe('POST /matches/:id/takeover', () => {
   beforeEach(async () => {
     await postBatch(1, 'AA');

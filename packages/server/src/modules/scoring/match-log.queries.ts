@@ -61,7 +61,7 @@ export function findScoringAccess(
 export async function updateScoringDevice(
   db: Database,
   matchId: string,
-  deviceId: string,
+  deviceId: string | null,
 ): Promise<void> {
   await execute(db, sql`UPDATE matches SET scoring_device_id = ${deviceId} WHERE id = ${matchId}`);
 }

@@ -51,8 +51,7 @@ export function recordBatch(
     requireNotEnded(tournament);
     requireNotWalkover(match);
     requireSameMatch(match, batch);
-    if (scoringDeviceId === null) await queries.updateScoringDevice(context.db, matchId, deviceId);
-    else if (scoringDeviceId !== deviceId) {
+    if (scoringDeviceId !== null && scoringDeviceId !== deviceId) {
       throw new ConflictError('scored_elsewhere', 'Another phone is scoring this match.');
     }
     requireNextSequence(log, batch.firstSequence + batch.events.length - newEvents.length);
@@ -63,6 +62,10 @@ export function recordBatch(
       applyMatchState(match, state, context.clock.now()),
       { userId, deviceId, previousSequence: log.length, events: newEvents },
     );
+    // A match at 0–0 is free for any device, so an undone tap on the wrong match blocks nobody.
+    const nextDeviceId = savedMatch.status === 'scheduled' ? null : deviceId;
+    if (nextDeviceId !== scoringDeviceId)
+      await queries.updateScoringDevice(context.db, matchId, nextDeviceId);
     await recordEventHistory(context, userId, savedMatch, newEvents);
     if (tournament.status !== 'live') await setTournamentStatus(context, tournamentId, 'live');
     // A match that is back at 0–0 is subject again to the absences recorded while it had a score.
