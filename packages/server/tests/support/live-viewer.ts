@@ -25,7 +25,9 @@ export async function connectViewer(
     `${server.url.replace('http', 'ws')}/live?tournamentId=${tournamentId}`,
   );
   const events: ReceivedEvent[] = [];
-  socket.on('message', (message) => events.push(JSON.parse(String(message))));
+  socket.on('message', (message) => {
+    if (String(message) !== 'pong') events.push(JSON.parse(String(message)));
+  });
   await once(socket, 'open');
   return {
     socket,
@@ -35,7 +37,7 @@ export async function connectViewer(
       isExpected: (record: EventRecord) => boolean = () => true,
     ) {
       for (let index = 0; ; index++) {
-        if (index === events.length) await once(socket, 'message');
+        while (index === events.length) await once(socket, 'message');
         const event = events[index] as ReceivedEvent<EventRecord>;
         if (event.type === type && isExpected(event.record)) return event.record;
       }

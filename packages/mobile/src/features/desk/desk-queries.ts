@@ -47,7 +47,7 @@ export function useDeskEntries(id: string): UseQueryResult<DeskEntry[]> {
     queryFn: () =>
       getResponseBody(api.GET('/tournaments/{id}/desk-entries', { params: { path: { id } } })),
   });
-  useLiveEvents(query.data ? id : null, applyDeskEvent);
+  useLiveEvents(query.data || query.isPending ? id : null, applyDeskEvent);
   return query;
 }
 

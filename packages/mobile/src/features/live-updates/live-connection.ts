@@ -6,7 +6,7 @@ const PING_INTERVAL_MS = 12_000;
 
 interface LiveConnectionHandlers {
   onEvent(event: LiveEvent): void;
-  onOpen(): void;
+  onOpen(isReconnection: boolean): void;
   onClose(): void;
 }
 
@@ -16,6 +16,7 @@ export class LiveConnection {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isAwaitingReply = false;
+  private hasOpened = false;
 
   constructor(
     private readonly url: string,
@@ -30,6 +31,14 @@ export class LiveConnection {
     else if (!this.isAwaitingReply) this.sendPing();
   }
 
+  /**
+   * Asks for the events of the `durationMs` before the socket opened; call it from `onOpen`. A server
+   * that no longer has them closes the socket.
+   */
+  requestReplay(durationMs: number): void {
+    this.socket?.send(`replay ${durationMs}`);
+  }
+
   close(): void {
     clearTimeout(this.timer);
     if (!this.socket) return;
@@ -42,7 +51,8 @@ export class LiveConnection {
     this.socket = new WebSocket(this.url);
     this.socket.onopen = () => {
       this.recordReply();
-      this.handlers.onOpen();
+      this.handlers.onOpen(this.hasOpened);
+      this.hasOpened = true;
     };
     this.socket.onmessage = ({ data }) => {
       // Not on open: a socket that opens and drops at once would refetch everything twice a second.

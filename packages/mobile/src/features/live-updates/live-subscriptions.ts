@@ -3,6 +3,7 @@ import {
   hashKey,
   onlineManager,
   type Query,
+  type QueryFilters,
   type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -11,6 +12,7 @@ import { API_URL } from '@/api/config';
 import { ApiError } from '@/api/errors';
 import { queryClient } from '@/api/query-client';
 import type { LiveEvent } from '@/api/schema';
+import { getFetchAgeMs } from './fetch-age';
 import { LiveConnection } from './live-connection';
 
 /** A module-level function that writes an event into the query cache. */
@@ -23,12 +25,13 @@ interface Channel {
 }
 
 const REFETCH_RETRY_DELAY_MS = 15_000;
+const MAX_REPLAY_DURATION_MS = 10_000;
 
 const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
 const channels = new Map<string, Channel>();
 const useConnectedStore = create<Record<string, boolean>>(() => ({}));
 
-/** The prefix of every query key that holds a tournament's data. They refetch on each connect. */
+/** The prefix of every query key that holds a tournament's data. They catch up on each connect. */
 export function getTournamentKey(tournamentId: string): string[] {
   return ['tournaments', tournamentId];
 }
@@ -38,9 +41,10 @@ function openChannel(tournamentId: string): Channel {
   const url = `${API_URL.replace(/^http/, 'ws')}/live?tournamentId=${encodeURIComponent(tournamentId)}`;
   const connection = new LiveConnection(url, {
     onEvent: (event) => new Set(handlers).forEach((handler) => handler(event, tournamentId)),
-    onOpen: () => {
+    onOpen: (isReconnection) => {
       useConnectedStore.setState({ [tournamentId]: true });
-      void refetchFromNow(getTournamentKey(tournamentId));
+      const queryKey = getTournamentKey(tournamentId);
+      void (isReconnection ? refetchFromNow(queryKey) : replayOrRefetch(connection, queryKey));
     },
     onClose: () => useConnectedStore.setState({ [tournamentId]: false }),
   });
@@ -62,6 +66,13 @@ function scheduleRetry(queryKey: QueryKey): void {
   retryTimers.set(queryHash, timer);
 }
 
+function retryFailedQueries(filters: QueryFilters): void {
+  const failedQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, type: 'active', predicate: hasTransientError });
+  for (const query of failedQueries) scheduleRetry(query.queryKey);
+}
+
 /**
  * Refetches with requests that start after this call; a first fetch in progress may be older. A
  * query that fails is retried for as long as a screen shows it.
@@ -72,10 +83,28 @@ export async function refetchFromNow(queryKey: QueryKey, exact = false): Promise
     queryClient.isFetching({ ...filters, predicate: ({ state }) => state.data === undefined }) > 0;
   await queryClient.invalidateQueries(filters);
   if (hasFirstFetch) await queryClient.invalidateQueries(filters);
-  const failedQueries = queryClient
-    .getQueryCache()
-    .findAll({ ...filters, type: 'active', predicate: hasTransientError });
-  for (const query of failedQueries) scheduleRetry(query.queryKey);
+  retryFailedQueries(filters);
+}
+
+/** Resolves when the fetches in progress under `queryKey` have settled. It starts no request. */
+export function waitForFetches(queryKey: QueryKey): Promise<void> {
+  return queryClient.refetchQueries(
+    { queryKey, fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
+}
+
+/**
+ * A screen fetches while its socket is still opening. The server replays the events of that short
+ * gap, which saves fetching everything a second time.
+ */
+async function replayOrRefetch(connection: LiveConnection, queryKey: QueryKey): Promise<void> {
+  const fetchAgeMs = getFetchAgeMs(queryKey);
+  if (fetchAgeMs > MAX_REPLAY_DURATION_MS) return refetchFromNow(queryKey);
+  connection.requestReplay(fetchAgeMs);
+  await queryClient.invalidateQueries({ queryKey, type: 'inactive', refetchType: 'none' });
+  await waitForFetches(queryKey);
+  retryFailedQueries({ queryKey });
 }
 
 function subscribe(tournamentId: string, handler: LiveEventHandler): () => void {

@@ -7,6 +7,7 @@ import {
   getTournamentKey,
   refetchFromNow,
   useLiveEvents,
+  waitForFetches,
 } from '@/features/live-updates/live-subscriptions';
 
 function getMatchesKey(tournamentId: string): string[] {
@@ -32,18 +33,21 @@ async function fetchMatches(tournamentId: string): Promise<Match[]> {
   );
 }
 
-function applyMatchEvent(event: LiveEvent, tournamentId: string): void {
-  const queryKey = getMatchesKey(tournamentId);
-  if (event.type === 'match.updated') {
-    const matches = queryClient.getQueryData<Match[]>(queryKey);
-    if (matches?.some((match) => match.id === event.record.id)) {
-      queryClient.setQueryData(queryKey, keepNewerMatches(matches, [event.record]));
-    } else {
-      void refetchFromNow(queryKey);
-    }
-  } else if (event.type === 'draw.updated') {
-    void refetchFromNow(queryKey);
+async function cacheMatch(match: Match): Promise<void> {
+  const queryKey = getMatchesKey(match.tournamentId);
+  // A rally often arrives during the first fetch, and must not cost a second one.
+  if (!queryClient.getQueryData(queryKey)) await waitForFetches(queryKey);
+  const matches = queryClient.getQueryData<Match[]>(queryKey);
+  if (matches?.some(({ id }) => id === match.id)) {
+    queryClient.setQueryData(queryKey, keepNewerMatches(matches, [match]));
+  } else {
+    await refetchFromNow(queryKey);
   }
+}
+
+function applyMatchEvent(event: LiveEvent, tournamentId: string): void {
+  if (event.type === 'match.updated') void cacheMatch(event.record);
+  if (event.type === 'draw.updated') void refetchFromNow(getMatchesKey(tournamentId));
 }
 
 /**

@@ -59,7 +59,9 @@ export function useTournament(id: string): UseQueryResult<Tournament> {
     queryKey: tournamentKeys.detail(id),
     queryFn: () => getResponseBody(api.GET('/tournaments/{id}', { params: { path: { id } } })),
   });
-  useLiveEvents(query.data && query.data.status !== 'draft' ? id : null, applyTournamentEvent);
+  // The first response can already be older than an event that arrives before it.
+  const isFollowed = query.data ? query.data.status !== 'draft' : query.isPending;
+  useLiveEvents(isFollowed ? id : null, applyTournamentEvent);
   return query;
 }
 

@@ -8,8 +8,11 @@ import { startChangeListener } from './live.listener';
 import { findPublicTournament } from './live.queries';
 import { LiveRoom } from './live.room';
 import type { LiveChange, LiveEventSource } from './live.schemas';
+import { RecentChanges } from './recent-changes';
 
 const MAX_CLIENT_MESSAGE_BYTES = 64;
+/** A viewer's first message may ask for the changes of that many ms before its socket opened. */
+const REPLAY_REQUEST = /^replay (\d+)$/;
 
 interface LiveHubOptions {
   context: Context;
@@ -34,6 +37,7 @@ function refuseUpgrade(socket: Duplex, status: number): void {
 export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): Promise<void> }> {
   const { context, databaseUrl, httpServer, sources } = options;
   const rooms = new Map<string, LiveRoom>();
+  const recentChanges = new RecentChanges();
   let socketCount = 0;
   const socketServer = new WebSocketServer({
     noServer: true,
@@ -57,6 +61,14 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     rooms.set(tournamentId, room);
     room.viewers.set(viewer, socket);
     viewer.on('error', () => viewer.terminate());
+    const openedAtMs = performance.now();
+    viewer.once('message', (message) => {
+      const durationMs = REPLAY_REQUEST.exec(String(message))?.[1];
+      if (durationMs === undefined) return;
+      const sinceMs = openedAtMs - Number(durationMs);
+      const changes = recentChanges.listChanges(tournamentId, sinceMs, performance.now());
+      void room.replayChanges(viewer, changes);
+    });
     // Browsers cannot send ping frames, so the app tests its connection with a message.
     viewer.once('message', function answerPing() {
       viewer.send('pong', () => viewer.once('message', answerPing));
@@ -95,9 +107,16 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
   const listener = await startChangeListener({
     databaseUrl,
     logger: context.logger,
-    onChange: (change) => rooms.get(change.tournamentId)?.enqueue(change),
-    onReconnect: disconnectViewers,
+    onChange(change) {
+      recentChanges.addChange(change, performance.now());
+      rooms.get(change.tournamentId)?.enqueue(change);
+    },
+    onReconnect() {
+      recentChanges.markListeningStart(performance.now());
+      disconnectViewers();
+    },
   });
+  recentChanges.markListeningStart(performance.now());
 
   return {
     async stop() {

@@ -1,6 +1,6 @@
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
-import type { LiveChange } from './live.schemas';
+import { getChangeKey, type LiveChange } from './live.schemas';
 
 const CLOSE_CODE_RESTART = 1012;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -23,7 +23,7 @@ export class LiveRoom {
 
   /** Changes to one record that arrive during a flush are merged into one event. */
   enqueue(change: LiveChange): void {
-    this.pendingChanges.set(`${change.type} ${change.recordId}`, change);
+    this.pendingChanges.set(getChangeKey(change), change);
     if (!this.isFlushing) void this.flush();
   }
 
@@ -32,14 +32,29 @@ export class LiveRoom {
     for (const viewer of this.viewers.keys()) viewer.close(CLOSE_CODE_RESTART);
   }
 
+  /** Sends `changes` to `viewer` alone. If they are unknown (null), it disconnects the viewer. */
+  async replayChanges(viewer: WebSocket, changes: LiveChange[] | null): Promise<void> {
+    if (!changes) return viewer.close(CLOSE_CODE_RESTART);
+    try {
+      for (const message of await this.loadMessages(changes)) viewer.send(message, TEXT_FRAME);
+    } catch (error) {
+      this.onError(error);
+      viewer.close(CLOSE_CODE_RESTART);
+    }
+  }
+
+  private async loadMessages(changes: LiveChange[]): Promise<Buffer[]> {
+    const messages = await Promise.all(changes.map(this.loadMessage));
+    return messages.filter((message) => message !== null);
+  }
+
   private async flush(): Promise<void> {
     this.isFlushing = true;
     while (this.pendingChanges.size > 0) {
       const changes = [...this.pendingChanges.values()];
       this.pendingChanges.clear();
       try {
-        const messages = await Promise.all(changes.map(this.loadMessage));
-        this.broadcast(messages.filter((message) => message !== null));
+        this.broadcast(await this.loadMessages(changes));
       } catch (error) {
         this.onError(error);
         this.disconnectViewers();

@@ -21,6 +21,11 @@ export const liveChangeSchema = z.object({
 });
 export type LiveChange = z.infer<typeof liveChangeSchema>;
 
+/** Equal for all changes to one record, which one event covers. */
+export function getChangeKey({ type, recordId }: LiveChange): string {
+  return `${type} ${recordId}`;
+}
+
 /** Declares an event. Its record is the same for all viewers, so it holds ids and no names. */
 export interface LiveEventSource {
   type: LiveEventType;
