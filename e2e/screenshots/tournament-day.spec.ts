@@ -1,14 +1,18 @@
 import { requireSuccess } from '../../packages/server/tests/support/api-client';
 import { callMatch } from '../../packages/server/tests/support/schedule';
-import { sendRallies } from '../../packages/server/tests/support/scoring';
-import { createKnockout } from '../../packages/server/tests/support/scoring-setup';
-import { buildTournamentInput } from '../../packages/server/tests/support/tournaments';
+import { playMatch, sendRallies } from '../../packages/server/tests/support/scoring';
+import { createFinal, createKnockout } from '../../packages/server/tests/support/scoring-setup';
+import {
+  buildTournamentInput,
+  createTournament,
+} from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
 import { getText, pressButton } from '../support/locators';
 import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -37,13 +41,35 @@ test('live', async ({ server, openApp }) => {
 test('live list', async ({ openApp }) => {
   const page = await openApp('/live?tournamentId=all');
   await getText(page, 'Watch').waitFor();
-  await captureState(page, 'live-list');
+  await captureScreen(page, 'live-list');
   await page.route('**/tournaments?phase=live', (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
   await page.reload();
   await getText(page, 'No tournament is on right now').waitFor();
   await captureState(page, 'live-empty');
+});
+
+test('live scores of one tournament', async ({ server, openApp }) => {
+  const tournamentId = await getLiveTournamentId(await signInAsSeedUser(server, 'ravi'));
+  const page = await openApp(`/tournaments/${tournamentId}/live`);
+  await getText(page, 'Connected').waitFor();
+  await captureScreen(page, 'live-scores');
+  await getText(page, 'Latest results').evaluate((heading) => heading.scrollIntoView());
+  await captureState(page, 'live-scores-results');
+  await captureFetchStates(page, 'live-scores');
+});
+
+test('live before and after play', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const page = await openApp(`/live?tournamentId=${(await createTournament(organiser)).id}`);
+  await captureWhenShown(page, 'Play has not started', 'live-not-started');
+
+  const { tournamentId } = await playMatch(organiser, await createFinal(organiser));
+  await page.goto(`/app/live?tournamentId=${tournamentId}`);
+  await captureWhenShown(page, 'Every match has been played', 'live-finished');
+  await pressButton(page, 'Open the hall display');
+  await captureWhenShown(page, 'No match is waiting', 'display-finished');
 });
 
 test('hall display', async ({ server, openApp }) => {
@@ -85,6 +111,4 @@ test('a call, and a match without a court', async ({ server, openApp }) => {
   );
   await getText(page, 'Court 5').waitFor({ state: 'attached' });
   await captureScreen(page, 'display-six-tiles');
-  // Leaves the seed's tournament as the only live one for the other captures.
-  await requireSuccess(organiser.post(`/tournaments/${tournament.id}/cancel`));
 });

@@ -4,11 +4,18 @@ import type { Category, Match, TournamentCourt } from '@/api/schema';
 import { Divider, Row } from '@/components/layout';
 import { Tag, type TagProps } from '@/components/tag';
 import { Text } from '@/components/text';
-import { formatSideName, formatStage, getMatchTag } from '@/features/schedule/match-labels';
+import {
+  formatPairing,
+  formatSideName,
+  formatStage,
+  getMatchTag,
+} from '@/features/schedule/match-labels';
 import type { Fixture } from '@/features/schedule/tournament-day';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing } from '@/theme';
 import { MatchScore } from './match-score';
+
+const MAX_ONE_LINE_PAIRING_LENGTH = 40;
 
 interface CourtSummaryProps {
   court: TournamentCourt | undefined;
@@ -41,13 +48,16 @@ function UpNext({ match, entries }: { match: Fixture; entries: EntriesById }): R
       </Text>
     );
   });
+  const isLong = formatPairing(match, entries).length > MAX_ONE_LINE_PAIRING_LENGTH;
   return (
     <Row align="baseline">
       <Text variant="overline" color="textSecondary" style={useStyles().fixedWidth}>
         Up next
       </Text>
       <Text variant="caption" color="textSecondary">
-        {nameA} vs {nameB}
+        {nameA}
+        {isLong ? '\nvs ' : ' vs '}
+        {nameB}
       </Text>
     </Row>
   );

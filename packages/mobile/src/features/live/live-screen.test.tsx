@@ -16,6 +16,7 @@ import { CourtSummary } from './court-summary';
 import { computeDisplayLayout } from './display/display-layout';
 import { DisplayScreen } from './display/display-screen';
 import { LiveBoard } from './live-board';
+import { LiveScoresScreen } from './live-scores-screen';
 import { LiveScreen } from './live-screen';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -83,6 +84,15 @@ describe('LiveScreen', () => {
     mockApi({ 'GET /tournaments': buildPage([]) });
     renderScreen(<LiveScreen />);
     expect(await screen.findByText('No tournament is on right now')).toBeOnTheScreen();
+  });
+
+  it('opens a tournament that starts while the viewer waits', async () => {
+    mockApi({ 'GET /tournaments': buildPage([]) });
+    renderScreen(<LiveScreen />);
+    await screen.findByText('No tournament is on right now');
+    mockTournamentDay();
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    expect(await screen.findByText('Court 1')).toBeOnTheScreen();
   });
 
   it('says when the tournament does not exist', async () => {
@@ -171,6 +181,15 @@ describe('LiveScreen', () => {
     const app = await renderLive();
     fireEvent.press(screen.getByText('See the podium'));
     expect(app.getPathnameWithParams()).toBe('/tournaments/tournament-1?tab=podium');
+  });
+});
+
+describe('LiveScoresScreen', () => {
+  it('returns to the tournament after a deep link', async () => {
+    const app = renderScreen(<LiveScoresScreen tournamentId="tournament-1" />);
+    await screen.findByText('Court 1');
+    fireEvent.press(screen.getByLabelText('Back'));
+    expect(app.getPathname()).toBe('/tournaments/tournament-1');
   });
 });
 

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
@@ -10,6 +10,23 @@ import { TournamentLive } from './tournament-live';
 
 /** The `tournamentId` that asks for the list. */
 const ALL_TOURNAMENTS = 'all';
+const POLL_INTERVAL_MS = 30_000;
+
+/** Polls, because there is no socket until a tournament is running. */
+function NoRunningTournament(): ReactElement {
+  useTournaments({ phase: 'live' }, useIsFocused() ? POLL_INTERVAL_MS : undefined);
+  return (
+    <StateMessage
+      icon="live"
+      title="No tournament is on right now"
+      message="Scores appear here court by court as soon as play starts."
+      action={{
+        title: 'See upcoming tournaments',
+        onPress: () => router.navigate('/tournaments'),
+      }}
+    />
+  );
+}
 
 /** Without `tournamentId` it shows the viewer's own running tournament, or the only one, or a list. */
 export function LiveScreen({ tournamentId }: { tournamentId?: string }): ReactElement {
@@ -40,17 +57,7 @@ export function LiveScreen({ tournamentId }: { tournamentId?: string }): ReactEl
         query={running}
         getKey={({ id }) => id}
         renderItem={(tournament) => <LiveTournamentCard tournament={tournament} />}
-        empty={
-          <StateMessage
-            icon="live"
-            title="No tournament is on right now"
-            message="Scores appear here court by court as soon as play starts."
-            action={{
-              title: 'See upcoming tournaments',
-              onPress: () => router.navigate('/tournaments'),
-            }}
-          />
-        }
+        empty={<NoRunningTournament />}
       />
     </Screen>
   );

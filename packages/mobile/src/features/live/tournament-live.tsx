@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TournamentSummary } from '@/api/schema';
 import { Icon } from '@/components/icon';
-import { IconButton } from '@/components/icon-button';
 import { MenuSheet } from '@/components/menu-sheet';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -13,7 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { useTournamentDay } from '@/features/schedule/tournament-day';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { layout, spacing } from '@/theme';
-import { ConnectionTag } from './connection-tag';
+import { LiveActions } from './live-actions';
 import { LiveBoard } from './live-board';
 
 const MENU_TOURNAMENT_COUNT = 4;
@@ -43,18 +42,7 @@ export function TournamentLive({
       title="Live"
       width="wide"
       onRefresh={query.refetch}
-      actions={
-        query.data && (
-          <>
-            <ConnectionTag tournamentId={tournamentId} />
-            <IconButton
-              icon="television"
-              label="Open the hall display"
-              onPress={() => router.push(`/tournaments/${tournamentId}/display`)}
-            />
-          </>
-        )
-      }
+      actions={query.data && <LiveActions tournamentId={tournamentId} />}
       toolbar={
         <Touchable
           label={`${name}, change tournament`}

@@ -38,7 +38,7 @@ function Banner({
 
   function openLive(): void {
     setIsDismissed(true);
-    router.navigate(`/live?tournamentId=${tournamentId}`);
+    router.navigate(`/tournaments/${tournamentId}/live`);
   }
 
   if (isDismissed || isOnHallDisplay) return null;

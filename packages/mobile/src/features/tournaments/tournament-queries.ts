@@ -33,11 +33,15 @@ export const tournamentKeys = {
   detail: (id: string) => [...getTournamentKey(id), 'detail'],
 };
 
-export function useTournaments(filter: TournamentFilter): PagedQuery<TournamentSummary> {
+export function useTournaments(
+  filter: TournamentFilter,
+  refetchInterval?: number,
+): PagedQuery<TournamentSummary> {
   return usePagedQuery({
     queryKey: tournamentKeys.list(filter),
     fetchPage: (cursor) =>
       getResponseBody(api.GET('/tournaments', { params: { query: { ...filter, cursor } } })),
+    refetchInterval,
   });
 }
 

@@ -47,7 +47,7 @@ function renderFooter({ id, status, viewerRole }: Tournament): ReactElement | nu
           icon="live"
           variant={viewerRole === 'viewer' ? 'filled' : 'outline'}
           isFlexible
-          onPress={() => router.push(`/live?tournamentId=${id}`)}
+          onPress={() => router.push(`/tournaments/${id}/live`)}
         />
       )}
       {isOrganiser && (

@@ -1,6 +1,6 @@
 import { formatTime } from '@shuttle-adda/domain';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand-mark';
@@ -32,6 +32,7 @@ export function DisplayBoard({
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [bannerHeight, setBannerHeight] = useState(0);
   const now = useNow(PAGE_DURATION_MS);
   const isConnected = useIsLiveConnected(day.tournament.id);
   useDocumentTitle(day.tournament.name);
@@ -39,7 +40,7 @@ export function DisplayBoard({
   const idleMessage = findIdleMessage(day);
   const slots = idleMessage ? [] : listPublicCourtSlots(day);
   const layout = computeDisplayLayout(
-    { width: width - left - right, height: height - top - bottom },
+    { width: width - left - right, height: height - top - bottom - bannerHeight },
     slots.length,
   );
   const { scale, columnCount, rowCount, pageCount } = layout;
@@ -55,7 +56,9 @@ export function DisplayBoard({
       ]}
     >
       <StatusBar hidden />
-      <OfflineBanner />
+      <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+        <OfflineBanner />
+      </View>
       <Column isFlexible style={{ gap, padding: gap }}>
         <Row style={{ gap }}>
           <BrandMark size={BRAND_MARK_SIZE * scale} />

@@ -1,4 +1,4 @@
-import { isMatchCalled, SIDES, type Side } from '@shuttle-adda/domain';
+import { isMatchCalled, type Side } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Match } from '@/api/schema';
@@ -35,7 +35,12 @@ function SideLine({
   const colors = useColors();
   const { entryId, isServing, earlierGames, currentGame } = getSideScore(match, side);
   const name = formatSideName(entryId, day.entries);
-  const isLong = name.length > MAX_LARGE_NAME_LENGTHS[currentGame ? 'besideScore' : 'alone'];
+  // Both sides use one size, so that neither looks more important.
+  const isLong = [match.entryA, match.entryB].some(
+    (id) =>
+      formatSideName(id, day.entries).length >
+      MAX_LARGE_NAME_LENGTHS[currentGame ? 'besideScore' : 'alone'],
+  );
   const longNameVariant = isTall ? 'screenTitle' : 'button';
   const gap = { gap: spacing.sm * scale };
   return (
@@ -120,17 +125,10 @@ export function DisplayCourt({
         )}
       </Row>
       {match ? (
-        <Column style={{ gap: spacing.xs * scale }}>
-          {SIDES.map((side) => (
-            <SideLine
-              key={side}
-              day={day}
-              scale={scale}
-              isTall={isTall}
-              match={match}
-              side={side}
-            />
-          ))}
+        <Column style={{ gap: (spacing.xs / 2) * scale }}>
+          <SideLine day={day} scale={scale} isTall={isTall} match={match} side="A" />
+          <View style={{ height: 1, backgroundColor: colors.heroOverlay }} />
+          <SideLine day={day} scale={scale} isTall={isTall} match={match} side="B" />
         </Column>
       ) : (
         <DisplayText variant="title" scale={scale} color="onCourtSecondary">

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
+import { useTournamentDay } from '@/features/schedule/tournament-day';
+import { LiveActions } from './live-actions';
+import { LiveBoard } from './live-board';
+
+/** The Live tab's board as a stack screen, so that Back returns to the screen that opened it. */
+export function LiveScoresScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+  const query = useTournamentDay(tournamentId);
+  return (
+    <Screen
+      title="Live"
+      subtitle={query.data?.tournament.name}
+      parentHref={`/tournaments/${tournamentId}`}
+      width="wide"
+      onRefresh={query.refetch}
+      actions={query.data && <LiveActions tournamentId={tournamentId} />}
+    >
+      <QueryState query={query} skeleton={<CardsSkeleton count={4} />}>
+        {(day) => <LiveBoard day={day} />}
+      </QueryState>
+    </Screen>
+  );
+}
