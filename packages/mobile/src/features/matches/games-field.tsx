@@ -1,12 +1,13 @@
-import { SIDES, type Side } from '@shuttle-adda/domain';
+import type { Side } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { get, useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ControlProps } from '@/components/form/control-props';
 import { FieldMessage } from '@/components/form/field';
 import { TextBox } from '@/components/form/text-box';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { stackLongPair } from '@/features/live/match-score';
 import type { GameInput } from './games-schema';
 
 const INPUT_KEYS = { A: 'a', B: 'b' } as const;
@@ -30,34 +31,36 @@ export function GamesField<Values extends FieldValues, Output>({
       ),
     );
 
+  const renderInput = (game: GameInput, index: number, side: Side): ReactElement => (
+    <TextBox
+      label={`Game ${index + 1}, ${sideNames[side]}`}
+      value={game[INPUT_KEYS[side]]}
+      onChangeText={(text) => changePoints(index, side, text)}
+      placeholder="0"
+      inputMode="numeric"
+      maxLength={2}
+      selectTextOnFocus
+      isInvalid={Boolean(gameErrors[index])}
+      boxStyle={styles.column}
+      style={styles.input}
+    />
+  );
+
   return (
     <Column gap="sm">
       <Row align="flex-end">
-        <View style={styles.gameLabel} />
-        {SIDES.map((side) => (
-          <Text key={side} variant="label" align="center" style={styles.column}>
-            {sideNames[side]}
-          </Text>
-        ))}
+        <Text variant="label" style={styles.column}>
+          {stackLongPair(sideNames.A)}
+        </Text>
+        <Text variant="label" align="right" style={styles.column}>
+          {stackLongPair(sideNames.B)}
+        </Text>
       </Row>
       {games.map((game, index) => (
-        <Row key={index}>
-          <Text variant="label" style={styles.gameLabel}>{`Game ${index + 1}`}</Text>
-          {SIDES.map((side) => (
-            <TextBox
-              key={side}
-              label={`Game ${index + 1}, ${sideNames[side]}`}
-              value={game[INPUT_KEYS[side]]}
-              onChangeText={(text) => changePoints(index, side, text)}
-              placeholder="0"
-              inputMode="numeric"
-              maxLength={2}
-              selectTextOnFocus
-              isInvalid={Boolean(gameErrors[index])}
-              boxStyle={styles.column}
-              style={styles.input}
-            />
-          ))}
+        <Row key={index} gap="lg">
+          {renderInput(game, index, 'A')}
+          <Text variant="label" color="textSecondary" isTabular>{`Game ${index + 1}`}</Text>
+          {renderInput(game, index, 'B')}
         </Row>
       ))}
       <FieldMessage error={error} />
@@ -66,7 +69,6 @@ export function GamesField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  gameLabel: { width: 60 },
   column: { flex: 1, minWidth: 0 },
   input: { textAlign: 'center', fontWeight: '700' },
 });

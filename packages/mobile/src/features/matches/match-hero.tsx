@@ -11,19 +11,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Match } from '@/api/schema';
 import { HeroCard } from '@/components/hero-card';
-import { Icon } from '@/components/icon';
+import { Icon, type IconName } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Pulse } from '@/components/pulse';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { stackLongPair } from '@/features/live/match-score';
 import { createStyles, radius, spacing } from '@/theme';
 import { getStatusTag } from './match-labels';
 
-function getSideNote(match: Match, side: Side): string | null {
-  if (match.retiredSide === side) return 'Retired';
-  if (getMatchWinner(match.scoring, match.games) === side) return 'Winner';
+const NOTE_ICON_SIZE = 16;
+
+function getSideNote(match: Match, side: Side): { text: string; icon?: IconName } | null {
+  if (match.retiredSide === side) return { text: 'Retired' };
+  if (getMatchWinner(match.scoring, match.games) === side)
+    return { text: 'Winner', icon: 'trophy' };
+  const icon = match.servingSide === side ? 'shuttle' : undefined;
   const decidingPoint = getDecidingPoint(match.scoring, match.games, side);
-  return decidingPoint && formatDecidingPoint(decidingPoint);
+  if (decidingPoint) return { text: formatDecidingPoint(decidingPoint), icon };
+  return icon ? { text: 'Serving', icon } : null;
 }
 
 function SideRow({ match, side, name }: { match: Match; side: Side; name: string }): ReactElement {
@@ -32,20 +38,19 @@ function SideRow({ match, side, name }: { match: Match; side: Side; name: string
   const points = getSidePoints(currentGame, side);
   const note = getSideNote(match, side);
   return (
-    <Row gap="md" style={match.games.length > 0 && styles.sideRow}>
+    <Row style={match.games.length > 0 && styles.sideRow}>
       <Column gap="none" isFlexible>
-        <Row>
-          <Text variant="screenTitle" color="onHero">
-            {name}
-          </Text>
-          {match.servingSide === side && <Icon name="shuttle" size={18} color="gold" />}
-          {note === 'Winner' && <Icon name="trophy" size={18} color="gold" />}
+        <Text variant="screenTitle" color="onHero">
+          {stackLongPair(name)}
+        </Text>
+        <Row gap="xs" style={match.status === 'live' && styles.liveNote}>
+          {note?.icon && <Icon name={note.icon} size={NOTE_ICON_SIZE} color="gold" />}
+          {note && (
+            <Text variant="overline" color="onHeroSecondary">
+              {note.text}
+            </Text>
+          )}
         </Row>
-        {note && (
-          <Text variant="overline" color="onHeroSecondary">
-            {note}
-          </Text>
-        )}
       </Column>
       {match.games.slice(0, currentGame.index).map((game, index) => (
         <Text
@@ -104,10 +109,12 @@ export function MatchHero({ match, sideNames, courtName }: MatchHeroProps): Reac
         aria-label={`${sideNames.A} vs ${sideNames.B}. ${formatGames(match.games)}`}
       >
         <SideRow match={match} side="A" name={sideNames.A} />
-        {match.games.length === 0 && (
+        {match.games.length === 0 ? (
           <Text variant="overline" color="onHeroSecondary">
             vs
           </Text>
+        ) : (
+          <View style={styles.divider} />
         )}
         <SideRow match={match} side="B" name={sideNames.B} />
       </Column>
@@ -118,7 +125,10 @@ export function MatchHero({ match, sideNames, courtName }: MatchHeroProps): Reac
 const useStyles = createStyles((colors) => ({
   content: { gap: spacing.lg },
   sideRow: { minHeight: 60 },
-  pastPoints: { minWidth: spacing.xxl },
+  // The card keeps its height when the serve changes sides.
+  liveNote: { minHeight: NOTE_ICON_SIZE },
+  pastPoints: { minWidth: spacing.xxl + spacing.xs },
+  divider: { height: 1, backgroundColor: colors.heroOverlay },
   currentPoints: {
     minWidth: 68,
     alignItems: 'center',

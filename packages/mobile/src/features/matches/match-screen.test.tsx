@@ -40,6 +40,11 @@ describe('MatchScreen', () => {
     expect(screen.getByText('Match point')).toBeOnTheScreen();
   });
 
+  it('says who is serving', async () => {
+    await openMatch({ ...LIVE_MATCH, servingSide: 'B' });
+    expect(screen.getByText('Serving')).toBeOnTheScreen();
+  });
+
   it('names the pool of a pool match', async () => {
     await openMatch({ ...LIVE_MATCH, round: 'groups', poolName: 'Pool B' });
     expect(screen.getByRole('heading', { name: 'Pool B' })).toBeOnTheScreen();

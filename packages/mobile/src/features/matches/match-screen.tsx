@@ -7,17 +7,14 @@ import {
   hasTournamentEnded,
   isMatchResolved,
   isMatchWaiting,
-  SIDES,
 } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Match, Player } from '@/api/schema';
-import { Avatar } from '@/components/avatar';
+import type { Match } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
 import { refetchFromNow } from '@/features/live-updates/live-subscriptions';
 import { formatQueuedMatch } from '@/features/schedule/match-labels';
 import { useSchedule } from '@/features/schedule/schedule-queries';
@@ -25,8 +22,9 @@ import { ShareButton } from '@/features/sharing/share-button';
 import { tournamentKeys } from '@/features/tournaments/tournament-queries';
 import type { MatchDetail } from './match-detail-queries';
 import { MatchHero } from './match-hero';
-import { getSideEntry, getSideNames } from './match-labels';
+import { getSideNames } from './match-labels';
 import { MatchLoader } from './match-loader';
+import { MatchPlayers } from './match-players';
 
 function renderMainAction({ match, tournament }: MatchDetail): ReactElement | null {
   if (hasTournamentEnded(tournament.status)) return null;
@@ -55,18 +53,6 @@ function formatPlayingTime({ startedAt, finishedAt }: Match): string | null {
     : formatTimeRange(start, end);
 }
 
-function PlayerRow({ player }: { player: Player }): ReactElement {
-  const { id, name, city } = player;
-  return (
-    <ListRow
-      leading={<Avatar player={player} size={36} />}
-      title={name}
-      subtitle={city ?? undefined}
-      onPress={id ? () => router.push(`/players/${id}`) : undefined}
-    />
-  );
-}
-
 function StartEstimate({ match, tournament }: MatchDetail): ReactElement | null {
   const queued = useSchedule(tournament.id).data?.queue.find(({ matchId }) => matchId === match.id);
   const estimate = queued && formatQueuedMatch(queued, tournament);
@@ -79,7 +65,6 @@ function StartEstimate({ match, tournament }: MatchDetail): ReactElement | null 
 function MatchView(detail: MatchDetail): ReactElement {
   const { match, tournament } = detail;
   const sideNames = getSideNames(detail);
-  const players = SIDES.flatMap((side) => getSideEntry(detail, side)?.players ?? []);
   const playingTime = formatPlayingTime(match);
   const tournamentHref = `/tournaments/${tournament.id}` as const;
   return (
@@ -113,15 +98,7 @@ function MatchView(detail: MatchDetail): ReactElement {
         />
         {playingTime !== null && <ListRow icon="clock" title={playingTime} />}
       </ListGroup>
-      {players.length > 0 && (
-        <Section title="Players">
-          <ListGroup>
-            {players.map((player, index) => (
-              <PlayerRow key={index} player={player} />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <MatchPlayers {...detail} />
     </Screen>
   );
 }
