@@ -33,6 +33,41 @@ test('offline rallies survive a restart', async ({ server, openApp }) => {
   await expectPoints(await openApp(`/matches/${match.id}`), 1, 3);
 });
 
+test('swapped ends survive a restart', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const court = await openApp(`/matches/${(await createFinal(organiser)).id}/court`, organiser);
+  await pressButton(court, 'Swap ends');
+
+  await court.reload();
+
+  await expect(court.getByRole('button', { name: /^Add a rally/ }).first()).toContainText(
+    'Manoj J',
+  );
+});
+
+test("a browser's screen reader hears the score", async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const court = await openApp(`/matches/${(await createFinal(organiser)).id}/court`, organiser);
+
+  await addRallies(court, 'Manoj J');
+
+  await expect(court.getByRole('log')).toHaveText('Arjun R 0, Manoj J 1');
+});
+
+test('an undone stray tap leaves the match to the other phone', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const courtPath = `/matches/${(await createFinal(organiser)).id}/court`;
+  const strayPhone = await openApp(courtPath, organiser);
+  const scorerPhone = await openApp(courtPath, organiser);
+  await addRallies(strayPhone, 'Arjun R');
+  await getText(scorerPhone, 'Take over').waitFor();
+
+  await pressButton(strayPhone, 'Undo');
+  await addRallies(scorerPhone, 'Manoj J');
+
+  await expectPoints(strayPhone, 0, 1);
+});
+
 test('a paper result and the next match are scored offline', async ({ server, openApp }) => {
   const organiser = await createUser(server);
   const { matches } = await createKnockout(organiser, buildSinglesEntries(4));

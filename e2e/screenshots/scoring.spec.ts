@@ -1,3 +1,4 @@
+import { editDraw } from '../../packages/server/tests/support/draws';
 import { playMatch, sendEvents } from '../../packages/server/tests/support/scoring';
 import { createKnockout } from '../../packages/server/tests/support/scoring-setup';
 import { createUser } from '../../packages/server/tests/support/users';
@@ -8,6 +9,7 @@ import {
   captureFetchStates,
   captureScreen,
   captureState,
+  captureWhenShown,
   signInAsSeedUser,
   test,
 } from '../support/screenshots';
@@ -117,6 +119,17 @@ test('court mode without access', async ({ server, openApp }) => {
     await captureState(page, `court-mode-${name}`);
     if (name === 'waiting') await captureFetchStates(page, 'court-mode');
   }
+});
+
+test('a walkover', async ({ server, openApp }) => {
+  const { organiser, match } = await createSemifinals(server);
+  await editDraw(organiser, match.categoryId, { type: 'withdraw', entryId: match.entryB! });
+  const page = await openApp(`/matches/${match.id}`, organiser);
+  await captureWhenShown(page, 'Walkover', 'match-walkover');
+  await page.goto(`/app/matches/${match.id}/court`);
+  await captureWhenShown(page, 'Decided by walkover', 'court-mode-walkover');
+  await page.goto(`/app/matches/${match.categoryId}`);
+  await captureWhenShown(page, 'Not found', 'match-not-found');
 });
 
 test('matches to score', async ({ server, openApp }) => {

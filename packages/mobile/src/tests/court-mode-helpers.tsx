@@ -3,10 +3,14 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Scoresheet } from '@/api/schema';
 import { CourtModeScreen } from '@/features/court-mode/court-mode-screen';
 import { ScoringSync } from '@/features/court-mode/scoring-sync';
+import { useSwappedEndsStore } from '@/features/court-mode/swapped-ends';
 import { buildMatch, buildPage } from './builders';
 import { mockApi } from './mock-api';
 import { renderScreen, signIn } from './render-screen';
 import { buildScoresheet } from './scoring-builders';
+
+/** Court mode sends an event after the next frame. */
+const FRAME_DURATION_MS = 20;
 
 export const SCORESHEET = 'GET /matches/match-1/scoresheet';
 export const RALLIES = 'POST /matches/match-1/rallies';
@@ -17,6 +21,7 @@ export const COURT_MODE = <CourtModeScreen matchId="match-1" />;
 /** Signs in a scorer whose events the server accepts. */
 export function setUpCourtMode() {
   signIn();
+  useSwappedEndsStore.setState(useSwappedEndsStore.getInitialState());
   mockApi({
     'GET /me/scoresheets': buildPage([]),
     [RALLIES]: ACKNOWLEDGEMENT,
@@ -48,7 +53,7 @@ export function advanceTime(durationMs: number) {
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
+  await advanceTime(FRAME_DURATION_MS);
 }
 
 export async function addRallies(name: string, rallyCount = 1) {

@@ -1,7 +1,6 @@
 export type { QueueStorage } from './queue-storage';
 export type { QueueTransport, TransportResponse } from './queue-transport';
 export {
-  isAwaitingSync,
   replayQueuedMatch,
   selectCurrentMatch,
   type DeviceEvent,

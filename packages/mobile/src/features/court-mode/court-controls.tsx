@@ -7,7 +7,8 @@ import { Text } from '@/components/text';
 import { CourtButton } from './court-button';
 import { recordEvent } from './record-event';
 import { useTakeOverMatch } from './scoresheet-queries';
-import { useMatchState, usePendingEventCount } from './scoring-store';
+import { countPendingEvents, useMatchState, useScoringStore } from './scoring-store';
+import { swapEnds } from './swapped-ends';
 
 function ControlsWithMessage(props: { message: string; children: ReactNode }): ReactElement {
   return (
@@ -21,7 +22,7 @@ function ControlsWithMessage(props: { message: string; children: ReactNode }): R
 }
 
 function ConfirmedControls({ matchId }: { matchId: string }): ReactElement {
-  const isSent = usePendingEventCount(matchId) === 0;
+  const isSent = useScoringStore((store) => countPendingEvents(store, matchId) === 0);
   return (
     <ControlsWithMessage
       message={isSent ? 'Result confirmed' : 'Result saved on this phone. It will be sent for you.'}
@@ -64,7 +65,6 @@ interface CourtControlsProps {
   log: MatchLog;
   isLandscape: boolean;
   isReadOnly: boolean;
-  onSwapEnds: () => void;
   onOpenMenu: () => void;
 }
 
@@ -94,7 +94,7 @@ export function CourtControls(props: CourtControlsProps): ReactElement {
         <CourtButton
           icon={props.isLandscape ? 'swapHorizontal' : 'swap'}
           title="Swap ends"
-          onPress={props.onSwapEnds}
+          onPress={() => swapEnds(log.matchId)}
         />
       )}
       <CourtButton

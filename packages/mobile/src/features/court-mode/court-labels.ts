@@ -1,10 +1,16 @@
 import {
+  formatDecidingPoint,
+  formatGame,
   formatGames,
   getCurrentGame,
+  getDecidingPoint,
+  getGameWinner,
   getOpposingSide,
   getServiceCourt,
+  SIDES,
   type MatchLog,
   type MatchState,
+  type PlayBreak,
   type Side,
 } from '@shuttle-adda/domain';
 
@@ -37,8 +43,35 @@ export function formatService(log: MatchLog, state: MatchState, side: Side): str
   return `${server} serves from the ${court}, to ${receiver}`;
 }
 
-export function formatScoreAnnouncement(log: MatchLog, { games, winner }: MatchState): string {
-  if (winner) return `Won by ${formatSideName(log, winner)}, ${formatGames(games, winner)}`;
+/** `Interval`, `Change ends` or `Interval · Change ends`. */
+export function formatBreak({ type, isChangeOfEnds }: PlayBreak, separator = ' · '): string {
+  return [type === 'interval' && 'Interval', isChangeOfEnds && 'Change ends']
+    .filter(Boolean)
+    .join(separator);
+}
+
+function formatScore(log: MatchLog, { games, playBreak }: MatchState): string {
+  const lastGame = games.at(-1);
+  const gameWinner = lastGame && getGameWinner(log.scoring, lastGame);
+  if (gameWinner && playBreak) {
+    return `Game ${games.length} to ${formatSideName(log, gameWinner)}, ${formatGame(lastGame, gameWinner)}`;
+  }
   const { a, b } = getCurrentGame(log.scoring, games);
   return `${formatSideName(log, 'A')} ${a}, ${formatSideName(log, 'B')} ${b}`;
+}
+
+/** What a screen reader says after an event. */
+export function formatScoreAnnouncement(log: MatchLog, state: MatchState): string {
+  const { games, winner, playBreak } = state;
+  if (state.isConfirmed) return 'Result confirmed';
+  if (winner) return `Won by ${formatSideName(log, winner)}, ${formatGames(games, winner)}`;
+  const decidingPoints = SIDES.map((side) => {
+    const decidingPoint = getDecidingPoint(log.scoring, games, side);
+    return (
+      decidingPoint && `${formatDecidingPoint(decidingPoint)} for ${formatSideName(log, side)}`
+    );
+  });
+  return [formatScore(log, state), playBreak && formatBreak(playBreak, '. '), ...decidingPoints]
+    .filter(Boolean)
+    .join('. ');
 }

@@ -42,10 +42,19 @@ export function CourtSheet({ log, name, onChange }: CourtSheetProps): ReactEleme
   if (name === 'setScore') return <SetScoreSheet log={log} onClose={closeSheet} />;
   if (name === 'retire') {
     const items = SIDES.map((side) => ({
+      icon: 'injury' as const,
       title: formatSideName(log, side),
       onPress: () => void askToRetire(log, side),
     }));
-    return <MenuSheet key="retire" title="Who is retiring?" items={items} onClose={closeSheet} />;
+    return (
+      <MenuSheet
+        key="retire"
+        title="Who is retiring?"
+        subtitle="The other side gets the remaining points."
+        items={items}
+        onClose={closeSheet}
+      />
+    );
   }
 
   const isUndecided = getMatchState(log).winner === null;

@@ -1,4 +1,4 @@
-import { formatScoring, getOpposingSide, type MatchLog, type Side } from '@shuttle-adda/domain';
+import { formatScoring, type MatchLog } from '@shuttle-adda/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -16,6 +16,7 @@ import { CourtSheet, type CourtSheetName } from './court-sheets';
 import { Scoreboard } from './scoreboard';
 import { SyncTag } from './sync-tag';
 
+/** Its height is fixed, so that a change of the sync tag never moves the rally buttons. */
 function CourtHeader({ log }: { log: MatchLog }): ReactElement {
   return (
     <Row gap="xs" style={useStyles().header}>
@@ -25,16 +26,23 @@ function CourtHeader({ log }: { log: MatchLog }): ReactElement {
           variant="screenTitle"
           color="onCourt"
           role="heading"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={1.3}
         >
           {log.title}
         </Text>
-        <Text variant="caption" color="onCourtSecondary" maxFontSizeMultiplier={1.3}>
-          {formatScoring(log.scoring)}
-        </Text>
+        <Row justify="space-between">
+          <Text
+            variant="caption"
+            color="onCourtSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatScoring(log.scoring)}
+          </Text>
+          <SyncTag matchId={log.matchId} />
+        </Row>
       </Column>
-      <SyncTag matchId={log.matchId} />
     </Row>
   );
 }
@@ -49,7 +57,6 @@ export function CourtView({
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const [firstSide, setFirstSide] = useState<Side>('A');
   const [sheetName, setSheetName] = useState<CourtSheetName | null>(null);
   // A browser may refuse the wake lock, and then reports releasing it as an error.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -62,16 +69,8 @@ export function CourtView({
       <Column gap="none" isFlexible style={styles.content}>
         <CourtHeader log={log} />
         <Column gap={isLandscape ? 'none' : 'md'} isFlexible>
-          <Scoreboard
-            {...sharedProps}
-            firstSide={firstSide}
-            onChooseServer={() => setSheetName('service')}
-          />
-          <CourtControls
-            {...sharedProps}
-            onSwapEnds={() => setFirstSide(getOpposingSide)}
-            onOpenMenu={() => setSheetName('menu')}
-          />
+          <Scoreboard {...sharedProps} onChooseServer={() => setSheetName('service')} />
+          <CourtControls {...sharedProps} onOpenMenu={() => setSheetName('menu')} />
         </Column>
       </Column>
       {sheetName && !isReadOnly && (

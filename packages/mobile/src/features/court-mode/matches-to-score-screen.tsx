@@ -7,8 +7,10 @@ import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
 import { StateMessage } from '@/components/state-message';
 import { ScoresheetCard } from './scoresheet-card';
-import { toMatchLog, useScoresheets } from './scoresheet-queries';
+import { POLL_INTERVAL_MS, toMatchLog, useScoresheets } from './scoresheet-queries';
 import { useScoringStore } from './scoring-store';
+
+const EMPTY_POLL_INTERVAL_MS = 5000;
 
 function AssignedMatchCard({ scoresheet }: { scoresheet: Scoresheet }): ReactElement | null {
   const { match, courtName, categoryName, tournamentName } = scoresheet;
@@ -18,8 +20,21 @@ function AssignedMatchCard({ scoresheet }: { scoresheet: Scoresheet }): ReactEle
   return log && <ScoresheetCard log={log} subtitle={subtitle} isCalled={match.calledAt !== null} />;
 }
 
+/** A court's scorer waits here between matches, so a call must appear within seconds. */
+function NoMatches(): ReactElement {
+  useScoresheets(EMPTY_POLL_INTERVAL_MS);
+  return (
+    <StateMessage
+      icon="whistle"
+      title="No matches to score"
+      message="A match appears here when the organiser gives it to you or calls it to your court. Organisers see every match in their draws."
+      action={{ title: 'Watch live scores', onPress: () => router.dismissTo('/live') }}
+    />
+  );
+}
+
 function ScoresheetList(): ReactElement {
-  const query = useScoresheets({ isPolling: true });
+  const query = useScoresheets(POLL_INTERVAL_MS);
   const listedIds = new Set(query.data?.map(({ match }) => match.id));
   // Unsent and refused events stay reachable after their match has left the server's list.
   const unlistedMatches = useScoringStore(
@@ -39,14 +54,7 @@ function ScoresheetList(): ReactElement {
       getKey={({ match }) => match.id}
       renderItem={(scoresheet) => <AssignedMatchCard scoresheet={scoresheet} />}
       header={unlistedCards.length > 0 ? <>{unlistedCards}</> : null}
-      empty={
-        <StateMessage
-          icon="whistle"
-          title="No matches to score"
-          message="Matches appear here when an organiser assigns them to you, or when you make a draw."
-          action={{ title: 'Watch live scores', onPress: () => router.dismissTo('/live') }}
-        />
-      }
+      empty={<NoMatches />}
     />
   );
 }

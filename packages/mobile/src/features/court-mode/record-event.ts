@@ -1,6 +1,6 @@
 import type { DeviceEvent, MatchLog } from '@shuttle-adda/domain';
 import { onlineManager } from '@tanstack/react-query';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '@/platform/announce';
 import { playLightHaptic, playSuccessHaptic } from '@/platform/haptics';
 import { showErrorToast } from '@/platform/toast';
 import { formatScoreAnnouncement } from './court-labels';
@@ -15,11 +15,12 @@ export function recordEvent(log: MatchLog, event: DeviceEvent): void {
     showErrorToast(problem);
     return;
   }
-  if (onlineManager.isOnline()) void queue.sync();
+  // Sending starts after the next frame, so that it does not delay the new score.
+  if (onlineManager.isOnline()) requestAnimationFrame(() => setTimeout(() => void queue.sync()));
 
   const state = getMatchState(log);
   const hasGameEnded = state.winner !== null || state.playBreak?.type === 'betweenGames';
   if (hasGameEnded && event.type !== 'undo') playSuccessHaptic();
   else playLightHaptic();
-  AccessibilityInfo.announceForAccessibility(formatScoreAnnouncement(log, state));
+  announceMessage(formatScoreAnnouncement(log, state));
 }

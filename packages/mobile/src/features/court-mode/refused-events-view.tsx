@@ -36,6 +36,12 @@ function formatEvent(match: QueuedMatch, event: DeviceEvent): string {
   }
 }
 
+function sendAgain(matchId: string): void {
+  const { queue } = useScoringStore.getState();
+  queue?.retryRefusedEvents(matchId);
+  void queue?.sync();
+}
+
 async function askToDiscard(matchId: string): Promise<void> {
   const isConfirmed = await confirmAction({
     title: "Discard this phone's score?",
@@ -54,7 +60,6 @@ interface RefusedEventsViewProps {
 
 export function RefusedEventsView({ match, scoresheet }: RefusedEventsViewProps): ReactElement {
   const { matchId, scoring, pendingEvents } = match;
-  const retryEvents = (): void => useScoringStore.getState().queue?.retryRefusedEvents(matchId);
   return (
     <Screen
       title="Score not accepted"
@@ -62,7 +67,12 @@ export function RefusedEventsView({ match, scoresheet }: RefusedEventsViewProps)
       parentHref="/me/scoring"
       footer={
         <Row>
-          <Button isFlexible variant="outline" title="Send again" onPress={retryEvents} />
+          <Button
+            isFlexible
+            variant="outline"
+            title="Send again"
+            onPress={() => sendAgain(matchId)}
+          />
           <Button
             isFlexible
             variant="danger"

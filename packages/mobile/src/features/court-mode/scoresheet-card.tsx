@@ -1,6 +1,13 @@
-import { formatScoring, getMatchStatus, type MatchLog } from '@shuttle-adda/domain';
+import {
+  formatScoring,
+  getMatchStatus,
+  type MatchLog,
+  type QueuedMatch,
+  replayQueuedMatch,
+  selectCurrentMatch,
+} from '@shuttle-adda/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Tag, type TagProps } from '@/components/tag';
@@ -8,7 +15,7 @@ import { Text } from '@/components/text';
 import { getStatusTag } from '@/features/matches/match-labels';
 import { ScoreTable } from '@/features/matches/score-table';
 import { formatPairing, formatSideNames } from './court-labels';
-import { useMatchState, useScoringStore } from './scoring-store';
+import { useScoringStore } from './scoring-store';
 
 interface ScoresheetCardProps {
   log: MatchLog;
@@ -16,36 +23,42 @@ interface ScoresheetCardProps {
   isCalled?: boolean;
 }
 
-function useQueueTag(matchId: string): TagProps | null {
-  const queuedMatch = useScoringStore((store) => store.matches.get(matchId));
+function getQueueTag(queuedMatch: QueuedMatch | undefined): TagProps | null {
   if (queuedMatch?.refusalMessage) return { text: 'Not accepted', tone: 'danger', icon: 'alert' };
   if (!queuedMatch?.pendingEvents.length) return null;
   return { text: 'Not sent yet', tone: 'warning', icon: 'cloudUpload' };
 }
 
-/** Opens court mode. It shows this device's score, which may be ahead of the server's. */
-export function ScoresheetCard({
+const MatchLogCard = memo(function MatchLogCard({
   log,
+  queuedMatch,
   subtitle,
   isCalled = false,
-}: ScoresheetCardProps): ReactElement {
-  const state = useMatchState(log, (state) => state);
-  const tag = useQueueTag(log.matchId) ?? getStatusTag(getMatchStatus(state), isCalled);
+}: ScoresheetCardProps & { queuedMatch: QueuedMatch | undefined }): ReactElement {
+  const state = replayQueuedMatch(selectCurrentMatch(queuedMatch, log));
+  const tag = getQueueTag(queuedMatch) ?? getStatusTag(getMatchStatus(state), isCalled);
   return (
     <Card
       label={`${formatPairing(log)}, ${log.title}, ${tag.text}`}
       onPress={() => router.push(`/matches/${log.matchId}/court`)}
     >
-      <Row align="flex-start">
-        <Column gap="none" isFlexible>
+      <Column gap="xs">
+        <Row align="flex-start" justify="space-between">
           <Text variant="cardTitle">{log.title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {[subtitle, formatScoring(log.scoring)].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <Tag {...tag} />
-      </Row>
+          <Tag {...tag} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {[subtitle, formatScoring(log.scoring)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
       <ScoreTable scoring={log.scoring} games={state.games} sideNames={formatSideNames(log)} />
     </Card>
   );
+});
+
+/** Opens court mode. It shows this device's score, which may be ahead of the server's. */
+export function ScoresheetCard(props: ScoresheetCardProps): ReactElement {
+  const queuedMatch = useScoringStore((store) => store.matches.get(props.log.matchId));
+  // The list stays mounted under court mode, where its render must not delay a rally's.
+  return <MatchLogCard {...props} queuedMatch={useDeferredValue(queuedMatch)} />;
 }

@@ -11,7 +11,7 @@ import { queryClient } from '@/api/query-client';
 import type { Scoresheet, ScoresheetPage } from '@/api/schema';
 import { getDeviceId } from './device-id';
 
-const POLL_INTERVAL_MS = 30_000;
+export const POLL_INTERVAL_MS = 30_000;
 
 export const scoresheetKeys = {
   all: ['scoresheets'],
@@ -40,11 +40,11 @@ async function fetchScoresheetPage(cursor: string | undefined): Promise<Scoreshe
   return page;
 }
 
-export function useScoresheets({ isPolling }: { isPolling: boolean }): PagedQuery<Scoresheet> {
+export function useScoresheets(refetchInterval: number | undefined): PagedQuery<Scoresheet> {
   return usePagedQuery({
     queryKey: scoresheetKeys.list,
     fetchPage: fetchScoresheetPage,
-    refetchInterval: isPolling ? POLL_INTERVAL_MS : undefined,
+    refetchInterval,
   });
 }
 

@@ -69,6 +69,6 @@ export function useMatchState<Selection>(
   return useScoringStore((store) => select(getMatchState(log, store)));
 }
 
-export function usePendingEventCount(matchId: string): number {
-  return useScoringStore((store) => store.matches.get(matchId)?.pendingEvents.length ?? 0);
+export function countPendingEvents({ matches }: QueueSnapshot, matchId: string): number {
+  return matches.get(matchId)?.pendingEvents.length ?? 0;
 }

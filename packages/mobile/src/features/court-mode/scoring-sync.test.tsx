@@ -169,6 +169,14 @@ describe('refused events', () => {
     expect(await screen.findByText(/A score on this phone was not accepted/)).toBeOnTheScreen();
   });
 
+  it('can be sent again', async () => {
+    await scoreRefusedRally();
+    mockApi({ [RALLIES]: ACKNOWLEDGEMENT });
+    await pressButton('Send again');
+    expect(getRequestBodies(RALLIES)).toHaveLength(2);
+    expect(getScore()).toBe('1–0');
+  });
+
   it('are discarded only after a question', async () => {
     await scoreRefusedRally();
     await pressButton('Discard');

@@ -1,28 +1,24 @@
-import { isAwaitingSync } from '@shuttle-adda/domain';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { useIsSignedIn, useSessionStore } from '@/api/session-store';
 import { showErrorToast } from '@/platform/toast';
-import { useScoresheets } from './scoresheet-queries';
+import { POLL_INTERVAL_MS, useScoresheets } from './scoresheet-queries';
 import { openScoringQueue, useScoringStore } from './scoring-store';
 
 const RETRY_INTERVAL_MS = 4000;
 
-/** Retries while events are waiting, also when "offline": the connectivity check can be wrong. */
+/** Retries any waiting events, also when "offline": the connectivity check can be wrong. */
 function useQueueRetries(): void {
   const queue = useScoringStore((store) => store.queue);
-  const hasUnsentEvents = useScoringStore((store) =>
-    [...store.matches.values()].some(isAwaitingSync),
-  );
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!queue || !hasUnsentEvents) return;
+    if (!queue) return;
     if (isOnline) void queue.sync();
     const timer = setInterval(() => void queue.sync(), RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [queue, hasUnsentEvents, isOnline]);
+  }, [queue, isOnline]);
 }
 
 /** Reports each refusal, and again at every app start until the scorer has dealt with it. */
@@ -59,7 +55,8 @@ interface ScoringSyncProps {
 function SignedInSync({ preloadRoutes }: ScoringSyncProps): null {
   // The next match is often assigned during this one, and must be cached before the network fails.
   const isInCourtMode = usePathname().endsWith('/court');
-  const hasMatches = Boolean(useScoresheets({ isPolling: isInCourtMode }).data?.length);
+  const scoresheets = useScoresheets(isInCourtMode ? POLL_INTERVAL_MS : undefined);
+  const hasMatches = Boolean(scoresheets.data?.length);
   const isOnline = useIsOnline();
   useEffect(() => {
     // After a failure, the next reconnection or navigation loads the code.

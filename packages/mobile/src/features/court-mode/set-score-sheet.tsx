@@ -31,6 +31,7 @@ export function SetScoreSheet({
     <Sheet
       title="Set score"
       subtitle={`${formatScoring(log.scoring)}. Enter the score so far, or the final result.`}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={<Button title="Save score" onPress={() => void saveScore()} />}
     >

@@ -1,102 +1,85 @@
 import {
+  countGamesWon,
   formatCount,
   formatDecidingPoint,
-  type DecidingPoint,
+  getCurrentGame,
+  getDecidingPoint,
+  getGamesToWin,
+  getSidePoints,
+  type MatchLog,
+  type MatchState,
   type Side,
 } from '@shuttle-adda/domain';
-import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/icon';
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Row } from '@/components/layout';
-import { Pulse } from '@/components/pulse';
 import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles, radius, spacing, typography } from '@/theme';
-
-const LINE_HEIGHT_RATIO = 1.15;
+import { createStyles, radius, spacing } from '@/theme';
+import { formatService, formatSideName } from './court-labels';
+import { recordEvent } from './record-event';
+import { useMatchState } from './scoring-store';
+import { SideCaption, SideHeading, SidePoints, type SideCaptionProps } from './side-panel-parts';
 
 interface SidePanelProps {
+  log: MatchLog;
   side: Side;
-  name: string;
-  points: number;
-  gamesWon: number;
-  gamesToWin: number;
-  decidingPoint: DecidingPoint | null;
-  caption: string;
-  captionIcon?: IconName;
-  isLocked: boolean;
-  onRally: (side: Side) => void;
+  isReadOnly: boolean;
+}
+
+function getCaption(
+  { log, side, isReadOnly }: SidePanelProps,
+  state: MatchState,
+): SideCaptionProps {
+  if (state.winner === side) return { text: 'Winner', icon: 'trophy' };
+  if (state.retiredSide === side) return { text: 'Retired', icon: 'injury' };
+  const service = formatService(log, state, side);
+  if (service) return { text: service, icon: 'shuttle' };
+  return { text: isReadOnly || state.winner ? '' : 'Tap to add a rally' };
 }
 
 /** One side's score, which is also its rally button. */
-export const SidePanel = memo(function SidePanel(props: SidePanelProps): ReactElement {
-  const { side, name, points, gamesWon, gamesToWin, decidingPoint, caption, captionIcon } = props;
+export function SidePanel(props: SidePanelProps): ReactElement {
+  const { log, side, isReadOnly } = props;
+  const { scoring } = log;
   const styles = useStyles();
-  const [pointsHeight, setPointsHeight] = useState(Infinity);
-  const fontSize = Math.min(typography.score.fontSize, pointsHeight / LINE_HEIGHT_RATIO);
+  const { points, gamesWon, decidingPoint, isDecided, ...caption } = useMatchState(
+    log,
+    useShallow((state) => ({
+      points: getSidePoints(getCurrentGame(scoring, state.games), side),
+      gamesWon: countGamesWon(scoring, state.games, side),
+      decidingPoint: getDecidingPoint(scoring, state.games, side),
+      isDecided: state.winner !== null,
+      ...getCaption(props, state),
+    })),
+  );
+  const name = formatSideName(log, side);
+  const gamesToWin = getGamesToWin(scoring);
   const details = [
     formatCount(points, 'point'),
     gamesToWin > 1 && `${formatCount(gamesWon, 'game')} won`,
     decidingPoint && formatDecidingPoint(decidingPoint),
-    captionIcon && caption,
+    caption.icon && caption.text,
   ];
 
   return (
     <Touchable
       label={`Add a rally for ${name}. ${details.filter(Boolean).join('. ')}`}
-      disabled={props.isLocked}
-      onPress={() => props.onRally(side)}
+      disabled={isReadOnly || isDecided}
+      onPress={() => recordEvent(log, { type: 'rally', side })}
       style={[styles.panel, styles[side]]}
     >
-      <Row justify="space-between">
-        <Text
-          variant="heading"
-          color="onCourt"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-        <Row>
-          {gamesToWin > 1 &&
-            Array.from({ length: gamesToWin }, (_, index) => (
-              <View key={index} style={[styles.gameDot, index < gamesWon && styles.wonGameDot]} />
-            ))}
-        </Row>
-      </Row>
-      <View
-        style={styles.points}
-        onLayout={({ nativeEvent }) => setPointsHeight(nativeEvent.layout.height)}
-      >
-        <Pulse value={points}>
-          <Text
-            testID={`points-${side}`}
-            variant="score"
-            color="onCourt"
-            isTabular
-            allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
-          >
-            {points}
-          </Text>
-        </Pulse>
-      </View>
+      <SideHeading name={name} gamesWon={gamesWon} gamesToWin={gamesToWin} />
+      <SidePoints side={side} points={points} />
       {decidingPoint && (
         <Row justify="center">
           <Tag tone="warning" text={formatDecidingPoint(decidingPoint)} />
         </Row>
       )}
-      <Row justify="center" style={styles.caption}>
-        {captionIcon && <Icon name={captionIcon} size={18} color="onCourt" />}
-        <Text variant="button" color="onCourt" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {caption}
-        </Text>
-      </Row>
+      <SideCaption {...caption} />
     </Touchable>
   );
-});
+}
 
 const useStyles = createStyles((colors) => ({
   panel: {
@@ -106,17 +89,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.sheet + spacing.xs,
     userSelect: 'none',
   },
-  name: { flex: 1, minWidth: 0 },
   A: { backgroundColor: colors.courtSideA },
   B: { backgroundColor: colors.courtSideB },
-  gameDot: {
-    width: 12,
-    height: 12,
-    borderRadius: radius.full,
-    borderWidth: 1.5,
-    borderColor: colors.onCourt,
-  },
-  wonGameDot: { backgroundColor: colors.onCourt },
-  points: { flex: 1, minHeight: spacing.xxxl, alignItems: 'center', justifyContent: 'center' },
-  caption: { minHeight: spacing.xxl },
 }));
