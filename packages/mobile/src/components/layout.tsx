@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View,  type ViewProps } from 'react-native';
 import { spacing, useColors } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+ align?: keyof typeof alignStyles;
+ justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
 }
@@ -18,12 +18,13 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactElement {
-  const layoutStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View style={[layoutStyle, isFlexible && styles.flexible, style]} {...props} />;
+  const layoutStyle = [
+    gapStyles[gap],
+    align && alignStyles[align],
+    justify && justifyStyles[justify],
+    isFlexible && styles.flexible,
+  ];
+  return <View style={[layoutStyle, style]} {...props} />;
 }
 
 export function Row({
@@ -51,4 +52,23 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
+});
+
+// Static styles are resolved once; an inline object is resolved on every render.
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...spacing, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignStyles = StyleSheet.create({
+  baseline: { alignItems: 'baseline' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
 });

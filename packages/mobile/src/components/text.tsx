@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type ColorName, type TextVariant } from '@/theme';
+import { createStyles, typography, type ColorName, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,7 +10,11 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+// Static styles are resolved once; an inline object is resolved on every render.
 const variantStyles = StyleSheet.create(typography);
+const useColorStyles = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 export function Text({
   variant = 'body',
@@ -20,14 +24,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
         styles.text,
         variantStyles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+ align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -38,5 +43,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+ center: { textAlign: 'center' },
+ right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });
