@@ -14,15 +14,15 @@ interface BracketCardProps {
   entries: EntriesById;
   getCaption: GetMatchCaption;
   hasLabels: boolean;
+ left: number; top: number; width: number; height: number;
 }
 
-/** Fills its parent. The viewer's next match is highlighted. */
+/** The viewer's next match is highlighted. */
 export const BracketCard = memo(function BracketCard({
   node,
   entries,
   getCaption,
-  hasLabels,
-}: BracketCardProps): ReactElement {
+  hasLabels, ...frame }: BracketCardProps): ReactElement {
   const styles = useStyles();
   const { match } = node;
   const toSummary = (side: BracketSide | null): SideSummary => ({
@@ -39,7 +39,7 @@ export const BracketCard = memo(function BracketCard({
 
   if (!match) {
     return (
-      <View style={[styles.card, styles.bye]}>
+      <View style={[styles.card, styles.bye, frame]}>
         <MatchSummary {...summary} />
       </View>
     );
@@ -51,7 +51,7 @@ export const BracketCard = memo(function BracketCard({
       isHighlighted={isMine && !isMatchResolved(match)}
       label={describeMatch(summary)}
       onPress={() => router.push(`/matches/${match.id}`)}
-      style={styles.card}
+      style={[styles.card, frame]}
     >
       <MatchSummary {...summary} />
     </Card>
@@ -60,7 +60,7 @@ export const BracketCard = memo(function BracketCard({
 
 const useStyles = createStyles((colors) => ({
   card: {
-    flex: 1,
+    position: 'absolute',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,

@@ -78,3 +78,7 @@ export function buildBracketRounds(
   }
   return rounds;
 }
+
+export function isRoundInPlay({ nodes }: BracketRound): boolean {
+  return nodes.some(({ match }) => match && !isMatchResolved(match));
+}

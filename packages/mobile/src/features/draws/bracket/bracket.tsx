@@ -1,18 +1,16 @@
-import { isMatchResolved, type KnockoutRound } from '@shuttle-adda/domain';
+import { type KnockoutRound } from '@shuttle-adda/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/chip';
 import { spacing } from '@/theme';
 import { formatRoundHeading } from '../draw-labels';
 import { BracketCanvas, type StageProps } from './bracket-canvas';
-import { buildBracketRounds, type BracketRound } from './bracket-nodes';
+import { buildBracketRounds, isRoundInPlay } from './bracket-nodes';
 
 // The last three rounds fit the height of a phone, so they are always drawn together.
 const ALWAYS_DRAWN_ROUND_COUNT = 3;
 
-function isRoundInPlay({ nodes }: BracketRound): boolean {
-  return nodes.some(({ match }) => match && !isMatchResolved(match));
-}
+
 
 /** The knockout. A large one starts at a chosen round, which brings later matches close together. */
 export function Bracket(props: StageProps): ReactElement {

@@ -13,6 +13,8 @@ import { computeBoardLayout, type SectionFrame } from './board-layout';
 import type { BoardSection } from './board-model';
 import { useBoardDrag, type Drag, type DragControls } from './use-board-drag';
 
+const SCROLL_WINDOW_STEP = 200;
+
 interface BoardProps extends BoardActions {
   sections: BoardSection[];
   draw: CategoryDraw;
@@ -63,7 +65,7 @@ export function Board({
   const styles = useStyles();
   const scale = useLayoutScale();
   const layout = useMemo(() => computeBoardLayout(sections, scale), [sections, scale]);
-  const { setOffset, isInWindow } = useScrollWindow();
+  const { setOffset, isInWindow } = useScrollWindow(SCROLL_WINDOW_STEP);
   const { drag, targetKey, scrollView, updateMetrics, ...controls } = useBoardDrag(layout, onDrop);
   const draggedKey = drag?.row.key;
   const isMounted = ({ section, top, height }: SectionFrame): boolean =>
