@@ -98,4 +98,4 @@ export function DaySheetTab({ venue, shownInstant, now }: DaySheetTabProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

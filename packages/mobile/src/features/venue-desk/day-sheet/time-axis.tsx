@@ -13,27 +13,26 @@ import { Text } from '@/components/text';
 import { createStyles, spacing } from '@/theme';
 import { getMinuteOffset, SLOT_HEIGHT } from './sheet-geometry';
 
-/** The rules between the hours, and the shading of times when the venue is closed. */
-export function SlotLines({
-  hours,
-  date,
-  range,
-}: {
+interface SlotLinesProps {
   hours: OpeningPeriod[];
   date: PlainDate;
   range: MinuteRange;
-}): ReactElement {
+  currentSlotMinute: number;
+}
+
+/** The rules between the hours, and the backgrounds of upcoming and of closed times. */
+export function SlotLines({ hours, date, range, currentSlotMinute }: SlotLinesProps): ReactElement {
   const styles = useStyles();
   const openMinutes = listOpenMinutes(hours, getWeekday(date));
   return (
-    <View>
-      {listSlotMinutes(range).map((minute) => (
+    <View style={styles.slots}>{listSlotMinutes(range).map((minute) => (
         <View
           key={minute}
           style={[
             styles.slot,
             minute % 60 !== 0 && styles.hourEnd,
-            !openMinutes.includes(minute) && styles.closed,
+            minute >= currentSlotMinute && styles.upcoming,
+!openMinutes.includes(minute) && styles.closed,
           ]}
         />
       ))}
@@ -76,15 +75,15 @@ export function CurrentTimeLine({
 }
 
 const useStyles = createStyles((colors) => ({
-  slot: { height: SLOT_HEIGHT },
+  slots: { marginRight: spacing.lg },
+ slot: { height: SLOT_HEIGHT },
   hourEnd: { borderBottomWidth: 1, borderColor: colors.border },
-  closed: { backgroundColor: colors.border, opacity: 0.5 },
+  upcoming: { backgroundColor: colors.surface },
+ closed: { backgroundColor: colors.border, opacity: 0.5 },
   label: { position: 'absolute', left: spacing.lg },
   currentTime: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 2,
+    left: 0, right: spacing.lg, height: 2,
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
