@@ -16,8 +16,6 @@ interface PassCameraProps {
   onFailure: () => void;
 }
 
-prepareQrReader();
-
 /** Reports a code once, although the camera reads it in every frame. */
 export function PassCamera(props: PassCameraProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +25,8 @@ export function PassCamera(props: PassCameraProps): ReactElement {
   const latestProps = useRef(props);
   useEffect(() => {
     latestProps.current = props;
-  });
+});
+ useEffect(() => { prepareQrReader().catch(() => latestProps.current.onFailure()); }, []);
 
   function handleScan({ data: text }: BarcodeScanningResult): void {
     const { isPaused, onScan } = latestProps.current;

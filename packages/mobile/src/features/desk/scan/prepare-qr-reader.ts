@@ -1,3 +1,4 @@
-export function prepareQrReader(): void {
-  // A phone decodes QR codes natively, so there is nothing to load.
+/** A phone decodes QR codes natively, so there is nothing to load. */
+export function prepareQrReader(): Promise<void> {
+ return Promise.resolve();
 }
