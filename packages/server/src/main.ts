@@ -31,5 +31,6 @@ await shutdownSignal;
 await scheduler.stop();
 await server.stop();
 logger.info('stopped');
-// After `stop`, pg-boss keeps polling for a worker whose query never ran, which prevents the exit.
+// pg-boss closes its pool without serving the queries that wait for a connection, then polls forever
+// for the workers that sent them.
 process.exit(0);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View,  type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, useColors } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
- align?: keyof typeof alignStyles;
- justify?: keyof typeof justifyStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;
 }

@@ -32,7 +32,7 @@ export function Text({
         styles.text,
         variantStyles[variant],
         colorStyles[color],
- align && styles[align],
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -43,7 +43,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
- center: { textAlign: 'center' },
- right: { textAlign: 'right' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

@@ -15,6 +15,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
     types,
     max: maxConnections,
     connectionTimeoutMillis: 10_000,
+    // A new connection must authenticate and prepare each statement again, which delays a rally.
+    idleTimeoutMillis: 30 * 60_000,
   });
   const logConnectionError = (error: Error): void => {
     logger.warn('database connection lost', { error: describeError(error) });

@@ -19,7 +19,8 @@ export function useScrollWindow(stepHeight: number): ScrollWindow {
   return {
     setOffset: (offset) => setWindowTop(Math.floor(offset / stepHeight) * stepHeight),
     isInWindow: (top, height) =>
-      top + height > windowTop - OVERSCAN_HEIGHT && top < windowTop + stepHeight + viewportHeight + OVERSCAN_HEIGHT,
+      top + height > windowTop - OVERSCAN_HEIGHT &&
+      top < windowTop + stepHeight + viewportHeight + OVERSCAN_HEIGHT,
   };
 }
 

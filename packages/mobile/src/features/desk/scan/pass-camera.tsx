@@ -25,8 +25,10 @@ export function PassCamera(props: PassCameraProps): ReactElement {
   const latestProps = useRef(props);
   useEffect(() => {
     latestProps.current = props;
-});
- useEffect(() => { prepareQrReader().catch(() => latestProps.current.onFailure()); }, []);
+  });
+  useEffect(() => {
+    prepareQrReader().catch(() => latestProps.current.onFailure());
+  }, []);
 
   function handleScan({ data: text }: BarcodeScanningResult): void {
     const { isPaused, onScan } = latestProps.current;

@@ -41,16 +41,29 @@ export function BracketCanvas({
   const ownNode = rounds[0]?.nodes.find(({ sideA, sideB }) =>
     [sideA, sideB].some((side) => view.entries.get(side?.entryId ?? '')?.isMine),
   );
-  const horizontalScroll = useInitialScroll({ x: Math.max(0, getCardLeft(currentIndex) - COLUMN_GAP) });
+  const horizontalScroll = useInitialScroll({
+    x: Math.max(0, getCardLeft(currentIndex) - COLUMN_GAP),
+  });
   const verticalScroll = useInitialScroll({
     y: Math.max(0, (ownNode?.position ?? 0) - ROWS_ABOVE_OWN_MATCH) * rowHeight,
   });
 
   return (
-    <ScrollView {...horizontalScroll} horizontal directionalLockEnabled contentContainerStyle={styles.columns}>
+    <ScrollView
+      {...horizontalScroll}
+      horizontal
+      directionalLockEnabled
+      contentContainerStyle={styles.columns}
+    >
       <Row gap="xxxl" style={styles.headings}>
         {rounds.map(({ round }) => (
-          <Text key={round} variant="overline" color="textSecondary" role="heading" style={{ width: cardWidth }}>
+          <Text
+            key={round}
+            variant="overline"
+            color="textSecondary"
+            role="heading"
+            style={{ width: cardWidth }}
+          >
             {formatRoundHeading(round)}
           </Text>
         ))}
@@ -60,11 +73,19 @@ export function BracketCanvas({
         testID="bracket"
         nestedScrollEnabled
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => bracketWindow.current?.setOffset(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) =>
+          bracketWindow.current?.setOffset(nativeEvent.contentOffset.y)
+        }
         refreshControl={useRefreshControl(onRefresh)}
       >
         <View style={{ height: canvasHeight }}>
-          <BracketWindow ref={bracketWindow} rounds={rounds} geometry={geometry} view={view} getCaption={getCaption} />
+          <BracketWindow
+            ref={bracketWindow}
+            rounds={rounds}
+            geometry={geometry}
+            view={view}
+            getCaption={getCaption}
+          />
         </View>
       </ScrollView>
     </ScrollView>

@@ -14,7 +14,10 @@ interface BracketCardProps {
   entries: EntriesById;
   getCaption: GetMatchCaption;
   hasLabels: boolean;
- left: number; top: number; width: number; height: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
 }
 
 /** The viewer's next match is highlighted. */
@@ -22,7 +25,9 @@ export const BracketCard = memo(function BracketCard({
   node,
   entries,
   getCaption,
-  hasLabels, ...frame }: BracketCardProps): ReactElement {
+  hasLabels,
+  ...frame
+}: BracketCardProps): ReactElement {
   const styles = useStyles();
   const { match } = node;
   const toSummary = (side: BracketSide | null): SideSummary => ({

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { createStyles } from '@/theme';
 import { COLUMN_GAP } from './bracket-geometry';
 
-
 const LINE_WIDTH = 1.5;
 
 interface BracketConnectorProps {

@@ -32,7 +32,14 @@ export function BracketWindow(props: BracketWindowProps): ReactElement {
     const endY = getCentreY(columnIndex + 1, Math.floor(position / 2));
     if (!isInWindow(Math.min(startY, endY), Math.abs(endY - startY))) return [];
     const left = getCardLeft(columnIndex) + cardWidth;
-    return [<BracketConnector key={`${columnIndex}:${position}`} left={left} startY={startY} endY={endY} />];
+    return [
+      <BracketConnector
+        key={`${columnIndex}:${position}`}
+        left={left}
+        startY={startY}
+        endY={endY}
+      />,
+    ];
   }
 
   function renderCard(node: BracketNode, columnIndex: number): ReactElement[] {
@@ -57,8 +64,12 @@ export function BracketWindow(props: BracketWindowProps): ReactElement {
     <>
       {rounds
         .slice(0, -1)
-        .flatMap(({ nodes }, columnIndex) => nodes.flatMap((node) => renderConnector(node, columnIndex)))}
-      {rounds.flatMap(({ nodes }, columnIndex) => nodes.flatMap((node) => renderCard(node, columnIndex)))}
+        .flatMap(({ nodes }, columnIndex) =>
+          nodes.flatMap((node) => renderConnector(node, columnIndex)),
+        )}
+      {rounds.flatMap(({ nodes }, columnIndex) =>
+        nodes.flatMap((node) => renderCard(node, columnIndex)),
+      )}
     </>
   );
 }

@@ -10,8 +10,6 @@ import { buildBracketRounds, isRoundInPlay } from './bracket-nodes';
 // The last three rounds fit the height of a phone, so they are always drawn together.
 const ALWAYS_DRAWN_ROUND_COUNT = 3;
 
-
-
 /** The knockout. A large one starts at a chosen round, which brings later matches close together. */
 export function Bracket(props: StageProps): ReactElement {
   const { draw, matches } = props.view;

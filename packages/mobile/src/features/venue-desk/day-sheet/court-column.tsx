@@ -71,7 +71,11 @@ function FreeSlots(props: FreeSlotsProps): ReactElement[] {
         role="button"
         aria-label={`Free: ${court.name}, ${formatMinuteOfDay(minute)}`}
         onPress={() => openAddBooking(venue.id, createIndiaInstant(date, minute), court.id)}
-        style={({ pressed }) => [styles.slot, { top: getMinuteOffset(props, minute) }, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.slot,
+          { top: getMinuteOffset(props, minute) },
+          pressed && styles.pressed,
+        ]}
       />
     ));
 }

@@ -98,4 +98,6 @@ export function DaySheetTab({ venue, shownInstant, now }: DaySheetTabProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

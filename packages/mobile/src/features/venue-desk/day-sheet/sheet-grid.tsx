@@ -45,7 +45,10 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   const visibleCount = Math.ceil(viewportWidth / courtWidth);
   const mountedCount = useIncrementalCount(visibleCount, courts.length);
   // Free slots are invisible, so they are mounted after all the bookings.
-  const tappableCount = useIncrementalCount(visibleCount, mountedCount < courts.length ? 0 : courts.length);
+  const tappableCount = useIncrementalCount(
+    visibleCount,
+    mountedCount < courts.length ? 0 : courts.length,
+  );
   const currentSlotMinute = getMinuteOnDate(date, floorToSlot(now));
   const initialMinute = getMinuteOnDate(date, floorToSlot(initialInstant)) - 3 * SLOT_MINUTES;
 
@@ -57,8 +60,13 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
       columnHeaders={<CourtNames courts={courts} courtWidth={courtWidth} />}
       rowHeaders={<TimeLabels range={range} />}
     >
-      <SlotLines hours={venue.hours} date={date} range={range} currentSlotMinute={currentSlotMinute} />
-<CurrentTimeLine range={range} minute={getMinuteOnDate(date, now)} />
+      <SlotLines
+        hours={venue.hours}
+        date={date}
+        range={range}
+        currentSlotMinute={currentSlotMinute}
+      />
+      <CurrentTimeLine range={range} minute={getMinuteOnDate(date, now)} />
       {courts.slice(0, mountedCount).map((court, index) => (
         <CourtColumn
           key={court.id}
@@ -69,10 +77,11 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
           bookings={bookingsByCourt.get(court.id)}
           currentSlotMinute={currentSlotMinute}
           left={index * courtWidth}
-          width={courtWidth} hasFreeSlots={court.active && index < tappableCount} onOpenBooking={onOpenBooking}
+          width={courtWidth}
+          hasFreeSlots={court.active && index < tappableCount}
+          onOpenBooking={onOpenBooking}
         />
       ))}
-      
     </SheetScroller>
   );
 }

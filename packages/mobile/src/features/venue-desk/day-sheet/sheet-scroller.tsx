@@ -1,4 +1,4 @@
-import { useMemo,  useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useInitialScroll } from '@/components/use-initial-scroll';
 import { createStyles } from '@/theme';
@@ -10,31 +10,33 @@ import type { SheetScrollerProps } from './sheet-scroller-props';
  * headers are moved against the horizontal one on the UI thread, so that both stay in view.
  */
 export function SheetScroller(props: SheetScrollerProps): ReactElement {
-  const { contentWidth, contentHeight, initialOffsetY, columnHeaders, rowHeaders, children } = props;
+  const { contentWidth, contentHeight, initialOffsetY, columnHeaders, rowHeaders, children } =
+    props;
   const styles = useStyles();
   const verticalScroll = useInitialScroll({ y: initialOffsetY });
   const [scrollX] = useState(() => new Animated.Value(0));
   const pinnedStyle = [styles.pinned, { transform: [{ translateX: scrollX }] }];
   const handleScroll = useMemo(
-    () => Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+      }),
     [scrollX],
   );
 
-  
-
   return (
-    <Animated.ScrollView horizontal bounces={false} onScroll={handleScroll} scrollEventThrottle={16}>
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
+    >
       <View style={{ width: TIME_COLUMN_WIDTH + contentWidth }}>
         <View style={styles.header}>
           {columnHeaders}
           <Animated.View style={pinnedStyle} />
         </View>
-        <ScrollView
-          {...verticalScroll}
-          nestedScrollEnabled
-          style={styles.rows}
-          
-        >
+        <ScrollView {...verticalScroll} nestedScrollEnabled style={styles.rows}>
           <View style={[styles.content, { height: contentHeight }]}>{children}</View>
           <Animated.View style={pinnedStyle}>{rowHeaders}</Animated.View>
         </ScrollView>

@@ -9,7 +9,9 @@ export function SheetScroller(props: SheetScrollerProps): ReactElement {
   const { contentWidth, contentHeight, columnHeaders, rowHeaders, children } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const [initialOffsetY] = useState(props.initialOffsetY);
-  useLayoutEffect(() => { scroller.current?.scrollTo({ top: initialOffsetY }); }, [initialOffsetY]);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ top: initialOffsetY });
+  }, [initialOffsetY]);
 
   const { background } = useColors();
   const stickyStyle: CSSProperties = { position: 'sticky', display: 'flex', background };
@@ -20,7 +22,12 @@ export function SheetScroller(props: SheetScrollerProps): ReactElement {
   };
 
   return (
-    <div ref={scroller} tabIndex={0} data-testid="court-scroll" style={{ flex: '1 1 0', overflow: 'auto' }}>
+    <div
+      ref={scroller}
+      tabIndex={0}
+      data-testid="court-scroll"
+      style={{ flex: '1 1 0', overflow: 'auto' }}
+    >
       <div style={gridStyle}>
         <div style={{ ...stickyStyle, top: 0, left: 0, zIndex: 3 }} />
         <div style={{ ...stickyStyle, top: 0, zIndex: 2 }}>{columnHeaders}</div>

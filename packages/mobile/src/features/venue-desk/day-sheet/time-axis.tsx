@@ -25,14 +25,15 @@ export function SlotLines({ hours, date, range, currentSlotMinute }: SlotLinesPr
   const styles = useStyles();
   const openMinutes = listOpenMinutes(hours, getWeekday(date));
   return (
-    <View style={styles.slots}>{listSlotMinutes(range).map((minute) => (
+    <View style={styles.slots}>
+      {listSlotMinutes(range).map((minute) => (
         <View
           key={minute}
           style={[
             styles.slot,
             minute % 60 !== 0 && styles.hourEnd,
             minute >= currentSlotMinute && styles.upcoming,
-!openMinutes.includes(minute) && styles.closed,
+            !openMinutes.includes(minute) && styles.closed,
           ]}
         />
       ))}
@@ -76,14 +77,16 @@ export function CurrentTimeLine({
 
 const useStyles = createStyles((colors) => ({
   slots: { marginRight: spacing.lg },
- slot: { height: SLOT_HEIGHT },
+  slot: { height: SLOT_HEIGHT },
   hourEnd: { borderBottomWidth: 1, borderColor: colors.border },
   upcoming: { backgroundColor: colors.surface },
- closed: { backgroundColor: colors.border, opacity: 0.5 },
+  closed: { backgroundColor: colors.border, opacity: 0.5 },
   label: { position: 'absolute', left: spacing.lg },
   currentTime: {
     position: 'absolute',
-    left: 0, right: spacing.lg, height: 2,
+    left: 0,
+    right: spacing.lg,
+    height: 2,
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
