@@ -1,0 +1,28 @@
+import { createDrawnTournament } from '../../packages/server/tests/support/draws';
+import { playMatch } from '../../packages/server/tests/support/scoring';
+import { createUser } from '../../packages/server/tests/support/users';
+import { expect, test } from '../support/fixtures';
+
+test('the bracket opens at the round in play', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const { tournament, matches } = await createDrawnTournament(organiser, 8, { format: 'knockout' });
+  for (const match of matches.filter(({ round }) => round === 'quarterfinal')) {
+    await playMatch(organiser, match, 'A');
+  }
+
+  const page = await openApp(`/tournaments/${tournament.id}?tab=draw`);
+
+  await expect(page.getByRole('heading', { name: 'Semifinals' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a bracket of 256 entries scrolls to its last match', async ({ server, openApp }) => {
+  const organiser = await createUser(server);
+  const { tournament } = await createDrawnTournament(organiser, 256, { format: 'knockout' });
+  const page = await openApp(`/tournaments/${tournament.id}?tab=draw`);
+
+  await page
+    .getByTestId('bracket')
+    .evaluate((element) => (element.scrollTop = element.scrollHeight));
+
+  await expect(page.getByText('M128', { exact: true })).toBeInViewport();
+});
