@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { useNow } from '@/platform/use-now';
 import { pickTime, press } from '@/tests/interactions';
@@ -26,6 +26,16 @@ describe('the system pickers', () => {
     renderScreen(<TimeField label="Start" value="" onChange={onChange} />);
     await pickTime('Start: Choose', '00:30');
     expect(onChange).toHaveBeenCalledWith('00:30');
+  });
+
+  it('change nothing when they are dismissed', async () => {
+    const onChange = jest.fn();
+    renderScreen(<TimeField label="Start" value="" onChange={onChange} />);
+    await press('Start: Choose');
+    if (Platform.OS === 'ios') await press('Close');
+    else fireEvent(screen.getByTestId('system-picker'), 'dismiss');
+    await waitFor(() => expect(screen.queryByTestId('system-picker')).toBeNull());
+    expect(onChange).not.toHaveBeenCalled();
   });
 
   it('give the date in India after the screen has rendered again', async () => {

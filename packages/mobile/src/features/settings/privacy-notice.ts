@@ -47,7 +47,7 @@ const FIXED_SECTIONS: NoticeSection[] = [
     icon: 'phoneDevice',
     title: 'On your device',
     paragraphs: [
-      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both, but venue photos and copies of images that you chose can stay until you clear the app’s cache. Scores that you record, and a payment reference that you type, stay on the device until they are sent.',
+      'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both, but venue photos and copies of images that you chose can stay until you clear the app’s cache. Scores that you record stay on the device until they are sent. So do a payment screenshot and reference, unless you sign out first.',
       'The city that you chose, your settings for location and reminders, and a random id stay after you sign out. That id is sent with your scores, so that one device scores a match at a time.',
     ],
   },

@@ -106,6 +106,17 @@ describe('the query cache', () => {
   });
 });
 
+describe('a return from the background', () => {
+  it('refreshes the open screen', async () => {
+    await cacheTournamentList();
+    renderScreen(<TournamentsScreen />);
+    await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+    mockApi({ 'GET /tournaments': buildPage([buildTournament({ name: 'Golconda Cup' })]) });
+    await moveToBackgroundAndBack();
+    expect(await screen.findAllByText('Golconda Cup')).not.toEqual([]);
+  });
+});
+
 describe('the session', () => {
   it('keeps its token in secure storage', () => {
     signIn();
