@@ -8,27 +8,25 @@ import { Column, Row } from '@/components/layout';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { LEVEL_TONES } from '@/theme';
+import { LEVEL_TONES, useIsNarrow } from '@/theme';
 import { describeDistance, DistanceLine } from './distance-line';
-import { describeGameTime, getGameStatusTag, ROLE_LABELS } from './game-labels';
+import { describeGameTime, getGameStatusTag, getRoleLabel } from './game-labels';
 import { PlayerAvatars } from './player-avatars';
 
 const SKELETON_CARD_COUNT = 4;
 /** Below this window width, a long time such as `Wed 20 Jan, 11:30 am – 1:00 pm` needs a whole line. */
 const MIN_WIDTH_FOR_COST_BESIDE_TIME = 375;
-/** Below this window width, four avatars do not fit beside the tags. */
-const MIN_WIDTH_FOR_FOUR_AVATARS = 360;
 
 export function GameCard({ game, now }: { game: GameSummary; now: Date }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / fontScale;
-  const isCostBesideTime = scaledWidth >= MIN_WIDTH_FOR_COST_BESIDE_TIME;
+  const isNarrow = useIsNarrow();
+  const isCostBesideTime = width / fontScale >= MIN_WIDTH_FOR_COST_BESIDE_TIME;
   const { venue, distanceKm, level } = game;
   const time = describeGameTime(game, now);
   const cost = formatGameCost(game.costPerPlayerPaise);
   const costUnit = game.costPerPlayerPaise > 0 ? 'per player' : 'to play';
   const statusTag = getGameStatusTag(game, now);
-  const role = ROLE_LABELS[game.viewerRole];
+  const role = getRoleLabel(game, now);
   const place = `${venue.name}, ${describeDistance(venue, distanceKm)}`;
   const label = [time, place, level, `${cost} ${costUnit}`, statusTag.text, role];
   const heading = (
@@ -62,10 +60,7 @@ export function GameCard({ game, now }: { game: GameSummary; now: Date }): React
         </Row>
       </Column>
       <Row isWrapping>
-        <PlayerAvatars
-          game={game}
-          maxCircleCount={scaledWidth >= MIN_WIDTH_FOR_FOUR_AVATARS ? 4 : 2}
-        />
+        <PlayerAvatars game={game} maxCircleCount={isNarrow ? 2 : 4} />
         <Row isWrapping style={styles.tags}>
           {/* Beside the status tag, `Open` alone would read as a status. */}
           <Tag text={level === 'Open' ? 'Open level' : level} tone={LEVEL_TONES[level]} />

@@ -20,7 +20,7 @@ import {
   describeStartedGame,
   getCurrentStatus,
   getGameStatusTag,
-  ROLE_LABELS,
+  getRoleLabel,
 } from './game-labels';
 import { GamePlayers } from './game-players';
 import { ReminderSwitch } from './reminder-switch';
@@ -28,7 +28,7 @@ import { ReminderSwitch } from './reminder-switch';
 export function GameDetails({ game, now }: { game: Game; now: Date }): ReactElement {
   const { venue, notes } = game;
   const status = getCurrentStatus(game, now);
-  const role = ROLE_LABELS[game.viewerRole];
+  const role = getRoleLabel(game, now);
   return (
     <>
       {status === 'cancelled' && (

@@ -3,14 +3,13 @@ import {
   formatGameTime,
   formatPlacesLeft,
   getGameStatus,
+  isGameUpcoming,
   type GameStatus,
 } from '@shuttle-adda/domain';
 import type { Game, GameSummary } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 
 type GameFacts = Pick<GameSummary, 'status' | 'startsAt' | 'durationMin' | 'slots' | 'playerCount'>;
-
-export const ROLE_LABELS = { host: 'Hosting', player: 'Joined', viewer: null } as const;
 
 export function describeGameTime(game: GameFacts, now?: Date): string {
   return formatGameTime({ ...game, startsAt: new Date(game.startsAt) }, now);
@@ -31,6 +30,11 @@ export function getCurrentStatus(game: GameFacts, now: Date): GameStatus {
   if (game.status === 'done') return 'done';
   const isCancelled = game.status === 'cancelled';
   return getGameStatus({ ...game, isCancelled, startsAt: new Date(game.startsAt) }, now);
+}
+
+export function getRoleLabel(game: GameFacts & Pick<Game, 'viewerRole'>, now: Date): string | null {
+  const hostLabel = isGameUpcoming(getCurrentStatus(game, now)) ? 'Hosting' : 'Your game';
+  return { host: hostLabel, player: 'Joined', viewer: null }[game.viewerRole];
 }
 
 export function getGameStatusTag(game: GameFacts, now: Date): TagProps {

@@ -111,6 +111,11 @@ describe('GameScreen', () => {
     expect(screen.getByRole('button', { name: 'Find another game' })).toBeOnTheScreen();
   });
 
+  it('does not call the host of a past game Hosting', async () => {
+    await renderGame({ status: 'done', viewerRole: 'host' });
+    expect(screen.getByText('Your game')).toBeOnTheScreen();
+  });
+
   it('offers the host a copy of a past game', async () => {
     const app = await renderGame({ status: 'done', viewerRole: 'host' });
     fireEvent.press(screen.getByText('Host this game again'));

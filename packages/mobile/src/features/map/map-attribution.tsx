@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { showErrorToast } from '@/platform/toast';
+import { openUrl } from '@/platform/open-url';
 import { createStyles, radius, spacing } from '@/theme';
 import mapboxLogo from '../../../assets/mapbox-logo.png';
 
@@ -12,10 +11,6 @@ const ATTRIBUTION_LINKS = [
   { title: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
   { title: 'Improve this map', url: 'https://www.mapbox.com/map-feedback/' },
 ];
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showErrorToast('No browser could open this link.'));
-}
 
 /** The logo and links that Mapbox's terms require on every map. */
 export function MapAttribution(): ReactElement {
@@ -32,7 +27,7 @@ export function MapAttribution(): ReactElement {
             color="neutral"
             maxFontSizeMultiplier={1}
             numberOfLines={1}
-            onPress={() => openLink(url)}
+            onPress={() => openUrl(url)}
           >
             {title}
           </Text>

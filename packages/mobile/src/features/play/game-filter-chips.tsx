@@ -1,7 +1,7 @@
 import { PLAYER_LEVELS, type PlayerLevel } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/button';
-import { Chip } from '@/components/chip';
+import { Chip, ChipRow } from '@/components/chip';
 import { ChoiceField } from '@/components/form/choice-field';
 import { createOptions, type Option } from '@/components/option';
 import { Sheet } from '@/components/sheet';
@@ -53,21 +53,23 @@ export function GameFilterChips({ filter, onChange }: FilterProps): ReactElement
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      {DAY_OPTIONS.map(({ value, label }) => (
+      <ChipRow>
+        {DAY_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            title={label}
+            isSelected={filter.dayOffset === value}
+            onPress={() => onChange({ ...filter, dayOffset: value })}
+          />
+        ))}
         <Chip
-          key={label}
-          title={label}
-          isSelected={filter.dayOffset === value}
-          onPress={() => onChange({ ...filter, dayOffset: value })}
+          kind="menu"
+          title={filter.level ?? 'Level'}
+          label={`Level: ${filter.level ?? 'Any'}`}
+          isSelected={filter.level !== undefined}
+          onPress={() => setIsSheetOpen(true)}
         />
-      ))}
-      <Chip
-        kind="menu"
-        title={filter.level ?? 'Level'}
-        label={`Level: ${filter.level ?? 'Any'}`}
-        isSelected={filter.level !== undefined}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      </ChipRow>
       {isSheetOpen && (
         <LevelSheet filter={filter} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
       )}

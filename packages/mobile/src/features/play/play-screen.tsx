@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
+import { Chip } from '@/components/chip';
 import { SearchField } from '@/components/form/search-field';
+import { Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { openNewGame } from '@/features/games/game-navigation';
@@ -11,6 +12,7 @@ import { InboxButton } from '@/features/inbox/inbox-button';
 import { useTileUrl } from '@/features/map/map-queries';
 import { useHardwareBack } from '@/platform/use-hardware-back';
 import { shadows } from '@/theme';
+import { CourtViewChips } from './court-view-chips';
 import { Courts } from './courts';
 import { GameFilterChips, type GameChipFilter } from './game-filter-chips';
 import { LocationChip } from './location-chip';
@@ -62,36 +64,21 @@ export function PlayScreen({ tab }: { tab: PlayTab }): ReactElement {
   const controls = (
     <>
       <SegmentedControl options={TABS} value={tab} onChange={selectTab} />
-      {Boolean(isGamesTab || tileUrl || place) && (
-        <ChipRow>
-          {placeTitle !== undefined && (
-            <Chip
-              kind="button"
-              icon="close"
-              isSelected
-              title={placeTitle}
-              label={`Stop showing only ${placeTitle}`}
-              onPress={() => setPlace(null)}
-            />
-          )}
-          {isGamesTab && <GameFilterChips filter={filter} onChange={setFilter} />}
-          {!isGamesTab && tileUrl !== null && (
-            <>
-              <Chip
-                icon="list"
-                title="List"
-                isSelected={!isMapShown}
-                onPress={() => setIsMapShown(false)}
-              />
-              <Chip
-                icon="map"
-                title="Map"
-                isSelected={isMapShown}
-                onPress={() => setIsMapShown(true)}
-              />
-            </>
-          )}
-        </ChipRow>
+      {placeTitle !== undefined && (
+        <Row>
+          <Chip
+            kind="button"
+            icon="close"
+            isSelected
+            title={placeTitle}
+            label={`Stop showing only ${placeTitle}`}
+            onPress={() => setPlace(null)}
+          />
+        </Row>
+      )}
+      {isGamesTab && <GameFilterChips filter={filter} onChange={setFilter} />}
+      {!isGamesTab && tileUrl !== null && (
+        <CourtViewChips isMapShown={isMapShown} onChange={setIsMapShown} />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import { groupBy, type RankingScope } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { PlayerPage, PlayerRank } from '@/api/schema';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
@@ -9,7 +10,7 @@ import { Text } from '@/components/text';
 
 function RankCell({ rank, areaName }: { rank: PlayerRank; areaName: string | null }): ReactElement {
   return (
-    <Column gap="none" isFlexible>
+    <Column gap="none" style={styles.cell}>
       <Text variant="heading" color="primary">
         #{rank.rank}
         <Text variant="caption" color="textSecondary">
@@ -40,13 +41,13 @@ export function PlayerRanks({ page }: { page: PlayerPage }): ReactElement | null
     <Section title="Ranking">
       {nationalRanks.map(({ level, points }) => (
         <Card key={level}>
-          <Row justify="space-between">
+          <Row justify="space-between" isWrapping>
             <LevelTag level={level} />
             <Text variant="cardTitle" isTabular>
               {points} points
             </Text>
           </Row>
-          <Row align="flex-start">
+          <Row gap="md" align="flex-start" isWrapping>
             {ranksByLevel.get(level)?.map((rank) => (
               <RankCell key={rank.scope} rank={rank} areaName={areaNames[rank.scope]} />
             ))}
@@ -56,3 +57,6 @@ export function PlayerRanks({ page }: { page: PlayerPage }): ReactElement | null
     </Section>
   );
 }
+
+// A cell is as wide as its text, and moves to the next line instead of breaking a long name.
+const styles = StyleSheet.create({ cell: { flexGrow: 1, maxWidth: '100%' } });

@@ -9,6 +9,9 @@ import { PlayerLink } from '@/features/players/player-link';
 import { createStyles, radius, spacing } from '@/theme';
 import { describeRank, formatRankedName } from './ranking-labels';
 
+/** Limits the texts around the name, so that large text leaves it enough width. */
+const MAX_DETAIL_FONT_SCALE = 1.3;
+
 interface RankRowProps {
   player: Player;
   /** Null for a player without points. */
@@ -26,21 +29,32 @@ export function RankRow({ player, rank, points, detail }: RankRowProps): ReactEl
       label={detail ? `${summary}, ${detail}` : summary}
       style={styles.row}
     >
-      <Text variant="bodyStrong" color="neutral" align="center" isTabular style={styles.rank}>
+      <Text
+        variant="bodyStrong"
+        color="neutral"
+        align="center"
+        isTabular
+        maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+        style={styles.rank}
+      >
         {rank ?? '–'}
       </Text>
       <Avatar player={player} size={36} />
       <Column gap="none" isFlexible>
-        <Text variant="cardTitle" color={player.id ? 'text' : 'textSecondary'} numberOfLines={1}>
+        <Text variant="cardTitle" color={player.id ? 'text' : 'textSecondary'} numberOfLines={2}>
           {formatRankedName(player)}
         </Text>
         {detail && (
-          <Text variant="caption" color={player.isViewer ? 'neutral' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            color={player.isViewer ? 'neutral' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+          >
             {detail}
           </Text>
         )}
       </Column>
-      <Text variant="heading" isTabular>
+      <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
         {points}
       </Text>
     </PlayerLink>

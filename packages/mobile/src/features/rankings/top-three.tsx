@@ -13,6 +13,8 @@ import { describeRank, formatRankedName } from './ranking-labels';
 export const TOP_THREE_HEIGHT = 216;
 /** Indexes into the rows from left to right, with the leader in the middle. */
 const STEP_ORDER = [1, 0, 2];
+/** Larger text breaks names in the middle, since each has a third of the width. */
+const MAX_FONT_SCALE = 1.3;
 
 function TopPlayer({ row: { rank, player, points } }: { row: RankingRow }): ReactElement {
   const styles = useStyles();
@@ -22,10 +24,21 @@ function TopPlayer({ row: { rank, player, points } }: { row: RankingRow }): Reac
       <View style={styles.avatarRing}>
         <Avatar player={player} size={rank === 1 ? 56 : 46} />
       </View>
-      <Text variant="bodyStrong" color="onHero" align="center" numberOfLines={2}>
+      <Text
+        variant="bodyStrong"
+        color="onHero"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {formatRankedName(player)}
       </Text>
-      <Text variant="caption" color="onHeroSecondary" isTabular>
+      <Text
+        variant="caption"
+        color="onHeroSecondary"
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {points} pts
       </Text>
       <PodiumStep rank={rank} />
