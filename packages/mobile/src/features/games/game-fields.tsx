@@ -10,7 +10,6 @@ import {
 } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import type { GameInput } from '@/api/schema';
 import { Card } from '@/components/card';
 import { FormChoiceField } from '@/components/form/choice-field';
@@ -21,6 +20,7 @@ import { AMOUNT_INPUT, FormTextField } from '@/components/form/text-field';
 import { Column, Row } from '@/components/layout';
 import { createOptions } from '@/components/option';
 import { VenueChoiceField } from '@/features/venue-choice/venue-choice-field';
+import { useIsNarrow } from '@/theme';
 import type { GameFormValues } from './game-form-values';
 
 type GameControl = Control<GameFormValues, unknown, GameInput>;
@@ -31,10 +31,11 @@ const LEVEL_OPTIONS = createOptions(PLAYER_LEVELS);
 function StartFields({ control }: { control: GameControl }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'startsAt' });
   const now = new Date();
+  const fieldStyle = { flexGrow: 1, flexBasis: useIsNarrow() ? '100%' : 0 } as const;
   return (
     <Column gap="xs">
       <Row gap="md" align="flex-start" isWrapping>
-        <Column style={styles.startField}>
+        <Column style={fieldStyle}>
           <DateField
             label="Day"
             value={field.value.date}
@@ -43,7 +44,7 @@ function StartFields({ control }: { control: GameControl }): ReactElement {
             onChange={(date) => field.onChange({ ...field.value, date })}
           />
         </Column>
-        <Column style={styles.startField}>
+        <Column style={fieldStyle}>
           <TimeField
             label="Start time"
             value={field.value.time}
@@ -116,5 +117,3 @@ export function GameFields({ control, playerCount, isCourtBooked }: GameFieldsPr
     </>
   );
 }
-
-const styles = StyleSheet.create({ startField: { flexGrow: 1, flexBasis: 140 } });

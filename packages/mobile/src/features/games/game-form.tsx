@@ -37,7 +37,7 @@ export function GameForm({
   const submit = createSubmitHandler(form, async (input) => {
     const { id } = await saveGame(input);
     allowLeaving();
-    showToast(game ? 'Game updated' : 'Game created. Invite players to fill it.');
+    showToast(game ? 'Game updated' : 'Game created');
     if (game) goBack(`/games/${id}`);
     else router.replace(`/games/${id}`);
   });
