@@ -69,7 +69,7 @@ describe('PUT /games/:id', () => {
     expect((await player.put(`/games/${id}`, buildInput())).status).toBe(403);
   });
 
-  it('tells the players what changed', async () => {
+  it('notifies the players what changed', async () => {
     const { id, update } = await createJoinedGame();
     await update({ costPerPlayerPaise: 15_000 });
     expect(await listInboxTexts(player, id)).toEqual([
@@ -109,7 +109,7 @@ describe('POST /games/:id/cancel', () => {
     expect((await player.post(`/games/${id}/cancel`)).status).toBe(403);
   });
 
-  it('tells the players once, however often it is sent', async () => {
+  it('notifies the players once, however often it is sent', async () => {
     const { id } = await createGame(host);
     await joinGame(id, player);
     await host.post(`/games/${id}/cancel`);

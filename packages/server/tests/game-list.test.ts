@@ -88,7 +88,7 @@ describe('GET /games', () => {
     expect(game!.distanceKm).toBeNull();
   });
 
-  it('leaves out a game from its start time', async () => {
+  it('omits a game from its start time', async () => {
     server.clock.set(new Date(games.farTonight.startsAt));
     expect(await listNames(`/games?${NEAR}`)).not.toContain('farTonight');
   });

@@ -41,7 +41,7 @@ describe('POST /games/:id/join', () => {
     expect(responses.map(({ body }) => body.playerCount)).toEqual([2, 2, 2]);
   });
 
-  it('tells the host', async () => {
+  it('notifies the host', async () => {
     const { id } = await createGame(host);
     await joinGame(id, player);
     expect(await listInboxTexts(host, id)).toEqual([

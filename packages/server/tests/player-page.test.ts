@@ -74,7 +74,7 @@ describe('GET /players/:id', () => {
     expect(recentResults[0].opponentName).toBe('Hidden player #2');
   });
 
-  it('leaves out the matches of an entry that the player has not accepted', async () => {
+  it('omits the matches of an entry that the player has not accepted', async () => {
     const player = await createUser(server);
     await playFinal(player, await createUser(server), { isAccepted: false });
     expect(await getPage(server.guest, player)).toMatchObject({ recentResults: [], titles: [] });

@@ -71,7 +71,7 @@ describe('GET /search', () => {
     expect(await search(q)).toMatchObject({ places: [], venues: [] });
   });
 
-  it('leaves out a typed venue whose game is cancelled', async () => {
+  it('omits a typed venue whose game is cancelled', async () => {
     const game = await createGame(owner, { venue: buildTypedVenue({ name: 'Railway Institute' }) });
     await owner.post(`/games/${game.id}/cancel`);
     expect(await findVenueNames('railway')).toEqual([]);
@@ -84,7 +84,7 @@ describe('GET /search', () => {
     expect((await search('gymkhana')).venues).toMatchObject([{ id, isListed: false }]);
   });
 
-  it('leaves out a typed venue and its area once its game has started', async () => {
+  it('omits a typed venue and its area once its game has started', async () => {
     server.clock.set(new Date(typedVenueGame.startsAt));
     expect(await search('kukatpally')).toMatchObject({ places: [], venues: [] });
   });
