@@ -118,6 +118,10 @@ test('a venue that cannot be opened or managed', async ({ server, openApp }) => 
   const guestPage = await openApp(`/venues/${id}/desk`);
   await getText(guestPage, 'Sign in to continue').waitFor();
   await captureState(guestPage, 'venue-desk-signed-out');
+  await guestPage.goto('/app/venues/new');
+  await captureWhenShown(guestPage, 'Sign in to continue', 'venue-new-signed-out');
+  await guestPage.goto(`/app/bookings/${randomUUID()}`);
+  await captureWhenShown(guestPage, 'Sign in to continue', 'booking-signed-out');
 });
 
 test('lists without items', async ({ server, openApp }) => {
@@ -201,7 +205,12 @@ test('the editors of the desk', async ({ server, openApp }) => {
   await captureSheet(page, 'Court 1, Wood', 'venue-desk-court');
   await selectTab(page, 'Prices');
   await captureScreen(page, 'venue-desk-prices');
-  await captureSheet(page, /^₹600 an hour/, 'venue-desk-price-rule');
+  await pressButton(page, /^₹600 an hour/);
+  await captureState(page, 'venue-desk-price-rule');
+  await pressButton(page, 'Delete');
+  await captureWhenShown(page, 'Delete this price rule?', 'venue-desk-delete-rule');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Close');
   await selectTab(page, 'Hours');
   await captureScreen(page, 'venue-desk-hours');
   await pressButton(page, 'Change the whole week');

@@ -13,7 +13,7 @@ interface ContactSheetProps {
 }
 
 export function ContactSheet({ contact, onSave, onClose }: ContactSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(contactSchema),
     defaultValues: contact,
   });
@@ -24,13 +24,25 @@ export function ContactSheet({ contact, onSave, onClose }: ContactSheetProps): R
   return (
     <Sheet
       title="Your contact details"
-      subtitle="Only the venue sees them. We fill them in for your next booking."
+      subtitle="Only the venue sees them. We keep them for next time."
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button title="Done" onPress={submit} />}
     >
-      <FormTextField control={control} {...NAME_FIELD} autoComplete="name" />
-      <FormTextField control={control} {...PHONE_FIELD} autoComplete="tel" />
+      <FormTextField
+        control={control}
+        {...NAME_FIELD}
+        autoComplete="name"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('contactPhone')}
+      />
+      <FormTextField
+        control={control}
+        {...PHONE_FIELD}
+        autoComplete="tel"
+        returnKeyType="done"
+        onSubmitEditing={() => void submit()}
+      />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { formatDate, formatRupees, formatTime, sumBy, type PlainDate } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Venue } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/layout';
@@ -14,8 +15,8 @@ function CollectionRow({ venue, booking }: { venue: Venue; booking: SheetBooking
   const title = isPaid ? 'Undo' : 'Mark paid';
   const slotText = `${formatTime(start)} · ${getCourtName(venue, courtId)}`;
   return (
-    <Row gap="md">
-      <Column gap="none" isFlexible>
+    <Row gap="md" justify="flex-end" isWrapping>
+      <Column gap="none" isFlexible style={styles.name}>
         <Text variant="bodyStrong">{label}</Text>
         <Text variant="caption" color="textSecondary">
           {slotText}
@@ -64,3 +65,6 @@ export function CollectionSheet(props: CollectionSheetProps): ReactElement {
     </Sheet>
   );
 }
+
+// With large text, the button moves to a second line instead of squeezing the name.
+const styles = StyleSheet.create({ name: { minWidth: '35%' } });
