@@ -13,6 +13,9 @@ import { Text } from '@/components/text';
 import { formatBookingTime } from './booking-labels';
 import type { SlotSelection } from './use-slot-selection';
 
+/** At larger text sizes the bar would cover a quarter of the screen. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
+
 interface BookingBarProps {
   venue: Venue;
   selection: SlotSelection;
@@ -34,25 +37,28 @@ export function BookingBar(props: BookingBarProps): ReactElement {
     <Column gap="sm" aria-live="polite">
       {slot && (
         <Column gap="none">
-          <Text variant="label">{`${formatBookingTime(slot)} · ${slot.court.name}`}</Text>
+          <Text
+            {...TEXT_PROPS}
+            variant="label"
+          >{`${formatBookingTime(slot)} · ${slot.court.name}`}</Text>
           {contactPhone !== '' && (
-            <Text variant="caption" color="textSecondary">
+            <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
               {`The venue gets your number, ${formatPhoneNumber(contactPhone)}`}
             </Text>
           )}
         </Column>
       )}
       {unavailableStart && (
-        <Text variant="label" color="warning">
+        <Text {...TEXT_PROPS} variant="label" color="warning">
           {`${formatTime(unavailableStart)} is not available for ${formatDuration(durationMin)}`}
         </Text>
       )}
       <Row gap="md">
         <Column gap="none" isFlexible>
-          <Text variant={slot ? 'heading' : 'cardTitle'} isTabular>
+          <Text {...TEXT_PROPS} variant={slot ? 'heading' : 'cardTitle'} isTabular>
             {slot ? formatRupees(slot.amountPaise) : formatLowestPrice(venue)}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text {...TEXT_PROPS} variant="caption" color="textSecondary">
             {slot ? 'Pay at the venue' : 'Pick a start time'}
           </Text>
         </Column>

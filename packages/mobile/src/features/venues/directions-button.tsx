@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Button } from '@/components/button';
-import { showErrorToast } from '@/platform/toast';
+import { openUrl } from '@/platform/open-url';
 import { formatFullAddress, type VenueDestination } from './venue-labels';
 
 const MAP_LINK_PREFIX = Platform.OS === 'ios' ? 'maps:0,0?q=' : 'geo:0,0?q=';
@@ -13,9 +13,7 @@ export function DirectionsButton({ venue }: { venue: VenueDestination }): ReactE
     : encodeURIComponent(formatFullAddress(venue));
 
   function openMapApp(): void {
-    Linking.openURL(MAP_LINK_PREFIX + query).catch(() =>
-      showErrorToast('No map app is installed on this phone.'),
-    );
+    openUrl(MAP_LINK_PREFIX + query, 'No map app is installed on this phone.');
   }
 
   return <Button variant="text" isCompact title="Directions" onPress={openMapApp} />;
