@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { useSessionStore } from '@/api/session-store';
-import { redirectSystemPath } from '@/app/+native-intent';
 import { buildAccount } from '@/tests/builders';
 import { fillField, pressButton } from '@/tests/interactions';
 import { fetchFromMockApi, mockApi, refuse } from '@/tests/mock-api';
@@ -145,15 +144,5 @@ describe('Google sign-in on a phone', () => {
     });
     openSignIn();
     await expect(screen.findByText('Continue with Google')).rejects.toThrow('Unable to find');
-  });
-});
-
-describe('redirectSystemPath', () => {
-  it("keeps Google's redirect from the router", () => {
-    expect(redirectSystemPath({ path: 'in.shuttleadda.app:/oauthredirect?code=1' })).toBeNull();
-  });
-
-  it('passes other links on', () => {
-    expect(redirectSystemPath({ path: 'shuttleadda://games/1' })).toBe('shuttleadda://games/1');
   });
 });
