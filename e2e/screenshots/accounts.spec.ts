@@ -60,7 +60,12 @@ test('Me', async ({ server, openApp }) => {
   await captureState(page, 'me-scrolled');
   await captureFetchStates(page, 'me');
 
-  const name = 'வெங்கட சத்யநாராயண Chakravarthy';
+  const organiserPage = await openApp('/me', await signInAsSeedUser(server, 'ravi'));
+  await captureWhenShown(organiserPage, 'entries to review', 'me-organiser');
+  const scorerPage = await openApp('/me', await signInAsSeedUser(server, 'meena'));
+  await captureWhenShown(scorerPage, 'assigned to you', 'me-scorer');
+
+  const name = 'వెంకట సత్యనారాయణ Chakravarthy';
   const newUser = await createUser(server, { name, visibility: 'events' });
   const emptyPage = await openApp('/me', newUser);
   await getText(emptyPage, name).waitFor();

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
-import { buildPage } from '@/tests/builders';
+import { buildPage, buildTournament } from '@/tests/builders';
 import { buildEntry } from '@/tests/entry-builders';
 import { pressButton } from '@/tests/interactions';
 import { buildGame } from '@/tests/game-builders';
 import { mockApi, refuse } from '@/tests/mock-api';
 import { renderScreen, signIn } from '@/tests/render-screen';
+import { buildScoresheet } from '@/tests/scoring-builders';
 import { buildBooking, buildHour } from '@/tests/venue-builders';
 import { MeScreen } from './me-screen';
 
@@ -54,6 +55,34 @@ describe('MeScreen', () => {
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(
       [/Court 1/, /Open Singles/, /Game/].map((pattern) => expect.stringMatching(pattern)),
     );
+  });
+
+  it("leads an organiser to their tournament's desk", async () => {
+    signIn();
+    mockApi({ 'GET /me/tournaments': buildPage([buildTournament({ status: 'open' })]) });
+    const app = renderScreen(<MeScreen />);
+    await pressButton(/Organising$/);
+    expect(app.getPathname()).toBe('/tournaments/tournament-1/desk');
+  });
+
+  it('leaves out drafts and tournaments that have ended', async () => {
+    signIn();
+    const statuses = ['draft', 'finished', 'cancelled', 'live'] as const;
+    mockApi({
+      'GET /me/tournaments': buildPage(
+        statuses.map((status) => buildTournament({ id: status, status })),
+      ),
+    });
+    renderScreen(<MeScreen />);
+    expect(await screen.findAllByRole('button', { name: /, Organising$/ })).toHaveLength(1);
+  });
+
+  it('leads a scorer to their matches', async () => {
+    signIn();
+    mockApi({ 'GET /me/scoresheets': buildPage([buildScoresheet()]) });
+    const app = renderScreen(<MeScreen />);
+    await pressButton(/, Scoring$/);
+    expect(app.getPathname()).toBe('/me/scoring');
   });
 
   it('says when nothing is planned', async () => {

@@ -1,8 +1,16 @@
-import { addMinutes, createIndiaInstant, formatTimeRange } from '@shuttle-adda/domain';
+import {
+  addMinutes,
+  createIndiaInstant,
+  formatCount,
+  formatTimeRange,
+  getIndiaDate,
+  hasTournamentEnded,
+} from '@shuttle-adda/domain';
 import type { Href } from 'expo-router';
-import type { Booking, Entry, GameSummary } from '@/api/schema';
+import type { Booking, Entry, GameSummary, Scoresheet, TournamentSummary } from '@/api/schema';
 import type { TagProps } from '@/components/tag';
 import { getOwnEntryTag } from '@/features/entries/entry-labels';
+import { countEntriesToReview } from '@/features/tournaments/tournament-labels';
 
 const MAX_ITEM_COUNT = 4;
 
@@ -58,17 +66,63 @@ function toBookingItem({ id, venue, courtName, start, end }: Booking): UpcomingI
   };
 }
 
-/** The soonest of the user's games, entries and bookings. */
+function toTournamentItem(tournament: TournamentSummary): UpcomingItem {
+  const reviewCount = countEntriesToReview(tournament);
+  return {
+    id: tournament.id,
+    href: `/tournaments/${tournament.id}/desk`,
+    startsAt: createIndiaInstant(tournament.startDate),
+    title: tournament.name,
+    detail:
+      reviewCount > 0
+        ? `${formatCount(reviewCount, 'entry', 'entries')} to review`
+        : tournament.venue.name,
+    tag: { text: 'Organising', tone: 'info' },
+  };
+}
+
+/** A match has no start time, so one item for today stands for all of them. */
+function listScoringItems(scoresheets: Scoresheet[]): UpcomingItem[] {
+  const [next] = scoresheets;
+  if (!next) return [];
+  return [
+    {
+      id: 'scoring',
+      href: '/me/scoring',
+      startsAt: createIndiaInstant(getIndiaDate(new Date())),
+      title: next.tournamentName,
+      detail: 'Matches assigned to you',
+      tag: { text: 'Scoring', tone: 'info' },
+    },
+  ];
+}
+
+interface UpcomingSources {
+  games: GameSummary[];
+  entries: Entry[];
+  bookings: Booking[];
+  organisedTournaments?: TournamentSummary[];
+  scoresheets?: Scoresheet[];
+}
+
+/** The soonest of what the user plays in, books, organises and scores. */
 export function listUpcomingItems({
   games,
   entries,
   bookings,
-}: {
-  games: GameSummary[];
-  entries: Entry[];
-  bookings: Booking[];
-}): UpcomingItem[] {
-  return [...games.map(toGameItem), ...entries.map(toEntryItem), ...bookings.map(toBookingItem)]
+  organisedTournaments = [],
+  scoresheets = [],
+}: UpcomingSources): UpcomingItem[] {
+  const activeTournaments = organisedTournaments.filter(
+    ({ status }) => status !== 'draft' && !hasTournamentEnded(status),
+  );
+  return [
+    ...listScoringItems(scoresheets),
+    ...activeTournaments.map(toTournamentItem),
+    ...games.map(toGameItem),
+    ...entries.map(toEntryItem),
+    ...bookings.map(toBookingItem),
+  ]
     .sort((first, second) => first.startsAt.getTime() - second.startsAt.getTime())
     .slice(0, MAX_ITEM_COUNT);
 }

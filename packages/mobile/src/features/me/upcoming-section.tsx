@@ -14,8 +14,10 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useOwnBookings } from '@/features/bookings/booking-queries';
+import { useScoresheets } from '@/features/court-mode/scoresheet-queries';
 import { useOwnEntries } from '@/features/entries/entry-queries';
 import { useJoinedGames } from '@/features/games/game-queries';
+import { useOrganisedTournaments } from '@/features/tournaments/tournament-queries';
 import { spacing } from '@/theme';
 import { listUpcomingItems, type UpcomingItem } from './upcoming-items';
 
@@ -68,10 +70,17 @@ export function UpcomingSection(): ReactElement {
     entries: useOwnEntries('upcoming'),
     bookings: useOwnBookings('upcoming'),
   });
+  // Few users have either, so the section does not wait for them.
+  const organisedTournaments = useOrganisedTournaments().data;
+  const scoresheets = useScoresheets(undefined).data;
   return (
     <Section title="Coming up">
       <QueryState query={query} skeleton={<RowsSkeleton count={2} />}>
-        {(lists) => <UpcomingList items={listUpcomingItems(lists)} />}
+        {(lists) => (
+          <UpcomingList
+            items={listUpcomingItems({ ...lists, organisedTournaments, scoresheets })}
+          />
+        )}
       </QueryState>
     </Section>
   );

@@ -48,7 +48,7 @@ const FIXED_SECTIONS: NoticeSection[] = [
     title: 'On your device',
     paragraphs: [
       'The app keeps your sign-in, and what you viewed in the last 7 days so that it opens without a connection. Signing out clears both, but venue photos and copies of images that you chose can stay until you clear the app’s cache. Scores that you record stay on the device until they are sent. So do a payment screenshot and reference, unless you sign out first.',
-      'The city that you chose, your settings for location and reminders, and a random id stay after you sign out. That id is sent with your scores, so that one device scores a match at a time.',
+      'The city that you chose, your settings for location, reminders and court ends, and a random id stay after you sign out. That id is sent with your scores, so that one device scores a match at a time.',
     ],
   },
   {
