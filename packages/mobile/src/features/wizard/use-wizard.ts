@@ -12,7 +12,7 @@ import {
   useSaveTournament,
 } from '@/features/tournaments/tournament-queries';
 import { goBack } from '@/platform/navigation';
-import { showToast } from '@/platform/toast';
+import { showErrorToast, showToast } from '@/platform/toast';
 import {
   createWizardValues,
   STEP_TITLES,
@@ -100,6 +100,7 @@ export function useWizard(tournament?: Tournament): Wizard {
     // Checked after the save, so that the categories are kept while the organiser finds the ID.
     if (step === 'Categories' && !body.upiId && needsUpiId(body.categories ?? [])) {
       form.setError('upiId', { message: MISSING_UPI_ID_MESSAGE }, { shouldFocus: true });
+      showErrorToast('An entry fee needs a UPI ID.');
       return;
     }
     setStep(nextStep ?? step);

@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { arjun, pair, renderDesk, tournament } from '@/tests/desk-helpers';
+import { Linking } from 'react-native';
+import { arjun, pair, renderDesk } from '@/tests/desk-helpers';
 import { pressButton } from '@/tests/interactions';
 import { refuse } from '@/tests/mock-api';
 import { ScanScreen } from './scan-screen';
@@ -20,6 +21,26 @@ describe('ScanScreen', () => {
     await screen.findByLabelText('Camera view');
     await act(async () => screen.UNSAFE_getByType(CameraView).props.onBarcodeScanned({ data }));
   }
+
+  it('requests the camera permission on opening', async () => {
+    renderScanner(true);
+    await screen.findByLabelText('Camera view');
+    expect(useCameraPermissions).toHaveBeenCalledWith({ request: true });
+  });
+
+  it('opens Settings for a denied permission', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    renderScanner(false);
+    await pressButton('Allow the camera in Settings');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('says when the camera does not start', async () => {
+    renderScanner(true);
+    await screen.findByLabelText('Camera view');
+    act(() => screen.UNSAFE_getByType(CameraView).props.onMountError({ message: 'in use' }));
+    expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+  });
 
   it('leads to the list when the camera is denied', async () => {
     renderScanner(false);

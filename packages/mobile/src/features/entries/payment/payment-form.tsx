@@ -97,7 +97,6 @@ export function PaymentForm({
           uri={draft.screenshotUri}
           error={hasTriedToSubmit ? MISSING_SCREENSHOT_MESSAGE : undefined}
           onPick={draft.pickScreenshot}
-          onUnreadable={draft.discardScreenshot}
         />
       </Section>
       <TextField

@@ -14,16 +14,9 @@ interface ScreenshotFieldProps {
   uri: string | null;
   error?: string;
   onPick: () => void;
-  /** The OS can delete a stored draft's file, and a browser drops it on reload. */
-  onUnreadable: () => void;
 }
 
-export function ScreenshotField({
-  uri,
-  error,
-  onPick,
-  onUnreadable,
-}: ScreenshotFieldProps): ReactElement {
+export function ScreenshotField({ uri, error, onPick }: ScreenshotFieldProps): ReactElement {
   const styles = useThumbnailStyles();
   if (uri === null) {
     return (
@@ -43,7 +36,6 @@ export function ScreenshotField({
       <Row gap="md">
         <Image
           source={{ uri }}
-          onError={onUnreadable}
           accessibilityLabel="Your payment screenshot"
           contentPosition="top"
           style={styles.thumbnail}

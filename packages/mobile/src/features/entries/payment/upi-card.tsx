@@ -1,13 +1,14 @@
 import { buildUpiLink, formatRupees } from '@shuttle-adda/domain';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Entry } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Divider, Row } from '@/components/layout';
 import { QrCode } from '@/components/qr-code';
 import { Text } from '@/components/text';
+import { openUrl } from '@/platform/open-url';
 import { showErrorToast, showToast } from '@/platform/toast';
 import { getPartnerName } from '../entry-labels';
 
@@ -20,9 +21,7 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
   const partnerName = getPartnerName(entry);
 
   function openUpiApp(): void {
-    Linking.openURL(link).catch(() =>
-      showErrorToast('No UPI app opened. Copy the UPI ID and pay in your app.'),
-    );
+    openUrl(link, 'No UPI app opened. Copy the UPI ID and pay in your app.');
   }
 
   function copyUpiId(): void {

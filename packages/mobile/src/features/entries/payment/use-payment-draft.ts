@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { Entry } from '@/api/schema';
 import { pickImage, recoverPickedImage } from '@/platform/pick-image';
+import { readLocalFile } from '@/platform/read-local-file';
 import { usePaymentDraftStore } from './payment-draft';
 
 interface PaymentDraft {
@@ -8,7 +9,6 @@ interface PaymentDraft {
   setTxnRef: (text: string) => void;
   screenshotUri: string | null;
   pickScreenshot: () => void;
-  discardScreenshot: () => void;
 }
 
 const { getState, setState } = usePaymentDraftStore;
@@ -22,9 +22,20 @@ async function storePickedScreenshot(
   setState({ pickingEntryId: null, ...(uri && { screenshot: { entryId, uri } }) });
 }
 
+/** The OS can delete a stored draft's file, and a browser drops it on reload. */
+async function discardMissingScreenshot(uri: string): Promise<void> {
+  const file = await readLocalFile(uri).catch(() => null);
+  if (!file?.size && getState().screenshot?.uri === uri) setState({ screenshot: null });
+}
+
 /** The payment form's input, kept on the device so that it survives the OS ending the app. */
 export function usePaymentDraft({ id: entryId, payment }: Entry): PaymentDraft {
   const { reference, screenshot } = usePaymentDraftStore();
+  const screenshotUri = screenshot?.entryId === entryId ? screenshot.uri : null;
+
+  useEffect(() => {
+    if (screenshotUri) void discardMissingScreenshot(screenshotUri);
+  }, [screenshotUri]);
 
   useEffect(() => {
     setState({ openEntryId: entryId });
@@ -39,8 +50,7 @@ export function usePaymentDraft({ id: entryId, payment }: Entry): PaymentDraft {
   return {
     txnRef: reference?.entryId === entryId ? reference.text : (payment?.txnRef ?? ''),
     setTxnRef: (text) => setState({ reference: { entryId, text } }),
-    screenshotUri: screenshot?.entryId === entryId ? screenshot.uri : null,
+    screenshotUri,
     pickScreenshot: () => void storePickedScreenshot(entryId, pickImage),
-    discardScreenshot: () => setState({ screenshot: null }),
   };
 }
