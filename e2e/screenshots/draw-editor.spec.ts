@@ -10,6 +10,7 @@ import {
 } from '../../packages/server/tests/support/tournaments';
 import { createUser } from '../../packages/server/tests/support/users';
 import { moveMouseTo, pickUpEntry } from '../support/drag';
+import type { AppServer, OpenApp } from '../support/fixtures';
 import { getText, pressButton } from '../support/locators';
 import {
   captureFetchStates,
@@ -29,7 +30,8 @@ const NAMES = [
   'Omkar Lele',
 ];
 
-test('draw editor', async ({ server, openApp }) => {
+/** Two pools with one result and a late entry. */
+async function openPoolEditor(server: AppServer, openApp: OpenApp) {
   const organiser = await createUser(server);
   const { categoryId, matches } = await createDrawnTournament(organiser, NAMES);
   await playMatch(
@@ -39,6 +41,11 @@ test('draw editor', async ({ server, openApp }) => {
   await createUncheckedEntries(organiser, categoryId, ['Dev Chauhan']);
   const page = await openApp(`/categories/${categoryId}/draw-editor`, organiser);
   await getText(page, 'Not in the draw').waitFor();
+  return { page, organiser, categoryId };
+}
+
+test('editing pools', async ({ server, openApp }) => {
+  const { page } = await openPoolEditor(server, openApp);
   await captureScreen(page, 'draw-editor');
 
   await pickUpEntry(page, 8);
@@ -59,7 +66,10 @@ test('draw editor', async ({ server, openApp }) => {
   await pressButton(page, 'Options for Imran Hussain');
   await pressButton(page, 'Move to another pool');
   await captureWhenShown(page, 'A new pool', 'draw-editor-destination');
-  await pressButton(page, 'Close');
+});
+
+test('a new pool, the lock and access', async ({ server, openApp }) => {
+  const { page, organiser, categoryId } = await openPoolEditor(server, openApp);
   await pressButton(page, 'Add a pool');
   await captureWhenShown(page, 'Continue with', 'draw-editor-new-pool');
   await page.getByRole('checkbox', { name: 'Dev Chauhan' }).click();

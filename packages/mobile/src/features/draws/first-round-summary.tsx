@@ -24,7 +24,7 @@ export function FirstRoundSummary({
   const describeSide = (side: BracketSide | null): string => side?.placeholder || formatSide(side);
   const hasNames = slots.some((slot) => slot && !slot.qualifier);
   return (
-    <Row isWrapping gap="none" style={styles.pairs}>
+    <Row isWrapping gap="none">
       {nodes.slice(0, MAX_PAIR_COUNT).map(({ position, sideA, sideB }) => (
         <Row
           key={position}
@@ -37,7 +37,7 @@ export function FirstRoundSummary({
               ? `${describeSide(sideA)} versus ${describeSide(sideB)}`
               : `${describeSide(sideA ?? sideB)} has a bye`
           }
-          style={hasNames ? styles.fullWidth : styles.halfWidth}
+          style={[styles.pair, hasNames && styles.fullWidth]}
         >
           <Tag tone="primary" text={formatSide(sideA ?? sideB)} />
           <Text color="textSecondary">{sideA && sideB ? 'vs' : 'has a bye'}</Text>
@@ -52,7 +52,6 @@ export function FirstRoundSummary({
 }
 
 const styles = StyleSheet.create({
-  pairs: { rowGap: spacing.sm },
-  halfWidth: { width: '50%' },
+  pair: { width: '50%', paddingVertical: spacing.xs },
   fullWidth: { width: '100%' },
 });

@@ -7,8 +7,11 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { PodiumStep } from '@/features/rankings/podium-step';
-import { formatEntryName } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing } from '@/theme';
+
+const PAIR_AVATAR_SIZE = 38;
+/** More do not fit on a step at a width of 320. */
+const MAX_AVATAR_COUNT = 2;
 
 interface StepProps {
   rank: number;
@@ -16,25 +19,45 @@ interface StepProps {
   isComplete: boolean;
 }
 
+/** Each partner has a line, so that one long name does not hide the other. */
+function EntryNames({ entry: { players } }: { entry: NamedEntry }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.names}>
+      {players.map((player, index) => (
+        <Text
+          key={index}
+          variant="label"
+          color="onHero"
+          align="center"
+          numberOfLines={players.length > 1 ? 1 : 2}
+        >
+          {player.isViewer ? 'You' : player.name}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function Step({ rank, entries, isComplete }: StepProps): ReactElement {
   const styles = useStyles();
   const players = entries.flatMap((entry) => entry.players);
   const singleAvatarSize = rank === 1 ? 58 : 48;
-  const avatarSize = players.length > 1 ? 76 / Math.sqrt(2 * players.length) : singleAvatarSize;
+  const avatarSize = players.length > 1 ? PAIR_AVATAR_SIZE : singleAvatarSize;
   return (
     <Column gap="xs" align="center" isFlexible>
       {rank === 1 && entries.length > 0 && <Icon name="crown" color="gold" />}
-      <Row gap="none" style={styles.avatars}>
-        {players.map((player, index) => (
-          <View key={index} style={styles.avatarRing}>
-            <Avatar player={player} size={avatarSize} />
-          </View>
-        ))}
-      </Row>
+      {players.length <= MAX_AVATAR_COUNT && (
+        <Row gap="none" style={styles.avatars}>
+          {players.map((player, index) => (
+            <View key={index} style={styles.avatarRing}>
+              <Avatar player={player} size={avatarSize} />
+            </View>
+          ))}
+        </Row>
+      )}
       {entries.map((entry) => (
-        <Text key={entry.id} variant="label" color="onHero" align="center" numberOfLines={2}>
-          {formatEntryName(entry)}
-        </Text>
+        <EntryNames key={entry.id} entry={entry} />
       ))}
       {entries.length === 0 && !isComplete && (
         <Text variant="caption" color="onHeroSecondary" align="center">
@@ -67,6 +90,7 @@ export function PodiumSteps({ first, second, third, isComplete }: PodiumStepsPro
 
 const useStyles = createStyles((colors) => ({
   content: { paddingBottom: 0 },
+  names: { alignSelf: 'stretch' },
   avatars: { paddingLeft: spacing.sm },
   avatarRing: {
     marginLeft: -spacing.sm,

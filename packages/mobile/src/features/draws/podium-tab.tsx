@@ -1,39 +1,21 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { combineQueries } from '@/api/query-view';
 import type { CategoryPodium, NamedEntry, Tournament } from '@/api/schema';
-import { Avatar } from '@/components/avatar';
-import { ListGroup, ListRow } from '@/components/list-row';
+import { ListGroup } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { ScrollBody } from '@/components/screen';
 import { CardsSkeleton } from '@/components/skeleton';
 import { StateMessage } from '@/components/state-message';
-import { Tag, type TagProps } from '@/components/tag';
+import type { TagProps } from '@/components/tag';
 import { useNamedEntries, type EntriesById } from '@/features/tournaments/named-entry-queries';
 import { CategoryTab, type CategoryProps } from './category-tab';
 import { usePodium } from './draw-queries';
+import { PodiumPlacing } from './podium-placing';
 import { PodiumSteps } from './podium-steps';
 
-/** One row for each player, so that both partners of a pair are shown and can be opened. */
 function renderPlacings(entries: NamedEntry[], tag: TagProps): ReactElement[] {
-  return entries.flatMap(({ id, players }) =>
-    players.map((player, index) => {
-      const partner = players[1 - index];
-      const subtitle = [partner && `With ${partner.name}`, player.city].filter(Boolean).join(' · ');
-      return (
-        <ListRow
-          key={`${id}:${index}`}
-          title={player.isViewer ? 'You' : player.name}
-          subtitle={subtitle}
-          label={[tag.text, player.name, subtitle].filter(Boolean).join(', ')}
-          leading={<Avatar player={player} />}
-          trailing={<Tag {...tag} />}
-          onPress={player.id === null ? undefined : () => router.push(`/players/${player.id}`)}
-        />
-      );
-    }),
-  );
+  return entries.map((entry) => <PodiumPlacing key={entry.id} entry={entry} tag={tag} />);
 }
 
 function Placings({

@@ -27,7 +27,7 @@ function getState(match: PlayerMatchRow, item: QueuedMatch | undefined): NextMat
   return item?.isHeld ? 'held' : 'waiting';
 }
 
-function describeMatch(
+function toNextMatch(
   match: PlayerMatchRow,
   { courts }: PlayerTournamentRow,
   queue: QueuedMatch[],
@@ -77,7 +77,7 @@ export async function listNextMatches(
     const opponentName = opponent ? nameEntry(opponent).name : null;
     return {
       ...tournament,
-      nextMatch: { ...describeMatch(match, tournament, queue), opponentName },
+      nextMatch: { ...toNextMatch(match, tournament, queue), opponentName },
     };
   });
 }

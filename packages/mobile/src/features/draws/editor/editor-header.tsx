@@ -18,7 +18,7 @@ export function EditorHeader({ draw }: { draw: CategoryDraw }): ReactElement {
     return (
       <Notice
         icon="lock"
-        text="Locked: entries cannot be moved or added. No-shows and scoring continue."
+        text="Locked: no entry can be moved or added. Scoring and no-shows continue."
       />
     );
   }
