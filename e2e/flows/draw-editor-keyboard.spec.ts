@@ -30,7 +30,7 @@ test('every edit of a pool draw works by role and name', async ({ server, openAp
   });
   await test.step('addPool', async () => {
     await activateButtons(page, 'Add a pool');
-    await page.getByRole('checkbox', { name: 'Entrant 1' }).press('Enter');
+    await page.getByRole('checkbox', { name: 'Entrant 1' }).press('Space');
     await activateButtons(page, 'Continue with 1 entry', 'Add pool');
     await expectGroup(page, 'Entrant 1, entry 1, Pool C');
   });
