@@ -81,8 +81,8 @@ function TableRow({
   const label = [
     `${rank}. ${formatEntryName(entry)}`,
     getAbsenceTag(entry, draw)?.text,
-    isQualifying && 'in a qualifying place',
     `won ${row.wins}, lost ${row.losses}, games ${formatSigned(row.gameDifference)}, points ${formatSigned(row.pointDifference)}`,
+    isQualifying && 'in a qualifying place',
   ];
   return (
     <Row
