@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { LiveScreen } from '@/features/live/live-screen';
 import { failWithNetworkError, mockApi } from '@/tests/mock-api';
@@ -103,6 +104,25 @@ describe('an event that overtakes the first response', () => {
     const record = { id: 'tournament-1', status: 'cancelled', version: 9 } as const;
     await emitLiveEvent({ type: 'tournament.updated', record });
     expect(await screen.findByText('This tournament was cancelled')).toBeOnTheScreen();
+  });
+});
+
+describe('returning from the background', () => {
+  beforeEach(async () => {
+    await renderLive();
+    await openSocket();
+    act(() => focusManager.setFocused(false));
+  });
+
+  it('pings a socket that looks open', () => {
+    act(() => focusManager.setFocused(true));
+    expect(getSocket().send).toHaveBeenLastCalledWith('ping');
+  });
+
+  it('reopens a closed socket at once', () => {
+    act(() => getSocket().onclose());
+    act(() => focusManager.setFocused(true));
+    expect(MockWebSocket.instances).toHaveLength(2);
   });
 });
 

@@ -21,6 +21,7 @@ import { createStyles, radius, spacing } from '@/theme';
 import { getStatusTag } from './match-labels';
 
 const NOTE_ICON_SIZE = 16;
+const MAX_LARGE_NAME_LENGTH = 28;
 
 function getSideNote(match: Match, side: Side): { text: string; icon?: IconName } | null {
   if (match.retiredSide === side) return { text: 'Retired' };
@@ -40,7 +41,10 @@ function SideRow({ match, side, name }: { match: Match; side: Side; name: string
   return (
     <Row style={match.games.length > 0 && styles.sideRow}>
       <Column gap="none" isFlexible>
-        <Text variant="screenTitle" color="onHero">
+        <Text
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'screenTitle'}
+          color="onHero"
+        >
           {stackLongPair(name)}
         </Text>
         <Row gap="xs" style={match.status === 'live' && styles.liveNote}>

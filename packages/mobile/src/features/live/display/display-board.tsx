@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/brand-mark';
+import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { OfflineBanner } from '@/components/offline-banner';
@@ -21,6 +22,7 @@ import { DisplayText } from './display-text';
 
 const PAGE_DURATION_MS = 10_000;
 const BRAND_MARK_SIZE = 32;
+const IDLE_ICON_SIZE = 72;
 
 export function DisplayBoard({
   day,
@@ -47,6 +49,7 @@ export function DisplayBoard({
   const pageIndex = Math.floor(now.getTime() / PAGE_DURATION_MS) % pageCount;
   const pageSize = columnCount * rowCount;
   const gap = spacing.md * scale;
+  const titleVariant = layout.isLandscape ? 'title' : 'cardTitle';
 
   return (
     <View
@@ -63,7 +66,7 @@ export function DisplayBoard({
         <Row style={{ gap }}>
           <BrandMark size={BRAND_MARK_SIZE * scale} />
           <Row isFlexible role="heading">
-            <DisplayText variant={layout.isLandscape ? 'title' : 'cardTitle'} scale={scale}>
+            <DisplayText variant={titleVariant} scale={scale}>
               {day.tournament.name}
             </DisplayText>
           </Row>
@@ -72,7 +75,7 @@ export function DisplayBoard({
               {isConnected ? `Page ${pageIndex + 1} of ${pageCount}` : 'Connecting…'}
             </DisplayText>
           )}
-          <DisplayText variant={layout.isLandscape ? 'title' : 'cardTitle'} scale={scale} isTabular>
+          <DisplayText variant={titleVariant} scale={scale} isTabular>
             {formatTime(now)}
           </DisplayText>
           <IconButton
@@ -102,9 +105,16 @@ export function DisplayBoard({
               </View>
             ))}
             {slots.length === 0 && (
-              <DisplayText variant="title" scale={scale} color="onCourtSecondary" numberOfLines={2}>
-                {idleMessage?.title ?? 'Between matches'}
-              </DisplayText>
+              <Column align="center" isFlexible style={{ gap }}>
+                <Icon
+                  name={idleMessage?.icon ?? 'clock'}
+                  size={IDLE_ICON_SIZE * scale}
+                  color="gold"
+                />
+                <DisplayText variant={titleVariant} scale={scale}>
+                  {idleMessage?.title ?? 'Between matches'}
+                </DisplayText>
+              </Column>
             )}
           </View>
           <DisplayPanel day={day} layout={layout} />
