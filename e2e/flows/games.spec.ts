@@ -133,6 +133,9 @@ test('the device stores the nearby list but not the position', async ({ server, 
   });
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await pressButton(page, 'Share location');
+  await getText(page, / km$/).waitFor();
+  // Leaving the page writes the cache, which otherwise waits for its interval.
+  await page.reload();
   await expect.poll(readStorage).toMatch(/distanceKm\\":\d/);
   expect(await readStorage()).not.toContain('78.123');
 });
