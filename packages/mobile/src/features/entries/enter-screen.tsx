@@ -1,4 +1,4 @@
-import { getIndiaDate, isOpenForEntries } from '@shuttle-adda/domain';
+import { getIndiaDate, hasTournamentEnded, isOpenForEntries } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -27,12 +27,16 @@ export function EnterScreen({ tournamentId, categoryId }: EnterScreenProps): Rea
       width="form"
     >
       <QueryState query={query}>
-        {() => (
+        {({ status }) => (
           <StateMessage
             icon="lock"
             tone="neutral"
             title="Entries are closed"
-            message="Until the tournament ends, the organiser can still add you at the desk."
+            message={
+              hasTournamentEnded(status)
+                ? `This tournament is ${status}.`
+                : 'Until the tournament ends, the organiser can still add you at the desk.'
+            }
             action={{ title: 'Back to the tournament', onPress: () => goBack(parentHref) }}
           />
         )}

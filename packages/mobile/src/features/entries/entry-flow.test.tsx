@@ -63,6 +63,13 @@ describe('EnterScreen', () => {
     expect(await screen.findByText('Entries are closed')).toBeOnTheScreen();
   });
 
+  it('offers no desk entry to a cancelled tournament', async () => {
+    renderEnterScreen('category-1', {
+      'GET /tournaments/tournament-1': buildTournament({ status: 'cancelled' }),
+    });
+    expect(await screen.findByText('This tournament is cancelled.')).toBeOnTheScreen();
+  });
+
   it('creates a doubles entry with the partner, then opens it', async () => {
     signIn();
     const requests = renderEnterScreen('category-2');

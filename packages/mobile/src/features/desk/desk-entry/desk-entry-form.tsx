@@ -56,11 +56,14 @@ export function DeskEntryForm({ tournament, initialCategoryId }: DeskEntryFormPr
     },
   });
   const { control } = form;
-  const [categoryId, player] = useWatch({ control, name: ['categoryId', 'player'] });
+  const [categoryId, player, partner] = useWatch({
+    control,
+    name: ['categoryId', 'player', 'partner'],
+  });
   const category = categories.find(({ id }) => id === categoryId);
   const isDoubles = category?.type === 'doubles';
   const isFull = category !== undefined && isCategoryFull(category);
-  useLeaveGuard(!isDraftEmpty(player));
+  useLeaveGuard(!isDraftEmpty(player) || !isDraftEmpty(partner));
 
   // A hidden partner field must neither be sent nor fail validation.
   useEffect(() => {

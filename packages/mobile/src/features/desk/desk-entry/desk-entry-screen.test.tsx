@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildCategory, buildTournament } from '@/tests/builders';
 import { renderDesk, walkIn } from '@/tests/desk-helpers';
-import { pressButton } from '@/tests/interactions';
+import { fillField, pressButton } from '@/tests/interactions';
 import { failWithNetworkError, mockApi } from '@/tests/mock-api';
+import { renderScreen, signIn } from '@/tests/render-screen';
 import { DeskEntryScreen } from './desk-entry-screen';
 
 describe('DeskEntryScreen', () => {
@@ -38,6 +40,19 @@ describe('DeskEntryScreen', () => {
     });
     await pressButton('Open the draw editor');
     expect(screen).toHavePathname('/categories/category-1/draw-editor');
+  });
+
+  it('asks before discarding a typed partner', async () => {
+    signIn();
+    const categories = [buildCategory({ type: 'doubles' })];
+    mockApi({
+      'GET /tournaments/tournament-1': buildTournament({ viewerRole: 'organiser', categories }),
+    });
+    renderScreen(<></>, { 'desk-entry': () => deskEntryScreen });
+    await act(async () => router.push('/desk-entry'));
+    await fillField('Partner’s name', 'Kiran');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('gives each walk-in its own idempotency key', async () => {

@@ -1,7 +1,7 @@
 import { buildUpiLink, formatRupees } from '@shuttle-adda/domain';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Entry } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -13,11 +13,14 @@ import { showErrorToast, showToast } from '@/platform/toast';
 import { getPartnerName } from '../entry-labels';
 
 const QR_CODE_SIZE = 104;
+/** In a narrower window the ID goes below the QR code, instead of breaking in the middle. */
+const MIN_ROW_WINDOW_WIDTH = 380;
 
 /** UPI apps often refuse a link to a personal ID, so the QR code and the ID are always shown too. */
 export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): ReactElement {
   const { tournament, feePaise } = entry;
   const link = buildUpiLink({ upiId, payeeName: tournament.name, amountPaise: feePaise });
+  const isStacked = useWindowDimensions().width < MIN_ROW_WINDOW_WIDTH;
   const partnerName = getPartnerName(entry);
 
   function openUpiApp(): void {
@@ -43,9 +46,14 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
       </Column>
       <Button icon="openExternal" title="Pay with a UPI app" onPress={openUpiApp} />
       <Divider />
-      <Row isWrapping justify="center">
+      <Row style={isStacked && styles.stacked}>
         <QrCode value={link} label="UPI payment QR code" size={QR_CODE_SIZE} />
-        <Column gap="none" align="flex-start" style={styles.details}>
+        <Column
+          gap="none"
+          align={isStacked ? 'center' : 'flex-start'}
+          isFlexible={!isStacked}
+          style={styles.details}
+        >
           <Text variant="caption" color="textSecondary">
             Or scan, or pay to this UPI ID
           </Text>
@@ -60,7 +68,7 @@ export function UpiCard({ entry, upiId }: { entry: Entry; upiId: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the ID moves below the QR code instead of breaking in the middle.
-  details: { flexGrow: 1, flexBasis: 176 },
+  stacked: { flexDirection: 'column' },
+  details: { maxWidth: '100%' },
   upiId: { maxWidth: '100%' },
 });
