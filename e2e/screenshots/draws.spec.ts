@@ -9,7 +9,6 @@ import { getText, pressButton, selectOption, selectTab } from '../support/locato
 import {
   captureFetchStates,
   captureScreen,
-  captureState,
   captureWhenShown,
   signInAsSeedUser,
   test,
