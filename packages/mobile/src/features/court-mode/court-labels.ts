@@ -63,7 +63,8 @@ function formatScore(log: MatchLog, { games, playBreak }: MatchState): string {
 /** What a screen reader says after an event. */
 export function formatScoreAnnouncement(log: MatchLog, state: MatchState): string {
   const { games, winner, playBreak } = state;
-  if (state.isConfirmed) return 'Result confirmed';
+  // The server has not acknowledged the confirmation yet, and can still refuse it.
+  if (state.isConfirmed) return 'Result saved';
   if (winner) return `Won by ${formatSideName(log, winner)}, ${formatGames(games, winner)}`;
   const decidingPoints = SIDES.map((side) => {
     const decidingPoint = getDecidingPoint(log.scoring, games, side);

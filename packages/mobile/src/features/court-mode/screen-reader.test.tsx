@@ -52,7 +52,7 @@ describe('with a screen reader', () => {
     expect(getLastAnnouncement()).toBe('Won by Arjun / Kiran, 11–0, 0–11, 11–0');
 
     await pressButton('Confirm result');
-    expect(getLastAnnouncement()).toBe('Result confirmed');
+    expect(getLastAnnouncement()).toBe('Result saved');
     expect(getRequestBodies(CONFIRM)).toMatchObject([{ lastSequence: 36 }]);
     expect(screen.getByRole('button', { name: 'Next match' })).toBeEnabled();
   });
