@@ -44,6 +44,10 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+export function useIsConfirming(): boolean {
+  return useConfirmationStore((state) => state.pending !== null);
+}
+
 export function ConfirmDialogHost(): ReactElement | null {
   const styles = useStyles();
   const pending = useConfirmationStore((state) => state.pending);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyles, radius, spacing, useIsWide } from '@/theme';
+import { useIsConfirming } from '../confirm-dialog';
 import { SheetHeader, useCloseOnBlur, useCloseRequest, type SheetProps } from './sheet-parts';
 
 /** Sits at the bottom of a narrow window, and is a centred dialog in a wide one. */
@@ -16,9 +17,16 @@ export function Sheet({
   const styles = useStyles();
   const isWide = useIsWide();
   const requestClose = useCloseRequest(onClose, hasUnsavedInput);
+  const isConfirming = useIsConfirming();
   useCloseOnBlur(onClose);
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={requestClose}>
+    <Modal
+      transparent
+      animationType="fade"
+      aria-label={title}
+      aria-hidden={isConfirming}
+      onRequestClose={requestClose}
+    >
       <View style={[styles.backdrop, isWide && styles.wideBackdrop]}>
         <Pressable
           aria-hidden
