@@ -63,7 +63,7 @@ test('Me', async ({ server, openApp }) => {
   const organiserPage = await openApp('/me', await signInAsSeedUser(server, 'ravi'));
   await captureWhenShown(organiserPage, 'entries to review', 'me-organiser');
   const scorerPage = await openApp('/me', await signInAsSeedUser(server, 'meena'));
-  await captureWhenShown(scorerPage, 'assigned to you', 'me-scorer');
+  await captureWhenShown(scorerPage, 'ready to score', 'me-scorer');
 
   const name = 'వెంకట సత్యనారాయణ Chakravarthy';
   const newUser = await createUser(server, { name, visibility: 'events' });

@@ -91,7 +91,7 @@ function listScoringItems(scoresheets: Scoresheet[]): UpcomingItem[] {
       href: '/me/scoring',
       startsAt: createIndiaInstant(getIndiaDate(new Date())),
       title: next.tournamentName,
-      detail: 'Matches assigned to you',
+      detail: 'Matches ready to score',
       tag: { text: 'Scoring', tone: 'info' },
     },
   ];
