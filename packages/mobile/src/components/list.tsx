@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
+import { ItemCountContext, ListCell } from './list-cell';
 import { useRefreshControl } from './use-refresh-control';
 
 export interface ListProps<Item> extends Pick<
@@ -38,24 +39,31 @@ export function List<Item>({
   onRefresh,
   ...props
 }: ListProps<Item>): ReactElement {
+  const itemCount = useRef(items.length);
+  useLayoutEffect(() => {
+    itemCount.current = items.length;
+  }, [items.length]);
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      ItemSeparatorComponent={hasGaps ? Gap : null}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
-      ListEmptyComponent={empty}
-      refreshControl={useRefreshControl(onRefresh)}
-      // A keyboard user must be able to scroll a list whose rows hold no control.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <ItemCountContext value={itemCount}>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        CellRendererComponent={ListCell}
+        ItemSeparatorComponent={hasGaps ? Gap : null}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+        ListEmptyComponent={empty}
+        refreshControl={useRefreshControl(onRefresh)}
+        // A keyboard user must be able to scroll a list whose rows hold no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </ItemCountContext>
   );
 }
 
