@@ -1,4 +1,4 @@
-import { divIcon, type DivIcon, type LatLngBoundsLiteral } from 'leaflet';
+import { divIcon, type DivIcon, type LatLngBoundsLiteral, type Map as LeafletMap } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { MapContainer, Marker, TileLayer, useMapEvents } from 'react-leaflet';
@@ -6,6 +6,7 @@ import { GLYPHS } from '@/components/icon/glyphs.generated';
 import { layout, lightColors } from '@/theme';
 import { MAX_ZOOM, type MapCanvasProps } from './map-canvas-props';
 import type { MapRegion } from './map-region';
+import { ZoomButtons } from './zoom-buttons';
 
 // A stacking context of its own keeps Leaflet's panes below the app's overlays.
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0 } as const;
@@ -61,23 +62,32 @@ function MapController({ centre, onSelectPin, onRegionChange }: MapCanvasProps):
 
 export default function LeafletCanvas(props: MapCanvasProps): ReactElement {
   const { tileUrl, initialRegion, pins, selectedPinId, onSelectPin } = props;
+  const map = useRef<LeafletMap>(null);
   return (
-    <MapContainer
-      bounds={getBounds(initialRegion)}
-      attributionControl={false}
-      style={CONTAINER_STYLE}
-    >
-      <TileLayer url={tileUrl} maxZoom={MAX_ZOOM} />
-      {pins?.map(({ id, name, latitude, longitude }) => (
-        <Marker
-          key={id}
-          title={name}
-          position={[latitude, longitude]}
-          icon={id === selectedPinId ? SELECTED_PIN_ICON : PIN_ICON}
-          eventHandlers={{ click: () => onSelectPin?.(id), keypress: () => onSelectPin?.(id) }}
-        />
-      ))}
-      <MapController {...props} />
-    </MapContainer>
+    <>
+      <MapContainer
+        ref={map}
+        zoomControl={false}
+        bounds={getBounds(initialRegion)}
+        attributionControl={false}
+        style={CONTAINER_STYLE}
+      >
+        <TileLayer url={tileUrl} maxZoom={MAX_ZOOM} />
+        {pins?.map(({ id, name, latitude, longitude }) => (
+          <Marker
+            key={id}
+            title={name}
+            position={[latitude, longitude]}
+            icon={id === selectedPinId ? SELECTED_PIN_ICON : PIN_ICON}
+            eventHandlers={{ click: () => onSelectPin?.(id), keypress: () => onSelectPin?.(id) }}
+          />
+        ))}
+        <MapController {...props} />
+      </MapContainer>
+      <ZoomButtons
+        onZoomIn={() => map.current?.zoomIn()}
+        onZoomOut={() => map.current?.zoomOut()}
+      />
+    </>
   );
 }
