@@ -1,9 +1,12 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { pickImage } from './pick-image';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { pickImage, recoverPickedImage } from './pick-image';
 import { showErrorToast } from './toast';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: {},
   ImageManipulator: { manipulate: jest.fn() },
@@ -44,4 +47,20 @@ describe('pickImage', () => {
     expect(await pickWithWidth(1080)).toBeNull();
     expect(showErrorToast).toHaveBeenCalledWith(expect.stringContaining('not a photo'));
   });
+});
+
+describe('recoverPickedImage', () => {
+  it('returns a compressed copy of the pending image', async () => {
+    const assets = [{ uri: 'file:///photo.png', width: 1080, height: 2000 }];
+    jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+    expect(await recoverPickedImage()).toBe('file:///compressed.jpg');
+  });
+
+  it.each([null, { code: 'ERR_PICKER', message: 'picking failed' }])(
+    'returns null for the result %j',
+    async (result) => {
+      jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+      expect(await recoverPickedImage()).toBeNull();
+    },
+  );
 });
