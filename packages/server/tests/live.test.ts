@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { promisify } from 'node:util';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { startLiveHub } from '../src/modules/live/live.hub';
 import { publishChange } from '../src/modules/live/live.service';
@@ -21,10 +21,17 @@ function waitForScore(viewer) {
     .then(({ games }) => games);
 }
 
+function terminateListenConnection() {
+  return server.context.db.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'live-listener'`,
+  );
+}
+
 /** A second hub whose podium events are large enough to fill a socket's buffers quickly. */
 async function startHubWithLargeEvents() {
   const httpServer = createServer();
-  const loadRecord = async (_context, id) => ({ id, padding: 'x'.repeat(256 * 1024) });
+  const loadRecord = vi.fn(async (_context, id) => ({ id, padding: 'x'.repeat(256 * 1024) }));
   const sources = [{ type: 'podium.updated', record: z.unknown(), loadRecord }];
   const hub = await startLiveHub({
     context: server.context,
@@ -36,7 +43,11 @@ async function startHubWithLargeEvents() {
   onTestFinished(
     async () => void (await Promise.all([hub.stop(), once(httpServer.close(), 'close')])),
   );
-  return httpServer;
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+    loadRecord,
+    countConnections: () => promisify(httpServer.getConnections).call(httpServer),
+  };
 }
 
 describe('/live', () => {
@@ -71,10 +82,7 @@ describe('/live', () => {
     const match = await createFinal(organiser);
     const viewer = await connectViewer(server, match.tournamentId);
     const closing = once(viewer.socket, 'close');
-    await server.context.db.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND application_name = 'live-listener'`,
-    );
+    await terminateListenConnection();
     await sendRallies(organiser, match, 'A');
     expect((await closing)[0]).toBe(1012);
 
@@ -83,11 +91,16 @@ describe('/live', () => {
     expect(await waitForScore(reconnectedViewer)).toEqual([{ a: 1, b: 1 }]);
   });
 
-  it('serves 1,000 viewers that connect at once', async () => {
+  it('serves 1,000 viewers that reconnect at once', async () => {
     const match = await createFinal(organiser);
-    const viewers = await Promise.all(
+    const droppedViewers = await Promise.all(
       Array.from({ length: 1000 }, () => connectViewer(server, match.tournamentId)),
     );
+    const reconnections = droppedViewers.map(({ socket }) =>
+      once(socket, 'close').then(() => connectViewer(server, match.tournamentId)),
+    );
+    await terminateListenConnection();
+    const viewers = await Promise.all(reconnections);
     await sendRallies(organiser, match, 'A');
     expect(await Promise.all(viewers.map(waitForScore))).toEqual(
       Array(1000).fill([{ a: 1, b: 0 }]),
@@ -96,8 +109,7 @@ describe('/live', () => {
 
   it('drops a viewer that stops reading, and keeps the others', async () => {
     const tournamentId = (await createTournament(organiser)).id;
-    const httpServer = await startHubWithLargeEvents();
-    const hub = { url: `http://127.0.0.1:${httpServer.address().port}` };
+    const hub = await startHubWithLargeEvents();
     const readingViewer = await connectViewer(hub, tournamentId);
     (await connectViewer(hub, tournamentId)).socket.pause();
 
@@ -110,6 +122,26 @@ describe('/live', () => {
       });
       await readingViewer.waitForRecord('podium.updated', ({ id }) => id === String(index));
     }
-    expect(await promisify(httpServer.getConnections).call(httpServer)).toBe(1);
+    expect(await hub.countConnections()).toBe(1);
+  });
+
+  it('reads a changed record once for all the viewers that ask for a replay', async () => {
+    const tournamentId = (await createTournament(organiser)).id;
+    const hub = await startHubWithLargeEvents();
+    const earlyViewer = await connectViewer(hub, tournamentId);
+    const connectedTime = performance.now();
+    await publishChange(server.context, {
+      type: 'podium.updated',
+      tournamentId,
+      recordId: 'podium',
+    });
+    await earlyViewer.waitForRecord('podium.updated');
+
+    for (let index = 0; index < 3; index++) {
+      const viewer = await connectViewer(hub, tournamentId);
+      viewer.socket.send(`replay ${Math.ceil(performance.now() - connectedTime)}`);
+      await viewer.waitForRecord('podium.updated');
+    }
+    expect(hub.loadRecord).toHaveBeenCalledTimes(1);
   });
 });

@@ -4,6 +4,13 @@ import { describeError } from '../services/logger';
 
 export type Database = pg.Pool | pg.PoolClient;
 
+/** Without probes, a connection that a failover or a firewall dropped looks open for two hours. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 export function createPool(databaseUrl: string, logger: Logger, maxConnections = 10): pg.Pool {
   const types = new pg.TypeOverrides();
   // By default pg returns a date as local midnight and a bigint as a string.
@@ -14,7 +21,7 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
     connectionString: databaseUrl,
     types,
     max: maxConnections,
-    connectionTimeoutMillis: 10_000,
+    ...CONNECTION_OPTIONS,
     // A new connection must authenticate and prepare each statement again, which delays a rally.
     idleTimeoutMillis: 30 * 60_000,
   });

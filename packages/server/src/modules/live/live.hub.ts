@@ -38,6 +38,7 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
   const { context, databaseUrl, httpServer, sources } = options;
   const rooms = new Map<string, LiveRoom>();
   const recentChanges = new RecentChanges();
+  const messagesByChange = new WeakMap<LiveChange, Promise<Buffer | null>>();
   let socketCount = 0;
   const socketServer = new WebSocketServer({
     noServer: true,
@@ -49,11 +50,18 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     context.logger.error('live delivery failed', { error: describeError(error) });
   }
 
-  async function loadMessage({ type, recordId }: LiveChange): Promise<Buffer | null> {
+  async function readMessage({ type, recordId }: LiveChange): Promise<Buffer | null> {
     const source = sources.find((candidate) => candidate.type === type);
     const record = await source?.loadRecord(context, recordId);
     if (!source || !record) return null;
     return Buffer.from(JSON.stringify({ type, record: source.record.parse(record) }));
+  }
+
+  /** The broadcast of a change and all its replays share one read. */
+  function loadMessage(change: LiveChange): Promise<Buffer | null> {
+    const message = messagesByChange.get(change) ?? readMessage(change);
+    messagesByChange.set(change, message);
+    return message;
   }
 
   function addViewer(viewer: WebSocket, socket: Duplex, tournamentId: string): void {
@@ -61,6 +69,7 @@ export async function startLiveHub(options: LiveHubOptions): Promise<{ stop(): P
     rooms.set(tournamentId, room);
     room.viewers.set(viewer, socket);
     viewer.on('error', () => viewer.terminate());
+
     const openedAtMs = performance.now();
     viewer.once('message', (message) => {
       const durationMs = REPLAY_REQUEST.exec(String(message))?.[1];

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'winston';
+import { CONNECTION_OPTIONS } from '../../database/pool';
 import { describeError } from '../../services/logger';
 import { LIVE_CHANNEL, liveChangeSchema, type LiveChange } from './live.schemas';
 
@@ -30,7 +31,7 @@ export async function startChangeListener(
     client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'live-listener',
-      keepAlive: true,
+      ...CONNECTION_OPTIONS,
     });
     client.on('error', logError);
     client.on('notification', ({ payload = '' }) => {
