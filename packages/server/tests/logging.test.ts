@@ -16,9 +16,9 @@ const server = await useTestServer({
   logger: createLogger('info').clear().add(new winston.transports.Stream({ stream })),
 });
 
-it('logs failed requests without their token, passcode or coordinates', async () => {
+it('logs failed requests without their token, passcode, email code or coordinates', async () => {
   const user = await createUser(server);
-  await server.context.db.query('DROP TABLE games, rate_limits CASCADE');
+  await server.context.db.query('DROP TABLE games, rate_limits, email_codes CASCADE');
   await user.get('/games?near=17.4483,78.3915');
   await user.post('/auth/password', {
     mode: 'login',
@@ -26,8 +26,16 @@ it('logs failed requests without their token, passcode or coordinates', async ()
     passcode: TEST_PASSCODE,
   });
 
-  expect(logLines.map((line) => JSON.parse(line).path)).toEqual(['/games', '/auth/password']);
+  await user.post('/auth/email/verify', { email: 'priya@example.com', code: '493817' });
+
+  expect(logLines.map((line) => JSON.parse(line).path)).toEqual([
+    '/games',
+    '/auth/password',
+    '/auth/email/verify',
+  ]);
   expect(
-    [user.token, TEST_PASSCODE, '17.44'].filter((secret) => logLines.join().includes(secret)),
+    [user.token, TEST_PASSCODE, '493817', '17.44'].filter((secret) =>
+      logLines.join().includes(secret),
+    ),
   ).toEqual([]);
 });
