@@ -1,10 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { LiveScreen } from '@/features/live/live-screen';
 import { failWithNetworkError, mockApi } from '@/tests/mock-api';
 import { emitLiveEvent, MockWebSocket } from '@/tests/mock-web-socket';
 import { renderScreen } from '@/tests/render-screen';
 import { LIVE_MATCH, LIVE_TOURNAMENT, mockTournamentDay } from '@/tests/schedule-builders';
+import { useLiveEvents } from './live-subscriptions';
 
 const TOURNAMENT = 'GET /tournaments/tournament-1';
 const MATCHES = `${TOURNAMENT}/matches`;
@@ -145,4 +146,15 @@ describe('a reconnection', () => {
     await advanceTime(15_000);
     expect(screen.getByText('20')).toBeOnTheScreen();
   });
+});
+
+it('keeps applying events for a subscriber that left while the socket stays open', async () => {
+  const leavingHandler = jest.fn();
+  const stayingHandler = jest.fn();
+  renderHook(() => useLiveEvents('tournament-1', stayingHandler));
+  renderHook(() => useLiveEvents('tournament-1', leavingHandler)).unmount();
+
+  await emitLiveEvent({ type: 'match.updated', record: LATER_MATCH });
+
+  expect(leavingHandler).toHaveBeenCalledTimes(1);
 });

@@ -20,8 +20,9 @@ export type LiveEventHandler = (event: LiveEvent, tournamentId: string) => void;
 
 interface Channel {
   connection: LiveConnection;
-  /** One item per subscriber, so a handler can occur several times. */
-  handlers: LiveEventHandler[];
+  /** A handler outlives its subscriber, so that a screen that mounts again has missed no event. */
+  handlers: Set<LiveEventHandler>;
+  subscriberCount: number;
 }
 
 const REFETCH_RETRY_DELAY_MS = 15_000;
@@ -37,10 +38,10 @@ export function getTournamentKey(tournamentId: string): string[] {
 }
 
 function openChannel(tournamentId: string): Channel {
-  const handlers: LiveEventHandler[] = [];
+  const handlers = new Set<LiveEventHandler>();
   const url = `${API_URL.replace(/^http/, 'ws')}/live?tournamentId=${encodeURIComponent(tournamentId)}`;
   const connection = new LiveConnection(url, {
-    onEvent: (event) => new Set(handlers).forEach((handler) => handler(event, tournamentId)),
+    onEvent: (event) => handlers.forEach((handler) => handler(event, tournamentId)),
     onOpen: (isReconnection) => {
       useConnectedStore.setState({ [tournamentId]: true });
       const queryKey = getTournamentKey(tournamentId);
@@ -48,7 +49,7 @@ function openChannel(tournamentId: string): Channel {
     },
     onClose: () => useConnectedStore.setState({ [tournamentId]: false }),
   });
-  return { connection, handlers };
+  return { connection, handlers, subscriberCount: 0 };
 }
 
 function hasTransientError({ state: { error } }: Query): boolean {
@@ -110,10 +111,11 @@ async function replayOrRefetch(connection: LiveConnection, queryKey: QueryKey): 
 function subscribe(tournamentId: string, handler: LiveEventHandler): () => void {
   const channel = channels.get(tournamentId) ?? openChannel(tournamentId);
   channels.set(tournamentId, channel);
-  channel.handlers.push(handler);
+  channel.handlers.add(handler);
+  channel.subscriberCount++;
   return () => {
-    channel.handlers.splice(channel.handlers.indexOf(handler), 1);
-    if (channel.handlers.length > 0) return;
+    channel.subscriberCount--;
+    if (channel.subscriberCount > 0) return;
     channel.connection.close();
     channels.delete(tournamentId);
     useConnectedStore.setState({ [tournamentId]: false });
