@@ -11,7 +11,7 @@ import type { DrawView } from '../use-draw-view';
 import type { GetMatchCaption } from '../use-match-caption';
 import { useLayoutScale } from '../use-scroll-window';
 import { COLUMN_GAP, createBracketGeometry } from './bracket-geometry';
-import { isRoundInPlay, type BracketRound } from './bracket-nodes';
+import type { BracketRound } from './bracket-nodes';
 import { BracketWindow, type BracketWindowHandle } from './bracket-window';
 
 const ROWS_ABOVE_OWN_MATCH = 2;
@@ -23,26 +23,31 @@ export interface StageProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Draws `rounds` side by side, scrolled to the round in play and to the viewer's own match. */
+interface BracketCanvasProps extends StageProps {
+  rounds: BracketRound[];
+  initialColumnIndex: number;
+}
+
+/** Draws `rounds` side by side, scrolled to the viewer's own match. */
 export function BracketCanvas({
   rounds,
+  initialColumnIndex,
   view,
   getCaption,
   isDoubles,
   onRefresh,
-}: StageProps & { rounds: BracketRound[] }): ReactElement {
+}: BracketCanvasProps): ReactElement {
   const geometry = createBracketGeometry(isDoubles, useLayoutScale());
   const { cardWidth, rowHeight, getCardLeft } = geometry;
   const bracketWindow = useRef<BracketWindowHandle>(null);
   const canvasHeight =
     2 ** (rounds.length - 1) * rowHeight + useSafeAreaInsets().bottom + spacing.lg;
 
-  const currentIndex = Math.max(0, rounds.findIndex(isRoundInPlay));
   const ownNode = rounds[0]?.nodes.find(({ sideA, sideB }) =>
     [sideA, sideB].some((side) => view.entries.get(side?.entryId ?? '')?.isMine),
   );
   const horizontalScroll = useInitialScroll({
-    x: Math.max(0, getCardLeft(currentIndex) - COLUMN_GAP),
+    x: Math.max(0, getCardLeft(initialColumnIndex) - COLUMN_GAP),
   });
   const verticalScroll = useInitialScroll({
     y: Math.max(0, (ownNode?.position ?? 0) - ROWS_ABOVE_OWN_MATCH) * rowHeight,

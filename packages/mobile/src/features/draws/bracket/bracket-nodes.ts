@@ -79,6 +79,10 @@ export function buildBracketRounds(
   return rounds;
 }
 
-export function isRoundInPlay({ nodes }: BracketRound): boolean {
-  return nodes.some(({ match }) => match && !isMatchResolved(match));
+/** The first round with a match still to be played, or the final if there is none. */
+export function findCurrentRoundIndex(rounds: BracketRound[]): number {
+  const index = rounds.findIndex(({ nodes }) =>
+    nodes.some(({ match }) => match && !isMatchResolved(match)),
+  );
+  return index === -1 ? rounds.length - 1 : index;
 }

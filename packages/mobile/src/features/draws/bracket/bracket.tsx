@@ -1,11 +1,10 @@
-import { type KnockoutRound } from '@shuttle-adda/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/chip';
 import { spacing } from '@/theme';
 import { formatRoundHeading } from '../draw-labels';
 import { BracketCanvas, type StageProps } from './bracket-canvas';
-import { buildBracketRounds, isRoundInPlay } from './bracket-nodes';
+import { buildBracketRounds, findCurrentRoundIndex } from './bracket-nodes';
 
 // The last three rounds fit the height of a phone, so they are always drawn together.
 const ALWAYS_DRAWN_ROUND_COUNT = 3;
@@ -15,13 +14,8 @@ export function Bracket(props: StageProps): ReactElement {
   const { draw, matches } = props.view;
   const rounds = useMemo(() => buildBracketRounds(draw.slots, matches), [draw.slots, matches]);
   const startOptions = rounds.slice(0, Math.max(1, rounds.length - ALWAYS_DRAWN_ROUND_COUNT + 1));
-  const [startRound, setStartRound] = useState<KnockoutRound | undefined>(
-    () => (startOptions.find(isRoundInPlay) ?? startOptions.at(-1))?.round,
-  );
-  const startIndex = Math.max(
-    0,
-    startOptions.findIndex(({ round }) => round === startRound),
-  );
+  const [selectedIndex, setSelectedIndex] = useState(() => findCurrentRoundIndex(rounds));
+  const startIndex = Math.max(0, Math.min(selectedIndex, startOptions.length - 1));
 
   return (
     <>
@@ -33,13 +27,18 @@ export function Bracket(props: StageProps): ReactElement {
                 key={round}
                 title={formatRoundHeading(round)}
                 isSelected={index === startIndex}
-                onPress={() => setStartRound(round)}
+                onPress={() => setSelectedIndex(index)}
               />
             ))}
           </ChipRow>
         </View>
       )}
-      <BracketCanvas key={startIndex} rounds={rounds.slice(startIndex)} {...props} />
+      <BracketCanvas
+        key={selectedIndex}
+        rounds={rounds.slice(startIndex)}
+        initialColumnIndex={selectedIndex - startIndex}
+        {...props}
+      />
     </>
   );
 }
