@@ -47,6 +47,7 @@ test('an organiser runs the day from the draw to the podium', async ({ server, o
     await pressButton(desk, 'Mark Dev as a no-show');
     await expect(getText(desk, '3 walkovers')).toBeVisible();
     await pressButton(desk, 'Mark no-show');
+    await expect(getText(desk, 'No-show marked')).toBeVisible();
   });
 
   await test.step('a call during a rest needs confirmation', async () => {
