@@ -1,10 +1,11 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, type Colors } from './colors';
 import { layout } from './tokens';
 
-export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
-}
+// `useColorScheme` would add a system listener for each text and view that has a colour.
+export const useIsDark = create<boolean>(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === 'dark'));
 
 export function useColors(): Colors {
   return useIsDark() ? darkColors : lightColors;
