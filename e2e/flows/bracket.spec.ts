@@ -2,7 +2,7 @@ import { createDrawnTournament } from '../../packages/server/tests/support/draws
 import { playMatch } from '../../packages/server/tests/support/scoring';
 import { createUser } from '../../packages/server/tests/support/users';
 import { expect, test } from '../support/fixtures';
-import { selectOption } from '../support/locators';
+import { pressButton, selectOption } from '../support/locators';
 
 test('the bracket opens at the round in play', async ({ server, openApp }) => {
   const organiser = await createUser(server);
@@ -21,6 +21,7 @@ test('a bracket of 256 entries scrolls to its last match', async ({ server, open
   const { tournament } = await createDrawnTournament(organiser, 256, { format: 'knockout' });
   const page = await openApp(`/tournaments/${tournament.id}?tab=draw`);
 
+  for (let index = 0; index < 7; index++) await pressButton(page, 'Next section');
   await page
     .getByTestId('bracket')
     .evaluate((element) => (element.scrollTop = element.scrollHeight));

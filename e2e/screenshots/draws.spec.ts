@@ -59,11 +59,9 @@ test('large bracket', async ({ server, openApp }) => {
   const { tournament } = await createDrawnTournament(await createUser(server), 200, {
     format: 'knockout',
   });
-  await captureWhenShown(
-    await openApp(`/tournaments/${tournament.id}?tab=draw`),
-    'Bye',
-    'draw-large',
-  );
+  const page = await openApp(`/tournaments/${tournament.id}?tab=draw`);
+  await getText(page, 'Bye').waitFor();
+  await captureScreen(page, 'draw-large');
 });
 
 test('desk draws and history', async ({ server, openApp }) => {

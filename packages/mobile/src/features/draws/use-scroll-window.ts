@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-const OVERSCAN_HEIGHT = 250;
+// Content is rendered again only after scrolling this far, and this much of it is kept off screen.
+const WINDOW_STEP = 400;
 const MAX_FONT_SCALE = 2;
 
 interface ScrollWindow {
@@ -9,18 +10,14 @@ interface ScrollWindow {
   isInWindow: (top: number, height: number) => boolean;
 }
 
-/**
- * Limits rendering to what is near the viewport, for content whose positions are computed. The
- * window moves in multiples of `stepHeight`, and each move mounts that much content in one frame.
- */
-export function useScrollWindow(stepHeight: number): ScrollWindow {
+/** Limits rendering to what is near the viewport, for content whose positions are computed. */
+export function useScrollWindow(): ScrollWindow {
   const { height: viewportHeight } = useWindowDimensions();
   const [windowTop, setWindowTop] = useState(0);
   return {
-    setOffset: (offset) => setWindowTop(Math.floor(offset / stepHeight) * stepHeight),
+    setOffset: (offset) => setWindowTop(Math.floor(offset / WINDOW_STEP) * WINDOW_STEP),
     isInWindow: (top, height) =>
-      top + height > windowTop - OVERSCAN_HEIGHT &&
-      top < windowTop + stepHeight + viewportHeight + OVERSCAN_HEIGHT,
+      top + height > windowTop - WINDOW_STEP && top < windowTop + viewportHeight + 2 * WINDOW_STEP,
   };
 }
 

@@ -1,20 +1,21 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useInitialScroll } from '@/components/use-initial-scroll';
 import { useRefreshControl } from '@/components/use-refresh-control';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 import { formatRoundHeading } from '../draw-labels';
 import type { DrawView } from '../use-draw-view';
 import type { GetMatchCaption } from '../use-match-caption';
 import { useLayoutScale } from '../use-scroll-window';
+import { BracketCard } from './bracket-card';
+import { BracketConnector } from './bracket-connector';
 import { COLUMN_GAP, createBracketGeometry } from './bracket-geometry';
-import type { BracketRound } from './bracket-nodes';
-import { BracketWindow, type BracketWindowHandle } from './bracket-window';
+import type { BracketNode, BracketRound } from './bracket-nodes';
 
-const ROWS_ABOVE_OWN_MATCH = 2;
+const ROWS_ABOVE_INITIAL_ROW = 2;
 
 export interface StageProps {
   view: DrawView;
@@ -23,35 +24,59 @@ export interface StageProps {
   onRefresh: () => Promise<unknown>;
 }
 
-interface BracketCanvasProps extends StageProps {
+export interface BracketCanvasProps extends StageProps {
   rounds: BracketRound[];
   initialColumnIndex: number;
+  initialRowIndex: number;
 }
 
-/** Draws `rounds` side by side, scrolled to the viewer's own match. */
+/** Draws `rounds` side by side. */
 export function BracketCanvas({
   rounds,
   initialColumnIndex,
+  initialRowIndex,
   view,
   getCaption,
   isDoubles,
   onRefresh,
 }: BracketCanvasProps): ReactElement {
-  const geometry = createBracketGeometry(isDoubles, useLayoutScale());
-  const { cardWidth, rowHeight, getCardLeft } = geometry;
-  const bracketWindow = useRef<BracketWindowHandle>(null);
+  const styles = useStyles();
+  const { cardWidth, cardHeight, rowHeight, getCardLeft, getCentreY } = createBracketGeometry(
+    isDoubles,
+    useLayoutScale(),
+  );
   const canvasHeight =
     2 ** (rounds.length - 1) * rowHeight + useSafeAreaInsets().bottom + spacing.lg;
 
-  const ownNode = rounds[0]?.nodes.find(({ sideA, sideB }) =>
-    [sideA, sideB].some((side) => view.entries.get(side?.entryId ?? '')?.isMine),
-  );
   const horizontalScroll = useInitialScroll({
     x: Math.max(0, getCardLeft(initialColumnIndex) - COLUMN_GAP),
   });
   const verticalScroll = useInitialScroll({
-    y: Math.max(0, (ownNode?.position ?? 0) - ROWS_ABOVE_OWN_MATCH) * rowHeight,
+    y: Math.max(0, initialRowIndex - ROWS_ABOVE_INITIAL_ROW) * rowHeight,
   });
+
+  function renderNode(node: BracketNode, columnIndex: number): ReactElement {
+    const left = getCardLeft(columnIndex);
+    const centreY = getCentreY(columnIndex, node.position);
+    return (
+      <Fragment key={`${columnIndex}:${node.position}`}>
+        {columnIndex < rounds.length - 1 && (
+          <BracketConnector
+            left={left + cardWidth}
+            startY={centreY}
+            endY={getCentreY(columnIndex + 1, Math.floor(node.position / 2))}
+          />
+        )}
+        <BracketCard
+          node={node}
+          entries={view.entries}
+          getCaption={getCaption}
+          hasLabels={view.draw.pools.length > 0}
+          frame={{ left, top: centreY - cardHeight / 2, width: cardWidth, height: cardHeight }}
+        />
+      </Fragment>
+    );
+  }
 
   return (
     <ScrollView
@@ -76,28 +101,23 @@ export function BracketCanvas({
       <ScrollView
         {...verticalScroll}
         testID="bracket"
+        style={styles.rows}
         nestedScrollEnabled
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          bracketWindow.current?.setOffset(nativeEvent.contentOffset.y)
-        }
         refreshControl={useRefreshControl(onRefresh)}
       >
         <View style={{ height: canvasHeight }}>
-          <BracketWindow
-            ref={bracketWindow}
-            rounds={rounds}
-            geometry={geometry}
-            view={view}
-            getCaption={getCaption}
-          />
+          {rounds.flatMap(({ nodes }, columnIndex) =>
+            nodes.map((node) => renderNode(node, columnIndex)),
+          )}
         </View>
       </ScrollView>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  // A browser scrolls an opaque element without painting it again.
+  rows: { backgroundColor: colors.background },
   columns: { flexDirection: 'column', flexGrow: 1 },
   headings: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});
+}));

@@ -1,6 +1,6 @@
 import { isMatchResolved } from '@shuttle-adda/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
@@ -14,19 +14,16 @@ interface BracketCardProps {
   entries: EntriesById;
   getCaption: GetMatchCaption;
   hasLabels: boolean;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
+  frame: { left: number; top: number; width: number; height: number };
 }
 
 /** The viewer's next match is highlighted. */
-export const BracketCard = memo(function BracketCard({
+export function BracketCard({
   node,
   entries,
   getCaption,
   hasLabels,
-  ...frame
+  frame,
 }: BracketCardProps): ReactElement {
   const styles = useStyles();
   const { match } = node;
@@ -61,7 +58,7 @@ export const BracketCard = memo(function BracketCard({
       <MatchSummary {...summary} />
     </Card>
   );
-});
+}
 
 const useStyles = createStyles((colors) => ({
   card: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/theme';
 import { COLUMN_GAP } from './bracket-geometry';
@@ -12,11 +12,7 @@ interface BracketConnectorProps {
 }
 
 /** The elbow from a card to the card of the next round. */
-export const BracketConnector = memo(function BracketConnector({
-  left,
-  startY,
-  endY,
-}: BracketConnectorProps): ReactElement {
+export function BracketConnector({ left, startY, endY }: BracketConnectorProps): ReactElement {
   const styles = useStyles();
   const elbowFrame = { left, top: Math.min(startY, endY), height: Math.abs(endY - startY) };
   const stemFrame = { left: left + COLUMN_GAP / 2, top: endY - LINE_WIDTH / 2 };
@@ -26,7 +22,7 @@ export const BracketConnector = memo(function BracketConnector({
       <View style={[styles.line, styles.stem, stemFrame]} />
     </>
   );
-});
+}
 
 const useStyles = createStyles((colors) => ({
   line: { position: 'absolute', width: COLUMN_GAP / 2, borderColor: colors.borderStrong },

@@ -6,7 +6,7 @@ const CARD_HEIGHT = 86;
 const ROW_GAP = spacing.lg;
 export const COLUMN_GAP = spacing.xxxl;
 
-export interface BracketGeometry {
+interface BracketGeometry {
   cardWidth: number;
   cardHeight: number;
   rowHeight: number;

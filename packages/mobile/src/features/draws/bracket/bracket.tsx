@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/components/chip';
 import { spacing } from '@/theme';
 import { formatRoundHeading } from '../draw-labels';
-import { BracketCanvas, type StageProps } from './bracket-canvas';
+import type { StageProps } from './bracket-canvas';
 import { buildBracketRounds, findCurrentRoundIndex } from './bracket-nodes';
+import { PagedBracket } from './paged-bracket';
 
 // The last three rounds fit the height of a phone, so they are always drawn together.
 const ALWAYS_DRAWN_ROUND_COUNT = 3;
@@ -33,7 +34,7 @@ export function Bracket(props: StageProps): ReactElement {
           </ChipRow>
         </View>
       )}
-      <BracketCanvas
+      <PagedBracket
         key={selectedIndex}
         rounds={rounds.slice(startIndex)}
         initialColumnIndex={selectedIndex - startIndex}

@@ -13,8 +13,6 @@ import { computeBoardLayout, type SectionFrame } from './board-layout';
 import type { BoardSection } from './board-model';
 import { useBoardDrag, type Drag, type DragControls } from './use-board-drag';
 
-const SCROLL_WINDOW_STEP = 200;
-
 interface BoardProps extends BoardActions {
   sections: BoardSection[];
   draw: CategoryDraw;
@@ -65,7 +63,7 @@ export function Board({
   const styles = useStyles();
   const scale = useLayoutScale();
   const layout = useMemo(() => computeBoardLayout(sections, scale), [sections, scale]);
-  const { setOffset, isInWindow } = useScrollWindow(SCROLL_WINDOW_STEP);
+  const { setOffset, isInWindow } = useScrollWindow();
   const { drag, targetKey, scrollView, updateMetrics, ...controls } = useBoardDrag(layout, onDrop);
   const draggedKey = drag?.row.key;
   const isMounted = ({ section, top, height }: SectionFrame): boolean =>
