@@ -4,7 +4,7 @@ import { useColors } from '@/theme';
 import { TIME_COLUMN_WIDTH } from './sheet-geometry';
 import type { SheetScrollerProps } from './sheet-scroller-props';
 
-/** One element scrolls on both axes, and the headers are sticky. */
+/** One element scrolls on both axes, with sticky headers. It is opaque, so a scroll paints nothing. */
 export function SheetScroller(props: SheetScrollerProps): ReactElement {
   const { contentWidth, contentHeight, columnHeaders, rowHeaders, children } = props;
   const scroller = useRef<HTMLDivElement>(null);
@@ -26,7 +26,7 @@ export function SheetScroller(props: SheetScrollerProps): ReactElement {
       ref={scroller}
       tabIndex={0}
       data-testid="court-scroll"
-      style={{ flex: '1 1 0', overflow: 'auto' }}
+      style={{ flex: '1 1 0', overflow: 'auto', background }}
     >
       <div style={gridStyle}>
         <div style={{ ...stickyStyle, top: 0, left: 0, zIndex: 3 }} />
