@@ -1,5 +1,5 @@
 import type { KeyboardEvent, ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useReducedMotion } from './motion';
 import { PRESSED_OPACITY, PRESSED_SCALE, type TouchableProps } from './touchable-props';
 
@@ -34,7 +34,8 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  transition: { transitionProperty: 'transform', transitionDuration: '150ms' },
+  // React Native's types lack the CSS properties that react-native-web accepts.
+  transition: { transitionProperty: 'transform', transitionDuration: '150ms' } as ViewStyle,
   scaled: { transform: [{ scale: PRESSED_SCALE }] },
   faded: { opacity: PRESSED_OPACITY },
 });

@@ -76,7 +76,7 @@ export function createOpenApiDocument(
 
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Shuttle Adda API', version: '1.0.0' },
+    info: { title: 'Shuttle Adda API', version: '1.1.0' },
     paths,
     components: {
       securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
