@@ -69,7 +69,7 @@ test('live before and after play', async ({ server, openApp }) => {
   await page.goto(`/app/live?tournamentId=${tournamentId}`);
   await captureWhenShown(page, 'Every match has been played', 'live-finished');
   await pressButton(page, 'Open the hall display');
-  await captureWhenShown(page, 'No match is waiting', 'display-finished');
+  await captureWhenShown(page, 'Scan for this tournament', 'display-finished');
 });
 
 test('hall display', async ({ server, openApp }) => {

@@ -201,6 +201,13 @@ describe('DisplayScreen', () => {
     expect(screen.getByText('18')).toBeOnTheScreen();
   });
 
+  it('announces no upcoming matches once every match has been played', async () => {
+    mockTournamentDay({ matches: [{ ...LIVE_MATCH, status: 'done' }], queue: [] });
+    renderScreen(<DisplayScreen tournamentId="tournament-1" />);
+    await screen.findByText('Every match has been played');
+    expect(screen.queryByText('Coming up')).toBeNull();
+  });
+
   it('reads the names as a guest, whoever is signed in', async () => {
     signIn();
     const requests = mockTournamentDay();

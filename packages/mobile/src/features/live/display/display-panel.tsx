@@ -5,6 +5,7 @@ import { formatPairing, formatQueuedMatch, formatStage } from '@/features/schedu
 import { listAnnouncedMatches, type TournamentDay } from '@/features/schedule/tournament-day';
 import { usePublicLink } from '@/features/sharing/share-button';
 import { spacing } from '@/theme';
+import { findIdleMessage } from '../idle-message';
 import { BASE_PANEL, type DisplayLayout } from './display-layout';
 import { DisplayText } from './display-text';
 
@@ -25,6 +26,7 @@ export function DisplayPanel({
     0,
     MATCH_COUNTS[isLandscape ? 'landscape' : 'portrait'],
   );
+  const hasMatchesToPlay = findIdleMessage(day) === null;
   const gap = { gap: spacing.sm * scale };
   return (
     <Column
@@ -34,9 +36,11 @@ export function DisplayPanel({
       ]}
     >
       <Column isFlexible style={[gap, { overflow: 'hidden' }]}>
-        <DisplayText variant="cardTitle" scale={scale} color="gold">
-          Coming up
-        </DisplayText>
+        {hasMatchesToPlay && (
+          <DisplayText variant="cardTitle" scale={scale} color="gold">
+            Coming up
+          </DisplayText>
+        )}
         {upcomingMatches.map(({ fixture, queued }) => (
           <Column key={fixture.id} gap="none">
             <DisplayText variant="cardTitle" scale={scale} numberOfLines={isLandscape ? 2 : 1}>
@@ -48,7 +52,7 @@ export function DisplayPanel({
             </DisplayText>
           </Column>
         ))}
-        {upcomingMatches.length === 0 && (
+        {hasMatchesToPlay && upcomingMatches.length === 0 && (
           <DisplayText variant="bodyLarge" scale={scale} color="onCourtSecondary">
             No match is waiting
           </DisplayText>
@@ -57,7 +61,9 @@ export function DisplayPanel({
       <Row style={gap}>
         <QrCode value={liveUrl} label="QR code for the live scores" size={QR_CODE_SIZE * scale} />
         <DisplayText variant="bodyStrong" scale={scale} numberOfLines={3}>
-          Scan for live scores and your next match
+          {hasMatchesToPlay
+            ? 'Scan for live scores and your next match'
+            : 'Scan for this tournament'}
         </DisplayText>
       </Row>
     </Column>
