@@ -181,6 +181,7 @@ test('desk entry', async ({ server, openApp }) => {
   await captureScreen(page, 'desk-entry');
   await pressButton(page, /^Add entry/);
   await captureState(page, 'desk-entry-invalid');
+  await getText(page, 'Some details need another look').waitFor({ state: 'hidden' });
   await captureFetchStates(page, 'desk-entry');
 });
 

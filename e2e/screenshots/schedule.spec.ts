@@ -6,6 +6,7 @@ import { createTournament } from '../../packages/server/tests/support/tournament
 import { createUser } from '../../packages/server/tests/support/users';
 import { getField, getText, pressButton, selectTab } from '../support/locators';
 import {
+  captureFetchStates,
   captureScreen,
   captureState,
   captureWhenShown,
@@ -13,6 +14,8 @@ import {
   test,
 } from '../support/screenshots';
 import { getLiveTournamentId } from '../support/seed';
+
+const SCHEDULE_PATH = /^\/tournaments\/[^/]+\/schedule$/;
 
 test('schedule', async ({ server, openApp }) => {
   const player = await signInAsSeedUser(server, 'ananya');
@@ -55,6 +58,17 @@ test('desk courts', async ({ server, openApp }) => {
   await captureState(page, 'desk-courts-assign-court');
 });
 
+test('schedule and desk courts offline, loading and failed', async ({ server, openApp }) => {
+  const organiser = await signInAsSeedUser(server, 'ravi');
+  const tournamentPath = `/tournaments/${await getLiveTournamentId(organiser)}`;
+  const schedulePage = await openApp(`${tournamentPath}?tab=schedule`);
+  await getText(schedulePage, 'Order of play').waitFor();
+  await captureFetchStates(schedulePage, 'schedule', SCHEDULE_PATH);
+  const deskPage = await openApp(`${tournamentPath}/desk?tab=courts`, organiser);
+  await getText(deskPage, 'Court 1').waitFor();
+  await captureFetchStates(deskPage, 'desk-courts', SCHEDULE_PATH);
+});
+
 test('before the draw', async ({ server, openApp }) => {
   const organiser = await createUser(server);
   const { id } = await createTournament(organiser);
@@ -82,9 +96,6 @@ test('desk courts from check-in to the finish', async ({ server, openApp }) => {
   await captureWhenShown(page, 'Call before the rest is over?', 'desk-courts-rest');
   await pressButton(page, 'Call now');
   await captureWhenShown(page, /^Called at/, 'desk-courts-called');
-  await page.context().setOffline(true);
-  await captureWhenShown(page, 'You are offline', 'desk-courts-offline');
-  await page.context().setOffline(false);
 
   await playBySeed(organiser, drawn);
   await getText(page, 'Every match has been played').waitFor();

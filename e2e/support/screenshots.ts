@@ -16,6 +16,7 @@ const OTHER_VIEWPORTS = [
   { width: 1280, height: 800 },
 ];
 const TRANSITION_MS = 300;
+const API_PATH = /^\/(?!app|health)/;
 
 export const test = base.extend({ isSeeded: true });
 
@@ -80,8 +81,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(PHONE_VIEWPORT);
 }
 
-/** Saves the current screen offline, then reloads it without a cache for loading and error. */
-export async function captureFetchStates(page: Page, name: string): Promise<void> {
+/**
+ * Saves the current screen offline, then reloads it without a cache for loading and error.
+ * Requests whose path matches `failingPath` fail. Pass one for a tab, so that its frame still loads.
+ */
+export async function captureFetchStates(
+  page: Page,
+  name: string,
+  failingPath = API_PATH,
+): Promise<void> {
   await page.context().setOffline(true);
   await page.getByText('You are offline').filter({ visible: true }).waitFor();
   await captureState(page, `${name}-offline`);
@@ -89,7 +97,7 @@ export async function captureFetchStates(page: Page, name: string): Promise<void
 
   const { promise: failure, resolve: failRequests } = createDeferred();
   await page.route(
-    (url) => !/^\/(app|health)/.test(url.pathname),
+    (url) => failingPath.test(url.pathname),
     async (route) => {
       await failure;
       await route.fulfill({
@@ -99,7 +107,10 @@ export async function captureFetchStates(page: Page, name: string): Promise<void
     },
   );
   await page.addInitScript(() => localStorage.removeItem('query-cache'));
-  await page.reload();
+  await Promise.all([
+    page.waitForRequest((request) => failingPath.test(new URL(request.url()).pathname)),
+    page.reload(),
+  ]);
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
   await captureState(page, `${name}-loading`);
   failRequests();
