@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Tournament } from '@/api/schema';
 import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
 import { UnderlineTabs } from '@/components/underline-tabs';
 import { DeskDrawsTab } from '@/features/draws/desk-draws-tab';
 import { DeskCourtsTab } from '@/features/schedule/desk-courts-tab';
@@ -21,6 +22,7 @@ import { useIsKeyboardOpen } from './use-is-keyboard-open';
 const TITLE = 'Organiser desk';
 /** In a shorter window, the summary would leave room for only one card. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 700;
+const SUMMARY_HEIGHT = 68;
 
 const TABS = [
   { value: 'payments', label: 'Payments', Content: DeskPaymentsTab },
@@ -70,7 +72,11 @@ function Desk({ tournament, tab }: { tournament: Tournament; tab?: string }): Re
 
 export function DeskScreen({ id, tab }: { id: string; tab?: string }): ReactElement {
   return (
-    <OrganiserGate tournamentId={id} title={TITLE}>
+    <OrganiserGate
+      tournamentId={id}
+      title={TITLE}
+      skeleton={<CardsSkeleton heroHeight={SUMMARY_HEIGHT} />}
+    >
       {(tournament) => <Desk tournament={tournament} tab={tab} />}
     </OrganiserGate>
   );

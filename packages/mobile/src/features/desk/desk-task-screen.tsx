@@ -9,6 +9,7 @@ import { goBack } from '@/platform/navigation';
 interface DeskTaskScreenProps {
   tournamentId: string;
   title: string;
+  skeleton?: ReactElement;
   /** The whole screen, for the organiser of a published tournament that has not ended. */
   children: (tournament: Tournament) => ReactElement;
 }
@@ -16,6 +17,7 @@ interface DeskTaskScreenProps {
 export function DeskTaskScreen({
   tournamentId,
   title,
+  skeleton,
   children,
 }: DeskTaskScreenProps): ReactElement {
   const parentHref = `/tournaments/${tournamentId}/desk` as const;
@@ -37,7 +39,7 @@ export function DeskTaskScreen({
   }
 
   return (
-    <OrganiserGate tournamentId={tournamentId} title={title}>
+    <OrganiserGate tournamentId={tournamentId} title={title} skeleton={skeleton}>
       {renderTask}
     </OrganiserGate>
   );

@@ -11,6 +11,7 @@ import { useCategoryScope } from './draw-queries';
 interface OrganiserCategoryGateProps {
   categoryId: string;
   title: string;
+  skeleton?: ReactElement;
   children: (props: CategoryProps) => ReactElement;
 }
 
@@ -22,6 +23,7 @@ export function getDeskHref(tournamentId: string): Href {
 export function OrganiserCategoryGate({
   categoryId,
   title,
+  skeleton,
   children,
 }: OrganiserCategoryGateProps): ReactElement {
   const scopeQuery = useCategoryScope(categoryId);
@@ -30,11 +32,12 @@ export function OrganiserCategoryGate({
       {state}
     </Screen>
   );
-  if (!hasUsableData(scopeQuery)) return renderState(<MissingDataState query={scopeQuery} />);
+  if (!hasUsableData(scopeQuery))
+    return renderState(<MissingDataState query={scopeQuery} skeleton={skeleton} />);
 
   const scope = scopeQuery.data;
   return (
-    <OrganiserGate tournamentId={scope.tournamentId} title={title}>
+    <OrganiserGate tournamentId={scope.tournamentId} title={title} skeleton={skeleton}>
       {(tournament) => {
         const category = tournament.categories.find(({ id }) => id === categoryId);
         return category

@@ -11,11 +11,17 @@ interface OrganiserGateProps {
   tournamentId: string;
   /** The title of the screen while it cannot be shown. */
   title: string;
+  skeleton?: ReactElement;
   children: (tournament: Tournament) => ReactElement;
 }
 
 /** Renders a screen for the tournament's organiser, and the fitting state for anyone else. */
-export function OrganiserGate({ tournamentId, title, children }: OrganiserGateProps): ReactElement {
+export function OrganiserGate({
+  tournamentId,
+  title,
+  skeleton,
+  children,
+}: OrganiserGateProps): ReactElement {
   const tournamentQuery = useTournament(tournamentId);
   const isLoaded = hasUsableData(tournamentQuery);
   if (isLoaded && tournamentQuery.data.viewerRole === 'organiser')
@@ -26,7 +32,7 @@ export function OrganiserGate({ tournamentId, title, children }: OrganiserGatePr
         {isLoaded ? (
           <NotAllowedState message="Only the organiser can open this page." />
         ) : (
-          <MissingDataState query={tournamentQuery} />
+          <MissingDataState query={tournamentQuery} skeleton={skeleton} />
         )}
       </SignInGate>
     </Screen>

@@ -34,7 +34,7 @@ function CategoryEditor(props: CategoryProps): ReactElement {
 
 export function DrawEditorScreen({ categoryId }: { categoryId: string }): ReactElement {
   return (
-    <OrganiserCategoryGate categoryId={categoryId} title={EDITOR_TITLE}>
+    <OrganiserCategoryGate categoryId={categoryId} title={EDITOR_TITLE} skeleton={<RowsSkeleton />}>
       {(props) => <CategoryEditor {...props} />}
     </OrganiserCategoryGate>
   );
