@@ -63,7 +63,7 @@ export function MatchesToScoreScreen(): ReactElement {
   return (
     <Screen
       title="Matches to score"
-      subtitle="Saved on this phone, so you can score offline"
+      subtitle="Scoring also works offline"
       parentHref="/me"
       isScrollable={false}
     >

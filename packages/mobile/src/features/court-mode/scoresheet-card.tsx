@@ -14,6 +14,7 @@ import { Tag, type TagProps } from '@/components/tag';
 import { Text } from '@/components/text';
 import { getStatusTag } from '@/features/matches/match-labels';
 import { ScoreTable } from '@/features/matches/score-table';
+import { preventLineBreaks } from '@/platform/line-breaks';
 import { formatPairing, formatSideNames } from './court-labels';
 import { useScoringStore } from './scoring-store';
 
@@ -48,7 +49,7 @@ const MatchLogCard = memo(function MatchLogCard({
           <Tag {...tag} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          {[subtitle, formatScoring(log.scoring)].filter(Boolean).join(' · ')}
+          {[subtitle, preventLineBreaks(formatScoring(log.scoring))].filter(Boolean).join(' · ')}
         </Text>
       </Column>
       <ScoreTable scoring={log.scoring} games={state.games} sideNames={formatSideNames(log)} />

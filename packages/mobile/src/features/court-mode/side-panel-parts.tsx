@@ -5,9 +5,12 @@ import { Icon, type IconName } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Pulse } from '@/components/pulse';
 import { Text } from '@/components/text';
+import { PairName } from '@/features/matches/pair-name';
 import { createStyles, radius, spacing, typography } from '@/theme';
 
 const LINE_HEIGHT_RATIO = 1.15;
+/** A longer name uses the smaller type, so that less of it is truncated. */
+const MAX_LARGE_NAME_LENGTH = 36;
 
 interface SideHeadingProps {
   name: string;
@@ -20,15 +23,13 @@ export const SideHeading = memo(function SideHeading(props: SideHeadingProps): R
   const styles = useStyles();
   return (
     <Row>
-      <Text
-        variant="heading"
+      <PairName
+        name={name}
+        variant={name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'heading'}
         color="onCourt"
-        numberOfLines={2}
+        maxLineCount={2}
         maxFontSizeMultiplier={1.3}
-        style={styles.name}
-      >
-        {name}
-      </Text>
+      />
       {gamesToWin > 1 &&
         Array.from({ length: gamesToWin }, (_, index) => (
           <View key={index} style={[styles.gameDot, index < gamesWon && styles.wonGameDot]} />
@@ -83,7 +84,6 @@ export const SideCaption = memo(function SideCaption(props: SideCaptionProps): R
 });
 
 const useStyles = createStyles((colors) => ({
-  name: { flex: 1, minWidth: 0 },
   gameDot: {
     width: 12,
     height: 12,

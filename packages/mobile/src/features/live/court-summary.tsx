@@ -5,17 +5,15 @@ import { Divider, Row } from '@/components/layout';
 import { Tag, type TagProps } from '@/components/tag';
 import { Text } from '@/components/text';
 import {
-  formatPairing,
   formatSideName,
   formatStage,
   getMatchTag,
+  isLongPairing,
 } from '@/features/schedule/match-labels';
 import type { Fixture } from '@/features/schedule/tournament-day';
 import type { EntriesById } from '@/features/tournaments/named-entry-queries';
 import { createStyles, radius, spacing } from '@/theme';
 import { MatchScore } from './match-score';
-
-const MAX_ONE_LINE_PAIRING_LENGTH = 40;
 
 interface CourtSummaryProps {
   court: TournamentCourt | undefined;
@@ -48,7 +46,6 @@ function UpNext({ match, entries }: { match: Fixture; entries: EntriesById }): R
       </Text>
     );
   });
-  const isLong = formatPairing(match, entries).length > MAX_ONE_LINE_PAIRING_LENGTH;
   return (
     <Row align="baseline">
       <Text variant="overline" color="textSecondary" style={useStyles().fixedWidth}>
@@ -56,7 +53,7 @@ function UpNext({ match, entries }: { match: Fixture; entries: EntriesById }): R
       </Text>
       <Text variant="caption" color="textSecondary">
         {nameA}
-        {isLong ? '\nvs ' : ' vs '}
+        {isLongPairing(match, entries) ? '\nvs ' : ' vs '}
         {nameB}
       </Text>
     </Row>

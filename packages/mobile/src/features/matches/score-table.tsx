@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { spacing } from '@/theme';
+import { PairName } from './pair-name';
 
 interface ScoreTableProps {
   scoring: Scoring;
@@ -25,9 +26,7 @@ export function ScoreTable({ scoring, games, sideNames }: ScoreTableProps): Reac
     <Column gap="sm">
       {SIDES.map((side) => (
         <Row key={side}>
-          <Text variant="button" style={styles.name}>
-            {sideNames[side] || 'To be decided'}
-          </Text>
+          <PairName variant="button" name={sideNames[side] || 'To be decided'} />
           {games.map((game, index) => {
             const isLost = getGameWinner(scoring, game) === getOpposingSide(side);
             return (
@@ -49,4 +48,4 @@ export function ScoreTable({ scoring, games, sideNames }: ScoreTableProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, points: { minWidth: spacing.xxl } });
+const styles = StyleSheet.create({ points: { minWidth: spacing.xxl } });

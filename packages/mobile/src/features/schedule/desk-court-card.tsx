@@ -13,7 +13,7 @@ import { CourtSummary } from '@/features/live/court-summary';
 import { spacing } from '@/theme';
 import { getBlockerTag } from './blockers';
 import type { DeskMenu } from './desk-menus';
-import { formatPairing, formatStage } from './match-labels';
+import { formatPairing, formatStackedPairing, formatStage } from './match-labels';
 import { useScoredMatch, type Fixture, type TournamentDay } from './tournament-day';
 import { useCallAction } from './use-call-action';
 
@@ -28,7 +28,7 @@ interface DeskCourtCardProps {
 function ProposedMatch({ day, match }: { day: TournamentDay; match: Fixture }): ReactElement {
   return (
     <Column gap="none">
-      <Text variant="bodyStrong">{formatPairing(match, day.entries)}</Text>
+      <Text variant="bodyStrong">{formatStackedPairing(match, day.entries)}</Text>
       <Text variant="caption" color="textSecondary">
         Up next · {formatStage(match, day.tournament.categories)}
       </Text>

@@ -14,6 +14,8 @@ import type { TagProps } from '@/components/tag';
 import { formatEntryName, type EntriesById } from '@/features/tournaments/named-entry-queries';
 import type { Fixture } from './tournament-day';
 
+const MAX_ONE_LINE_PAIRING_LENGTH = 40;
+
 export function formatSideName(entryId: string | null, entries: EntriesById): string {
   return formatEntryName(entryId ? entries.get(entryId) : undefined);
 }
@@ -22,6 +24,16 @@ export function formatSideName(entryId: string | null, entries: EntriesById): st
 export function formatPairing({ entryA, entryB }: Fixture, entries: EntriesById): string {
   if (entryA === null && entryB === null) return 'Players to be decided';
   return `${formatSideName(entryA, entries)} vs ${formatSideName(entryB, entries)}`;
+}
+
+export function isLongPairing(fixture: Fixture, entries: EntriesById): boolean {
+  return formatPairing(fixture, entries).length > MAX_ONE_LINE_PAIRING_LENGTH;
+}
+
+/** A long pairing gets one line for each side, so that it does not wrap inside a name. */
+export function formatStackedPairing(fixture: Fixture, entries: EntriesById): string {
+  const pairing = formatPairing(fixture, entries);
+  return isLongPairing(fixture, entries) ? pairing.replace(' vs ', '\nvs ') : pairing;
 }
 
 /** The pairing with its score, for a screen reader. */

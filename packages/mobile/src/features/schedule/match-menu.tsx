@@ -6,7 +6,7 @@ import { useSetCheckedIn } from '@/features/desk/desk-queries';
 import { listUncheckedEntries } from './blockers';
 import { listFreeCourts } from './desk-courts';
 import type { DeskMenuProps } from './desk-menus';
-import { formatPairing, formatStage } from './match-labels';
+import { formatStackedPairing, formatStage } from './match-labels';
 import { useHoldMatch, useMoveMatch } from './schedule-queries';
 import type { Fixture } from './tournament-day';
 import { useCallAction } from './use-call-action';
@@ -87,7 +87,7 @@ export function MatchMenu(props: MatchMenuProps): ReactElement {
   const canChangeCourt = isWaiting || (isMatchOnCourt(match) && listFreeCourts(day).length > 0);
   return (
     <MenuSheet
-      title={formatPairing(match, day.entries)}
+      title={formatStackedPairing(match, day.entries)}
       subtitle={formatStage(match, day.tournament.categories)}
       onClose={onClose}
       items={[

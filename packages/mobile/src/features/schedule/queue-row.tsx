@@ -6,7 +6,13 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { createStyles, spacing } from '@/theme';
 import { getBlockerTag } from './blockers';
-import { findCourtName, formatCourtAndTime, formatPairing, formatStage } from './match-labels';
+import {
+  findCourtName,
+  formatCourtAndTime,
+  formatPairing,
+  formatStackedPairing,
+  formatStage,
+} from './match-labels';
 import type { TournamentDay, WaitingMatch } from './tournament-day';
 
 interface QueueRowProps extends WaitingMatch {
@@ -50,7 +56,7 @@ export function QueueRow({
         {index + 1}
       </Text>
       <Column gap="xs" isFlexible>
-        <Text variant="bodyStrong">{pairing}</Text>
+        <Text variant="bodyStrong">{formatStackedPairing(fixture, day.entries)}</Text>
         <Text variant="caption" color="textSecondary">
           {stage}
         </Text>

@@ -4,6 +4,7 @@ import type { DeskEntry } from '@/api/schema';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import type { Screenshot } from '@/features/entries/screenshot/screenshot-viewer';
+import { preventLineBreaks } from '@/platform/line-breaks';
 import { DuplicateNotices } from './duplicate-notices';
 import { PaymentSummary } from './payment-summary';
 import { ReviewButtons, type ReviewButtonsProps } from './review-buttons';
@@ -30,7 +31,7 @@ export function PaymentCard({
     <Card>
       <PaymentSummary
         entry={entry}
-        detail={formatTimeAgo(new Date(entry.submittedAt ?? now), now)}
+        detail={preventLineBreaks(formatTimeAgo(new Date(entry.submittedAt ?? now), now))}
         onOpenScreenshot={onOpenScreenshot}
       />
       <DuplicateNotices entry={entry} />

@@ -5,7 +5,12 @@ import type { Match } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Pulse } from '@/components/pulse';
-import { formatPairing, formatSideName, formatStage } from '@/features/schedule/match-labels';
+import {
+  formatPairing,
+  formatSideName,
+  formatStackedPairing,
+  formatStage,
+} from '@/features/schedule/match-labels';
 import { useScoredMatch, type TournamentDay } from '@/features/schedule/tournament-day';
 import { radius, spacing, useColors } from '@/theme';
 import type { CourtSlot } from '../court-slots';
@@ -95,6 +100,7 @@ export function DisplayCourt({
   const colors = useColors();
   const match = useScoredMatch(day.tournament.id, matchId);
   const isCalled = match !== undefined && isMatchCalled(match);
+  const formatNextPairing = isTall ? formatStackedPairing : formatPairing;
   const gap = { gap: spacing.sm * scale };
   return (
     <Column
@@ -141,7 +147,7 @@ export function DisplayCourt({
         color="onCourtSecondary"
         numberOfLines={isTall ? 2 : 1}
       >
-        {nextMatch ? `Up next: ${formatPairing(nextMatch, day.entries)}` : ' '}
+        {nextMatch ? `Up next: ${formatNextPairing(nextMatch, day.entries)}` : ' '}
       </DisplayText>
     </Column>
   );
