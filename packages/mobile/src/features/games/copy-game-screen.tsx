@@ -1,5 +1,6 @@
 import { getNextWeeklyStart } from '@shuttle-adda/domain';
 import type { ReactElement } from 'react';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { MissingDataState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { GameForm } from './game-form';
@@ -13,7 +14,7 @@ export function CopyGameScreen({ id }: { id: string }): ReactElement {
   if (!game) {
     return (
       <Screen title="Create game" parentHref="/">
-        <MissingDataState query={gameQuery} />
+        <MissingDataState query={gameQuery} skeleton={<FormSkeleton fieldCount={6} />} />
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import { isGameUpcoming } from '@shuttle-adda/domain';
 import { useState, type ReactElement } from 'react';
 import { NotAllowedState } from '@/components/error-state';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { SignInGate } from '@/components/sign-in-gate';
@@ -20,7 +21,7 @@ export function EditGameScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen title="Edit game" parentHref={`/games/${id}`}>
       <SignInGate message="Only the host can edit this game.">
-        <QueryState query={gameQuery}>
+        <QueryState query={gameQuery} skeleton={<FormSkeleton fieldCount={6} />}>
           {({ viewerRole }) => (
             <NotAllowedState
               message={

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '@/api/account';
 import type { VenueSummary } from '@/api/schema';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
 import { useVenue } from '@/features/venues/venue-queries';
 import { GameForm } from './game-form';
 import { getNewGameValues, type GamePreset } from './game-form-values';
@@ -25,7 +25,7 @@ function VenueGameForm({ venueId, ...preset }: GamePreset & { venueId: string })
   if (!isFormOpen) {
     return (
       <Screen title="Create game" parentHref="/">
-        <CardsSkeleton />
+        <FormSkeleton fieldCount={6} />
       </Screen>
     );
   }

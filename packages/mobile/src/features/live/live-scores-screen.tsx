@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
 import { useTournamentDay } from '@/features/schedule/tournament-day';
+import { BoardSkeleton } from './board-skeleton';
 import { LiveActions } from './live-actions';
 import { LiveBoard } from './live-board';
 
@@ -18,7 +18,7 @@ export function LiveScoresScreen({ tournamentId }: { tournamentId: string }): Re
       onRefresh={query.refetch}
       actions={query.data && <LiveActions tournamentId={tournamentId} />}
     >
-      <QueryState query={query} skeleton={<CardsSkeleton count={4} />}>
+      <QueryState query={query} skeleton={<BoardSkeleton />}>
         {(day) => <LiveBoard day={day} />}
       </QueryState>
     </Screen>

@@ -6,12 +6,12 @@ import { Icon } from '@/components/icon';
 import { MenuSheet } from '@/components/menu-sheet';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTournamentDay } from '@/features/schedule/tournament-day';
 import { formatLocality } from '@/features/venues/venue-labels';
 import { layout, spacing } from '@/theme';
+import { BoardSkeleton } from './board-skeleton';
 import { LiveActions } from './live-actions';
 import { LiveBoard } from './live-board';
 
@@ -56,7 +56,7 @@ export function TournamentLive({
         </Touchable>
       }
     >
-      <QueryState query={query} skeleton={<CardsSkeleton count={4} />}>
+      <QueryState query={query} skeleton={<BoardSkeleton />}>
         {(day) => <LiveBoard day={day} />}
       </QueryState>
       {isMenuOpen && (

@@ -13,6 +13,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { NotAllowedState } from '@/components/error-state';
 import { FormChoiceField } from '@/components/form/choice-field';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { createSubmitHandler } from '@/components/form/submit-handler';
 import { FormTextField } from '@/components/form/text-field';
 import { useLeaveGuard } from '@/components/form/use-leave-guard';
@@ -120,7 +121,7 @@ function findAccessProblem({ match, tournament }: MatchDetail): string | null {
 
 export function CorrectResultScreen({ matchId }: { matchId: string }): ReactElement {
   return (
-    <MatchLoader matchId={matchId} title={TITLE}>
+    <MatchLoader matchId={matchId} title={TITLE} skeleton={<FormSkeleton fieldCount={4} />}>
       {(detail) => {
         const problem = findAccessProblem(detail);
         if (problem === null) return <CorrectionForm {...detail} />;

@@ -3,15 +3,13 @@ import { hasUsableData } from '@/api/query-view';
 import { NotFoundState } from '@/components/error-state';
 import { MissingDataState, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { CardsSkeleton } from '@/components/skeleton';
 import { useMatchDetail, useMatchTournamentId, type MatchDetail } from './match-detail-queries';
-
-const MATCH_SKELETON = <CardsSkeleton heroHeight={220} count={2} />;
 
 interface MatchLoaderProps {
   matchId: string;
   /** The screen's title until the match has loaded. */
   title: string;
+  skeleton: ReactElement;
   /** Renders the whole screen. */
   children: (detail: MatchDetail) => ReactElement;
 }
@@ -31,7 +29,7 @@ function DetailLoader(props: MatchLoaderProps & { tournamentId: string }): React
   }
   return (
     <FallbackScreen title={props.title}>
-      <QueryState query={query} skeleton={MATCH_SKELETON}>
+      <QueryState query={query} skeleton={props.skeleton}>
         {() => <NotFoundState message="We could not find this match." />}
       </QueryState>
     </FallbackScreen>
@@ -44,7 +42,7 @@ export function MatchLoader(props: MatchLoaderProps): ReactElement {
   if (query.data) return <DetailLoader {...props} tournamentId={query.data} />;
   return (
     <FallbackScreen title={props.title}>
-      <MissingDataState query={query} skeleton={MATCH_SKELETON} />
+      <MissingDataState query={query} skeleton={props.skeleton} />
     </FallbackScreen>
   );
 }

@@ -15,6 +15,7 @@ import { Button } from '@/components/button';
 import { ListGroup, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { CardsSkeleton } from '@/components/skeleton';
 import { refetchFromNow } from '@/features/live-updates/live-subscriptions';
 import { formatQueuedMatch } from '@/features/schedule/match-labels';
 import { useSchedule } from '@/features/schedule/schedule-queries';
@@ -105,7 +106,11 @@ function MatchView(detail: MatchDetail): ReactElement {
 
 export function MatchScreen({ matchId }: { matchId: string }): ReactElement {
   return (
-    <MatchLoader matchId={matchId} title="Match">
+    <MatchLoader
+      matchId={matchId}
+      title="Match"
+      skeleton={<CardsSkeleton heroHeight={220} count={2} />}
+    >
       {(detail) => <MatchView {...detail} />}
     </MatchLoader>
   );

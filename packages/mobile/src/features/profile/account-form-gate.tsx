@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import { useAccountQuery } from '@/api/account';
 import type { Account } from '@/api/schema';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { MissingDataState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { ScreenHeaderProps } from '@/components/screen-header';
 import { SignInGate } from '@/components/sign-in-gate';
-import { RowsSkeleton } from '@/components/skeleton';
 
 interface AccountFormGateProps {
   header: ScreenHeaderProps;
@@ -22,7 +22,7 @@ export function AccountFormGate({ header, children }: AccountFormGateProps): Rea
   return (
     <Screen {...header} width="form">
       <SignInGate message="Sign in to manage your account.">
-        <MissingDataState query={query} skeleton={<RowsSkeleton count={4} />} />
+        <MissingDataState query={query} skeleton={<FormSkeleton fieldCount={3} />} />
       </SignInGate>
     </Screen>
   );
