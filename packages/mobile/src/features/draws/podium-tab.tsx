@@ -54,7 +54,7 @@ function Placings({
       )}
       <ListGroup>
         {renderPlacings(first, { text: 'Champion', tone: 'warning', icon: 'trophy' })}
-        {renderPlacings(second, { text: 'Runner-up', tone: 'primary' })}
+        {renderPlacings(second, { text: 'Runner-up', tone: 'info' })}
         {renderPlacings(third, { text: third.length > 1 ? 'Joint third' : 'Third' })}
       </ListGroup>
     </>

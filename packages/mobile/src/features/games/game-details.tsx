@@ -57,7 +57,10 @@ export function GameDetails({ game, now }: { game: Game; now: Date }): ReactElem
       </HeroCard>
       <StatRow
         stats={[
-          { label: 'Per player', value: formatGameCost(game.costPerPlayerPaise) },
+          {
+            label: game.costPerPlayerPaise > 0 ? 'Per player' : 'To play',
+            value: formatGameCost(game.costPerPlayerPaise),
+          },
           { label: 'Length', value: formatDuration(game.durationMin) },
           { label: 'Players', value: `${game.playerCount} of ${game.slots}` },
         ]}

@@ -24,7 +24,9 @@ function AwardRow({ award }: { award: Award }): ReactElement {
   const { tournamentId, tournamentName, categoryName, finish, fieldSize, points } = award;
   const expiryDate = getIndiaDate(new Date(award.expiresAt));
   const isExpiring = countDaysBetween(getIndiaDate(new Date()), expiryDate) <= EXPIRY_WARNING_DAYS;
-  const subtitle = `${FINISH_LABELS[finish]} · ${categoryName}\n${formatCount(fieldSize, 'entry', 'entries')} · Expires ${formatDateWithYear(expiryDate)}`;
+  // No-break spaces keep the date on one line.
+  const expiryText = formatDateWithYear(expiryDate).replaceAll(' ', '\u00A0');
+  const subtitle = `${FINISH_LABELS[finish]} · ${categoryName}\n${formatCount(fieldSize, 'entry', 'entries')} · Expires ${expiryText}`;
   return (
     <ListRow
       title={tournamentName}

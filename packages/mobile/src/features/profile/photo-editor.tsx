@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { pickImage } from '@/platform/pick-image';
 import { showToast } from '@/platform/toast';
+import { spacing } from '@/theme';
 import { useSavePhoto } from './account-queries';
 import { usePhotoRemoval } from './use-photo-removal';
 
@@ -57,7 +59,7 @@ export function PhotoEditor({
               onPress={confirmRemoval}
             />
           ) : (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.hint}>
               Optional. It helps players find you in the hall.
             </Text>
           )}
@@ -82,3 +84,6 @@ export function PhotoEditor({
     </Column>
   );
 }
+
+// The hint starts at the icon of the text button above it.
+const styles = StyleSheet.create({ hint: { marginLeft: spacing.xs + 2 } });
