@@ -49,6 +49,7 @@ test('sign-in and Profile setup', async ({ server, openApp }) => {
   await captureState(page, 'profile-setup-invalid');
   await pressButton(page, 'Back');
   await getText(page, 'Almost there').waitFor();
+  await getText(page, 'Some details need another look').waitFor({ state: 'hidden' });
   await captureState(page, 'me-without-profile');
 });
 

@@ -118,6 +118,7 @@ test('game', async ({ server, openApp }) => {
   await captureScreen(page, 'game');
   await pressButton(page, 'Join game');
   await pressButton(page, 'Leave game');
+  await getText(page, 'See you on court').waitFor({ state: 'hidden' });
   await captureState(page, 'game-leave');
   await pressButton(page, 'Stay');
   await captureFetchStates(page, 'game');
@@ -134,6 +135,7 @@ test('hosting', async ({ server, openApp }) => {
   await captureScreen(page, 'game-new');
   await pressButton(page, 'Create game');
   await captureState(page, 'game-new-invalid');
+  await getText(page, 'Some details need another look').waitFor({ state: 'hidden' });
   await pressButton(page, 'Venue: Choose a venue');
   await getText(page, /, Hyderabad$/).waitFor();
   await captureState(page, 'venue-choice');
@@ -156,9 +158,10 @@ test('hosting', async ({ server, openApp }) => {
 });
 
 test('a game that cannot be joined or edited', async ({ server, openApp }) => {
-  const host = await createUser(server);
+  const host = await createUser(server, { name: 'Farhan Ali', username: 'farhan.ali' });
   const { id } = await createGame(host, {
     venue: buildTypedVenue({ name: LONG_VENUE_NAME }),
+    startsAt: createIndiaInstant(addDays(getIndiaDate(new Date()), 1), 19 * 60),
   });
   await host.post(`/games/${id}/cancel`);
   const page = await openApp(`/games/${id}`, await createUser(server));
