@@ -157,7 +157,13 @@ test('cancelled tournament', async ({ server, openApp }) => {
   const enterPage = await openApp(`/tournaments/${tournament.id}/enter`, player);
   await getText(enterPage, 'Entries are closed').waitFor();
   await captureState(enterPage, 'enter-closed');
-  await captureFetchStates(enterPage, 'enter');
+});
+
+test('entry form without a connection', async ({ server, openApp }) => {
+  const { player, tournament } = await createEntryFixture(server);
+  const page = await openApp(`/tournaments/${tournament.id}/enter`, player);
+  await getText(page, 'Pick a category').waitFor();
+  await captureFetchStates(page, 'enter');
 });
 
 test('full category', async ({ server, openApp }) => {
