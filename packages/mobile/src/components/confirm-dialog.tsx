@@ -101,6 +101,9 @@ const useStyles = createStyles((colors) => ({
     width: '100%',
     maxWidth: 380,
     borderRadius: radius.sheet,
+    // In the dark scheme, the scrim alone does not separate the dialog from a sheet below it.
+    borderWidth: 1,
+    borderColor: colors.borderControl,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.md },

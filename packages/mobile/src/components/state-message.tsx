@@ -26,11 +26,11 @@ export function StateMessage({
   return (
     <Column gap="lg" align="center" style={styles.container}>
       <IconCircle icon={icon} tone={tone} size={80} />
-      <Column gap="xs" style={styles.texts}>
+      <Column gap="xs" align="center" style={styles.texts}>
         <Text variant="screenTitle" align="center" role="heading">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -42,4 +42,5 @@ export function StateMessage({
 const styles = StyleSheet.create({
   container: { paddingVertical: 40, paddingHorizontal: spacing.lg },
   texts: { maxWidth: 320 },
+  message: { maxWidth: 260 },
 });

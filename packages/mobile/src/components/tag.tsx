@@ -1,7 +1,8 @@
 import type { CategoryLevel, PlayerLevel } from '@shuttle-adda/domain';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LEVEL_TONES, radius, spacing, useColors, type Tone } from '@/theme';
+import { LEVEL_TONES, radius, spacing, useColors, useIsDark, type Tone } from '@/theme';
+import { IsOnHeroContext } from './hero-card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -14,8 +15,13 @@ export interface TagProps {
 
 export function Tag({ text, tone = 'neutral', icon, hasDot }: TagProps): ReactElement {
   const colors = useColors();
+  const isDark = useIsDark();
+  // The dark scheme's green containers are the same shade as a hero card.
+  const needsDarkerContainer =
+    use(IsOnHeroContext) && isDark && (tone === 'primary' || tone === 'success');
+  const backgroundColor = needsDarkerContainer ? colors.highlight : colors[`${tone}Container`];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View style={[styles.tag, { backgroundColor }]}>
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="tag" color={tone}>

@@ -10,13 +10,13 @@ import { Text } from './text';
 const HEADER_BUTTON_WIDTH = layout.touchTarget + spacing.sm;
 
 function ToastCard({ message, isError }: { message?: string; isError: boolean }): ReactElement {
-  // The buttons at both ends of the header stay uncovered.
-  const maxWidth = Math.min(
+  // Covers the header's title, and leaves the buttons at both ends uncovered.
+  const width = Math.min(
     layout.formWidth,
     useWindowDimensions().width - 2 * HEADER_BUTTON_WIDTH,
   );
   return (
-    <View role="alert" style={[useStyles().card, { maxWidth }]}>
+    <View role="alert" style={[useStyles().card, { width }]}>
       <IconCircle
         icon={isError ? 'error' : 'check'}
         tone={isError ? 'danger' : 'success'}

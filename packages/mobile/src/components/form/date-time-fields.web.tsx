@@ -53,6 +53,7 @@ function BrowserPickerField({
       <View
         style={[
           styles.box,
+          styles.pickerBox,
           state !== 'idle' && styles.focusedBox,
           Boolean(field.error) && styles.invalidBox,
         ]}

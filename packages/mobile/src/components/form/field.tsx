@@ -83,7 +83,7 @@ export function PickerField({
       <Touchable
         label={`${field.label}: ${valueText ?? placeholder}`}
         onPress={() => onPress()}
-        style={[styles.box, Boolean(field.error) && styles.invalidBox]}
+        style={[styles.box, styles.pickerBox, Boolean(field.error) && styles.invalidBox]}
       >
         <PickerValue valueText={valueText} placeholder={placeholder} icon={icon} />
       </Touchable>
@@ -104,6 +104,8 @@ export const useFieldStyles = createStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
+  // Two dates fit side by side, each on one line, at width 320.
+  pickerBox: { gap: spacing.xs, paddingRight: spacing.sm },
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   value: { flex: 1, paddingVertical: spacing.sm },
