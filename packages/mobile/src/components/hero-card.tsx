@@ -14,7 +14,9 @@ export function HeroCard({ contentStyle, children, ...action }: HeroCardProps): 
   return (
     <Card isFlush style={styles.card} {...action}>
       <CourtLines />
-      <View style={[styles.content, contentStyle]}><IsOnHeroContext value>{children}</IsOnHeroContext></View>
+      <View style={[styles.content, contentStyle]}>
+        <IsOnHeroContext value>{children}</IsOnHeroContext>
+      </View>
     </Card>
   );
 }

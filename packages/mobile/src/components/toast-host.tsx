@@ -11,10 +11,7 @@ const HEADER_BUTTON_WIDTH = layout.touchTarget + spacing.sm;
 
 function ToastCard({ message, isError }: { message?: string; isError: boolean }): ReactElement {
   // Covers the header's title, and leaves the buttons at both ends uncovered.
-  const width = Math.min(
-    layout.formWidth,
-    useWindowDimensions().width - 2 * HEADER_BUTTON_WIDTH,
-  );
+  const width = Math.min(layout.formWidth, useWindowDimensions().width - 2 * HEADER_BUTTON_WIDTH);
   return (
     <View role="alert" style={[useStyles().card, { width }]}>
       <IconCircle

@@ -15,7 +15,7 @@ import { Divider, Row } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { formatEntryName, type EntriesById } from '@/features/tournaments/named-entry-queries';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, useIsWide } from '@/theme';
 import { getAbsenceTag } from './draw-labels';
 import { EntryName } from './entry-name';
 
@@ -77,6 +77,7 @@ function TableRow({
   isQualifying: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   const entry = entries.get(row.entryId);
   const label = [
     `${rank}. ${formatEntryName(entry)}`,
@@ -97,7 +98,7 @@ function TableRow({
           {rank}
         </Text>
       </View>
-      <EntryName entry={entry} draw={draw} isEmphasised={isQualifying} />
+      <EntryName entry={entry} draw={draw} isEmphasised={isQualifying} isStacked={!isWide} />
       {listFigures(row).map((figure, index) => (
         <Text key={index} align="center" isTabular style={styles.figure}>
           {figure}

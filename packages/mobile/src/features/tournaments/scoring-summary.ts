@@ -32,7 +32,7 @@ export function listPossibleRounds({
   return hasGroups ? ['groups', ...knockoutRounds] : knockoutRounds;
 }
 
-/** `One game to 21; from the quarterfinal, best of 3 to 21` */
+/** A line for each change: `One game to 21`, then `From the quarterfinal, best of 3 to 21`. */
 export function describeRoundScoring(category: CategoryShape): string {
   const rounds = listPossibleRounds(category).map((round) => ({
     round,
@@ -43,7 +43,7 @@ export function describeRoundScoring(category: CategoryShape): string {
     .map(({ round, text }, index) =>
       index === 0
         ? text
-        : `${round === 'final' ? 'in' : 'from'} the ${formatRound(round)}, ${text}`.toLowerCase(),
+        : `${round === 'final' ? 'In' : 'From'} the ${formatRound(round).toLowerCase()}, ${text.toLowerCase()}`,
     )
-    .join('; ');
+    .join('\n');
 }

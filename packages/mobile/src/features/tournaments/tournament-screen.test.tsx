@@ -24,7 +24,7 @@ describe('TournamentScreen', () => {
     ];
     renderTournament({ categories: [buildCategory({ roundScoring })] });
     expect(
-      await screen.findByText('One game to 21; from the quarterfinal, best of 3 to 21'),
+      await screen.findByText('One game to 21\nFrom the quarterfinal, best of 3 to 21'),
     ).toBeOnTheScreen();
   });
 

@@ -3,9 +3,9 @@ import { hasUsableData } from '@/api/query-view';
 import type { Venue } from '@/api/schema';
 import { useIsSignedIn } from '@/api/session-store';
 import { NotAllowedState, SignedOutState } from '@/components/error-state';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { RowsSkeleton } from '@/components/skeleton';
 import { useVenue } from './venue-queries';
 
 interface VenueLoaderProps {
@@ -23,7 +23,7 @@ export function VenueLoader({
   venueId,
   title,
   isOwnerOnly,
-  skeleton = <RowsSkeleton />,
+  skeleton = <FormSkeleton fieldCount={4} />,
   children,
 }: VenueLoaderProps): ReactElement {
   const query = useVenue(venueId);

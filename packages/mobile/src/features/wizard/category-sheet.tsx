@@ -111,7 +111,9 @@ export function CategorySheet({
             control={control}
             name="feePaise"
             label="Entry fee"
-            hint={values.type === 'doubles' ? 'Per pair. 0 is free.' : '0 is free.'}
+            hint={
+              values.type === 'doubles' ? 'Per pair, or 0 if free.' : 'Per player, or 0 if free.'
+            }
             selectTextOnFocus
             {...AMOUNT_INPUT}
           />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { Tournament } from '@/api/schema';
 import { confirmAction } from '@/components/confirm-dialog';
 import { NotAllowedState } from '@/components/error-state';
+import { FormSkeleton } from '@/components/form/form-skeleton';
 import { IconButton } from '@/components/icon-button';
 import { ProgressBar } from '@/components/progress-bar';
 import { Screen } from '@/components/screen';
@@ -87,7 +88,7 @@ export function WizardScreen({ tournament }: { tournament?: Tournament }): React
 
 export function EditTournamentScreen({ id }: { id: string }): ReactElement {
   return (
-    <OrganiserGate tournamentId={id} title={EDIT_TITLE}>
+    <OrganiserGate tournamentId={id} title={EDIT_TITLE} skeleton={<FormSkeleton fieldCount={6} />}>
       {(tournament) =>
         hasTournamentEnded(tournament.status) ? (
           <Screen title={EDIT_TITLE} parentHref={`/tournaments/${id}`}>

@@ -32,7 +32,10 @@ export function renderOrderOfPlay(
         <td class="centre">${index + 1}</td>
         <td>${timeText ?? ''}</td>
         <td>${courtsById.get(match.courtId ?? '')?.name ?? ''}</td>
-        <td>${match.categoryName}<small>${match.name} · ${formatScoring(match.scoring)}</small></td>
+        <td>
+          ${match.categoryName}<small>${match.name}</small
+          ><small>${formatScoring(match.scoring)}</small>
+        </td>
         <td>${getEntryName(match.entryA)}</td>
         <td>${getEntryName(match.entryB)}</td>
         <td></td>

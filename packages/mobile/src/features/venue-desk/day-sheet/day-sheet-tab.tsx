@@ -2,7 +2,7 @@ import { formatRupees, getBusinessDate, getSheetRange } from '@shuttle-adda/doma
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Venue } from '@/api/schema';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { QueryState } from '@/components/query-state';
 import { ScrollBody } from '@/components/screen';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
@@ -22,11 +22,27 @@ export interface DaySheetTabProps {
   now: Date;
 }
 
+/** The heights of the booking blocks in each court's column. */
+const SKELETON_COLUMNS = [
+  [88, 176, 44],
+  [132, 44, 88],
+  [44, 88, 132],
+];
+
 export function DaySheetSkeleton(): ReactElement {
   return (
     <Skeleton>
       <SkeletonBlock height={68} shape="card" />
-      <SkeletonBlock height={360} shape="card" />
+      <Row gap="xs" align="flex-start">
+        {SKELETON_COLUMNS.map((blockHeights, index) => (
+          <Column key={index} gap="xl" isFlexible>
+            <SkeletonBlock width="60%" />
+            {blockHeights.map((height) => (
+              <SkeletonBlock key={height} height={height} />
+            ))}
+          </Column>
+        ))}
+      </Row>
     </Skeleton>
   );
 }
