@@ -53,6 +53,19 @@ test('sign-in and Profile setup', async ({ server, openApp }) => {
   await captureState(page, 'me-without-profile');
 });
 
+test("Google's redirect page", async ({ openApp }) => {
+  const page = await openApp('/sign-in');
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    pressButton(page, 'Continue with Google'),
+  ]);
+  await popup.getByLabel('Another account').fill('zoya.khan@gmail.com');
+  // The sign-in page would close the popup as soon as it has the response.
+  await page.reload();
+  await popup.getByLabel('Another account').press('Enter');
+  await captureWhenShown(popup, 'Signing you in', 'sign-in-google-redirect');
+});
+
 test('Me', async ({ server, openApp }) => {
   const page = await openApp('/me', await signInAsSeedUser(server, 'ananya'));
   await getText(page, 'Coming up').waitFor();

@@ -100,6 +100,7 @@ test('wizard', async ({ server, openApp }) => {
   await pressButton(page, 'Next');
   await captureState(page, 'wizard-errors');
   await fillBasics(page, 'राज्यस्तरीय बॅडमिंटन स्पर्धा Monsoon Masters Championship');
+  await getText(page, 'Some details need another look').waitFor({ state: 'hidden' });
   await captureScreen(page, 'wizard-basics');
   await advanceToStep(page, 'Categories');
   await pressButton(page, 'Add a category');
@@ -143,6 +144,7 @@ test('wizard category errors', async ({ server, openApp }) => {
   await pressButton(page, 'Save category');
   await pressButton(page, 'Next');
   await captureWhenShown(page, /^Add the UPI ID/, 'wizard-upi-id-missing');
+  await getText(page, 'An entry fee needs a UPI ID.').waitFor({ state: 'hidden' });
   await pressButton(page, 'Remove Veterans Singles');
   await captureState(page, 'wizard-remove-dialog');
   await pressButton(page, 'Go back');

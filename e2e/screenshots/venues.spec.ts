@@ -86,6 +86,7 @@ test("a new booking, as its venue's owner", async ({ server, openApp }) => {
   await pressButton(page, 'Add walk-in');
   await getText(page, 'Every court is taken').waitFor();
   await captureScreen(page, 'venue-desk-walk-in-full');
+  await captureFetchStates(page, 'venue-desk-walk-in');
 });
 
 test('the desk of a new venue', async ({ server, openApp }) => {
@@ -158,6 +159,7 @@ test('venue setup', async ({ server, openApp }) => {
   await pressButton(page, /^Location/);
   await getField(page, 'Latitude').waitFor();
   await captureScreen(page, 'venue-edit');
+  await captureFetchStates(page, 'venue-edit');
 });
 
 test('the day sheet', async ({ server, openApp }) => {
