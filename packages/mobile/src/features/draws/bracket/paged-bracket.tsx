@@ -15,7 +15,7 @@ export function PagedBracket({
   const [location, setLocation] = useState(() => locateOwnEntry(rounds, props.view.entries));
   const sectionCount = countSections(rounds);
   const sectionIndex = Math.min(location.sectionIndex, sectionCount - 1);
-  const moveBy = (step: number): void =>
+  const changeSection = (step: number): void =>
     setLocation({ sectionIndex: sectionIndex + step, rowIndex: 0 });
 
   return (
@@ -26,7 +26,7 @@ export function PagedBracket({
             icon="chevronLeft"
             label="Previous section"
             isDisabled={sectionIndex === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => changeSection(-1)}
           />
           <Text variant="cardTitle" aria-live="polite">
             Section {sectionIndex + 1} of {sectionCount}
@@ -35,7 +35,7 @@ export function PagedBracket({
             icon="chevronRight"
             label="Next section"
             isDisabled={sectionIndex === sectionCount - 1}
-            onPress={() => moveBy(1)}
+            onPress={() => changeSection(1)}
           />
         </Row>
       )}
